@@ -1,0 +1,22 @@
+import AsyncStorage from "@react-native-async-storage/async-storage"
+import type { Device } from "../device"
+import { systemSpeech } from "../speech"
+import { browserFiles } from "./browserFiles"
+import { onBrowserForeground } from "./browserForeground"
+import { browserPushGateway } from "./browserPushGateway"
+import { browserSounds } from "./browserSounds"
+import { browserTokenStore } from "./browserTokenStore"
+
+export function browserDevice(): Device {
+	return {
+		kind: "browser",
+		tokens: browserTokenStore(),
+		storage: AsyncStorage,
+		sounds: browserSounds(),
+		speech: systemSpeech(),
+		push: browserPushGateway(),
+		files: browserFiles(),
+		haptic: () => {},
+		onForeground: onBrowserForeground,
+	}
+}

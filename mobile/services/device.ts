@@ -1,0 +1,70 @@
+import type { PushGateway } from "./pushGateway"
+
+export type Unsubscribe = () => void
+
+/** What differs between a phone and a browser. Only an entry point chooses which one the app gets. */
+export interface Device {
+	kind: "phone" | "browser"
+	tokens: TokenStore
+	storage: KeyValueStorage
+	sounds: Sounds
+	speech: Speech
+	push: PushGateway
+	files: Files
+	/** A nudge under the finger. A browser gives none. */
+	haptic(moment: "press" | "success"): void
+	/** Calls back when the app returns to the front, and when the network returns. */
+	onForeground(listener: () => void): Unsubscribe
+}
+
+export interface KeyValueStorage {
+	getItem(key: string): Promise<string | null>
+	setItem(key: string, value: string): Promise<void>
+	removeItem(key: string): Promise<void>
+}
+
+export interface TokenStore {
+	/** Null means signed out. A rejection does not: the keychain may only be locked, so ask again. */
+	read(): Promise<string | null>
+	write(token: string): Promise<void>
+	clear(): Promise<void>
+}
+
+export type SoundName = "alarm" | "lockdown" | "chime"
+
+export interface Sounds {
+	/** Resolves once the sound has ended, failed or been stopped, so that speech always follows. */
+	play(name: SoundName, stop: AbortSignal): Promise<void>
+	/** Hands the speaker back to other apps, after the last sound and the last word. */
+	release(): Promise<void>
+	/** Says now, and on each change, whether sound is held back until the person taps. */
+	watchBlocked(listener: (blocked: boolean) => void): Unsubscribe
+}
+
+export interface Speech {
+	/** Resolves once the words have ended, failed or been stopped. */
+	say(text: string, stop: AbortSignal): Promise<void>
+}
+
+export interface PickedFile {
+	name: string
+	/** In bytes, where the platform tells. */
+	size: number | undefined
+	appendTo(form: FormData, field: string): void
+}
+
+export interface TextFile {
+	name: string
+	mimeType: string
+	text: string
+}
+
+export interface Files {
+	/** Empty when the person backs out. */
+	pickDocuments(): Promise<PickedFile[]>
+	/** Null when the person backs out. */
+	pickImage(): Promise<PickedFile | null>
+	/** Opens the share sheet on a phone, and downloads in a browser. */
+	save(file: TextFile): Promise<void>
+	print(html: string): Promise<void>
+}
