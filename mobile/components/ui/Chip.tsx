@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
+import { theme, type Tone } from "../../helpers/theme"
+import { Icon, type IconName } from "./Icon"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+type Props = {
+	label: string
+	selected: boolean
+	onPress: () => void
+	role?: "checkbox" | "radio" | "tab"
+	icon?: IconName
+	/** What the chip fills with when it is chosen. */
+	tone?: Tone
+	right?: ReactNode
+	disabled?: boolean
+	accessibilityLabel?: string
+	style?: StyleProp<ViewStyle>
+}
+
+export function Chip(props: Props): ReactElement {
+	const { label, selected, onPress, role = "checkbox", icon, tone = theme.tones.brand, right, disabled, style } = props
+	const state = role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected }
+
+	return (
+		<Touchable
+			role={role}
+			aria-label={props.accessibilityLabel ?? label}
+			{...state}
+			onPress={onPress}
+			disabled={disabled}
+			style={[
+				styles.chip,
+				selected && { backgroundColor: tone.fill, borderColor: tone.fill },
+				disabled && theme.disabled,
+				style,
+			]}
+		>
+			{icon && <Icon name={icon} color={selected ? tone.ink : theme.colors.muted} />}
+			<Text bold color={selected ? tone.ink : theme.colors.text} style={styles.label}>
+				{label}
+			</Text>
+			{right}
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	chip: {
+		minHeight: theme.target,
+		maxWidth: "100%",
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.xs,
+		paddingHorizontal: theme.spacing.md,
+		paddingVertical: theme.spacing.xs,
+		borderRadius: theme.radius.md,
+		borderWidth: 1,
+		borderColor: theme.colors.border,
+		backgroundColor: theme.colors.surface,
+	},
+	label: { flexGrow: 1, flexShrink: 1 },
+})

@@ -1,0 +1,47 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme, type Tone } from "../../helpers/theme"
+import { Button } from "./Button"
+import type { IconName } from "./Icon"
+import { IconDisc } from "./IconDisc"
+import { Text } from "./Text"
+
+type Props = {
+	icon: IconName
+	tone?: Tone
+	title: string
+	message?: string
+	action?: { label: string; onPress: () => void; icon?: IconName }
+	children?: ReactNode
+}
+
+export function EmptyState({ icon, tone, title, message, action, children }: Props): ReactElement {
+	return (
+		<View style={styles.state}>
+			<IconDisc icon={icon} tone={tone} size={88} />
+			<View style={styles.words}>
+				<Text variant="heading" center>
+					{title}
+				</Text>
+				{!!message && (
+					<Text muted center>
+						{message}
+					</Text>
+				)}
+			</View>
+			{action && <Button {...action} />}
+			{children}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	state: {
+		flexGrow: 1,
+		alignItems: "center",
+		justifyContent: "center",
+		gap: theme.spacing.md,
+		padding: theme.spacing.lg,
+	},
+	words: { width: "100%", maxWidth: 380, gap: theme.spacing.xxs },
+})

@@ -1,0 +1,18 @@
+import type { ReactElement } from "react"
+import { theme } from "../../helpers/theme"
+import { EmptyState } from "./EmptyState"
+
+type Props = { title?: string; message?: string; onRetry: () => void }
+
+export function ErrorState(props: Props): ReactElement {
+	const { title = "This did not load", message = "Check your connection, then try again.", onRetry } = props
+	return (
+		<EmptyState
+			icon="cloud-offline-outline"
+			tone={theme.tones.redSoft}
+			title={title}
+			message={message}
+			action={{ label: "Try again", icon: "refresh", onPress: onRetry }}
+		/>
+	)
+}

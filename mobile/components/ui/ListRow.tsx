@@ -1,0 +1,73 @@
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme, type Tone } from "../../helpers/theme"
+import { Icon, type IconName } from "./Icon"
+import { IconDisc } from "./IconDisc"
+import { Text } from "./Text"
+import { Touchable } from "./Touchable"
+
+type Props = {
+	title: string
+	overline?: string
+	subtitle?: string | null
+	icon?: IconName
+	tone?: Tone
+	/** Sits beside the part that is pressed, so it may be a button of its own. */
+	right?: ReactNode
+	onPress?: () => void
+	/** Draws a hairline above the row. */
+	divider?: boolean
+	accessibilityLabel?: string
+	children?: ReactNode
+}
+
+export function ListRow(props: Props): ReactElement {
+	const { title, overline, subtitle, icon, tone, right, onPress, divider, accessibilityLabel, children } = props
+	const content = (
+		<>
+			{icon && <IconDisc icon={icon} tone={tone} />}
+			<View style={styles.words}>
+				{!!overline && (
+					<Text variant="small" muted>
+						{overline}
+					</Text>
+				)}
+				<Text bold>{title}</Text>
+				{!!subtitle && (
+					<Text variant="small" muted>
+						{subtitle}
+					</Text>
+				)}
+				{children}
+			</View>
+		</>
+	)
+
+	return (
+		<View style={[styles.row, divider && styles.divider]}>
+			{onPress ? (
+				<Touchable onPress={onPress} aria-label={accessibilityLabel} style={styles.main}>
+					{content}
+					{!right && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
+				</Touchable>
+			) : (
+				<View style={styles.main}>{content}</View>
+			)}
+			{right}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
+	divider: { borderTopWidth: 1, borderTopColor: theme.colors.sunken },
+	main: {
+		flex: 1,
+		minHeight: 60,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.sm,
+		paddingVertical: theme.spacing.xs,
+	},
+	words: { flex: 1 },
+})

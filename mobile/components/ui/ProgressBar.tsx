@@ -1,0 +1,28 @@
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+
+type Props = { label: string; value: number; total: number; color?: string }
+
+export function ProgressBar({ label, value, total, color = theme.colors.green }: Props): ReactElement {
+	// Rounded down, so that the bar is full only when nobody is left.
+	const percent = total > 0 ? Math.min(100, Math.floor((100 * value) / total)) : 0
+	return (
+		<View
+			accessible
+			role="progressbar"
+			aria-label={label}
+			aria-valuemin={0}
+			aria-valuemax={100}
+			aria-valuenow={percent}
+			style={styles.track}
+		>
+			<View style={[styles.bar, { width: `${percent}%`, backgroundColor: color }]} />
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	track: { borderRadius: theme.radius.pill, backgroundColor: theme.colors.border, overflow: "hidden" },
+	bar: { height: 8 },
+})

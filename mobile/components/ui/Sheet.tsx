@@ -1,0 +1,89 @@
+import { useIsFocused } from "@react-navigation/native"
+import { useState, type ReactElement, type ReactNode } from "react"
+import { ScrollView, StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import { Button } from "./Button"
+import { IconButton } from "./IconButton"
+import { Message } from "./Message"
+import { useOpenSheet } from "./OpenSheets"
+import { SheetFrame } from "./SheetFrame"
+import { Text } from "./Text"
+
+type Props = {
+	title: string
+	subtitle?: string
+	onClose: () => void
+	/** Something typed would be lost, so dismissing the sheet asks first. */
+	dirty?: boolean
+	/** False for a sheet whose child is a list that scrolls itself: the sheet then takes its full height. */
+	scroll?: boolean
+	footer?: ReactNode
+	children?: ReactNode
+}
+
+export function Sheet({ visible = true, ...props }: Props & { visible?: boolean }): ReactElement | null {
+	const onScreen = useIsFocused()
+	return visible && onScreen ? <OpenSheet {...props} /> : null
+}
+
+function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, children }: Props): ReactElement {
+	const [asking, setAsking] = useState(false)
+	// A sheet that holds typed text is spared: it goes out of sight with its screen, and comes back with it.
+	useOpenSheet(() => {
+		if (!dirty) onClose()
+	})
+
+	function handleDismiss(): void {
+		if (dirty) setAsking(true)
+		else onClose()
+	}
+
+	const question = (
+		<>
+			<Message kind="warning" title="Discard your changes?" />
+			<Button label="Keep editing" onPress={() => setAsking(false)} />
+			<Button label="Discard" variant="dangerOutline" onPress={onClose} />
+		</>
+	)
+
+	return (
+		<SheetFrame label={title} tall={!scroll} onDismiss={handleDismiss}>
+			<View style={styles.head}>
+				<View style={styles.fill}>
+					<Text variant="title" role="heading" aria-level={2}>
+						{title}
+					</Text>
+					{!!subtitle && (
+						<Text variant="small" muted>
+							{subtitle}
+						</Text>
+					)}
+				</View>
+				<IconButton icon="close" label="Close" onPress={handleDismiss} />
+			</View>
+			{scroll ? (
+				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+					{children}
+				</ScrollView>
+			) : (
+				<View style={[styles.body, styles.fill]}>{children}</View>
+			)}
+			{(asking || !!footer) && <View style={styles.footer}>{asking ? question : footer}</View>}
+		</SheetFrame>
+	)
+}
+
+const gutter = 20
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	head: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingTop: theme.spacing.md,
+		paddingLeft: gutter,
+		paddingRight: theme.spacing.xs,
+	},
+	body: { gap: theme.spacing.md, paddingHorizontal: gutter, paddingVertical: theme.spacing.xs },
+	footer: { gap: theme.spacing.xs, paddingHorizontal: gutter, paddingTop: theme.spacing.sm },
+})

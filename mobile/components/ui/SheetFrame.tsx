@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from "react"
+import { Modal, StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { theme } from "../../helpers/theme"
+import { useWide } from "../../hooks/useWide"
+import { KeyboardSafe } from "./KeyboardSafe"
+
+type Props = { label: string; tall?: boolean; onDismiss: () => void; children: ReactNode }
+
+/** The scrim and the white panel: along the bottom of a phone, in the middle of a desk's screen. */
+export function SheetFrame({ label, tall, onDismiss, children }: Props): ReactElement {
+	const wide = useWide()
+	const insets = useSafeAreaInsets()
+
+	return (
+		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+			<KeyboardSafe style={styles.scrim}>
+				<View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + theme.spacing.lg }]}>
+					<View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
+					<View
+						onAccessibilityEscape={onDismiss}
+						style={[
+							styles.panel,
+							wide && styles.dialog,
+							tall && styles.tall,
+							{ paddingBottom: insets.bottom + theme.spacing.md },
+						]}
+					>
+						{children}
+					</View>
+				</View>
+			</KeyboardSafe>
+		</Modal>
+	)
+}
+
+const styles = StyleSheet.create({
+	scrim: { backgroundColor: theme.colors.scrim },
+	stage: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+	centred: { justifyContent: "center", paddingBottom: theme.spacing.lg },
+	panel: {
+		flexShrink: 1,
+		width: "100%",
+		maxWidth: 560,
+		borderTopLeftRadius: theme.radius.xl,
+		borderTopRightRadius: theme.radius.xl,
+		backgroundColor: theme.colors.surface,
+		...theme.shadow.raised,
+	},
+	dialog: { maxHeight: 760, borderRadius: theme.radius.xl },
+	tall: { flexGrow: 1 },
+})

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react"
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native"
+import { theme } from "../../helpers/theme"
+
+type Props = TextProps & {
+	variant?: keyof typeof variants
+	color?: string
+	muted?: boolean
+	bold?: boolean
+	center?: boolean
+}
+
+export function Text({ variant = "body", color, muted, bold, center, style, ...rest }: Props): ReactElement {
+	const ink = color ?? (muted ? theme.colors.muted : theme.colors.text)
+	return (
+		<NativeText
+			style={[variants[variant], { color: ink }, bold && styles.bold, center && styles.center, style]}
+			{...rest}
+		/>
+	)
+}
+
+const { font, fontSize } = theme
+
+const variants = StyleSheet.create({
+	display: { fontFamily: font.bold, fontSize: fontSize.xxl, lineHeight: 36 },
+	title: { fontFamily: font.bold, fontSize: fontSize.xl, lineHeight: 28 },
+	heading: { fontFamily: font.bold, fontSize: fontSize.lg, lineHeight: 24 },
+	body: { fontFamily: font.regular, fontSize: fontSize.md, lineHeight: 22 },
+	small: { fontFamily: font.regular, fontSize: fontSize.sm, lineHeight: 19 },
+	caption: { fontFamily: font.regular, fontSize: fontSize.xs, lineHeight: 16 },
+})
+
+const styles = StyleSheet.create({
+	bold: { fontFamily: font.bold },
+	center: { textAlign: "center" },
+})
