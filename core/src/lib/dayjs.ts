@@ -1,0 +1,8 @@
+import dayjs from "dayjs"
+import timezone from "dayjs/plugin/timezone.js"
+import utc from "dayjs/plugin/utc.js"
+
+dayjs.extend(utc)
+dayjs.extend(timezone)
+
+export { dayjs }

@@ -1,0 +1,6 @@
+export interface Student {
+	id: string
+	schoolId: string
+	name: string
+	grade: string
+}
