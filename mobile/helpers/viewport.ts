@@ -1,0 +1,54 @@
+import type { Point } from "@musterbell/core/model/room"
+
+export type Size = { width: number; height: number }
+
+/** What the viewer chose to look at. It outlives a change in the frame's size. Zoom 1 fits the whole plan. */
+export type Camera = { zoom: number; centre: Point }
+
+/** Where the plan lies in its frame: a plan point shows at `point * scale + (x, y)`. */
+export type Viewport = Point & { scale: number }
+
+export const wholePlan: Camera = { zoom: 1, centre: { x: 0, y: 0 } }
+
+const maxZoom = 16
+/** Leaves room for a pin above a room at the plan's edge. */
+const margin = { x: 8, y: 32 }
+
+const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value))
+
+/** Centres a plan that fits. A zoomed one may come as far as the frame's middle, and so out from under any button. */
+function offset(frame: number, drawn: number, centre: number, zoom: number): number {
+	const slack = (drawn / 2) * Math.min(1, zoom - 1)
+	return frame / 2 - clamp(centre, drawn / 2 - slack, drawn / 2 + slack)
+}
+
+export function viewportOf({ zoom, centre }: Camera, plan: Size, frame: Size): Viewport {
+	const fit = Math.min((frame.width - 2 * margin.x) / plan.width, (frame.height - 2 * margin.y) / plan.height)
+	const scale = Math.max(fit, 0.001) * zoom
+	return {
+		scale,
+		x: offset(frame.width, plan.width * scale, centre.x * scale, zoom),
+		y: offset(frame.height, plan.height * scale, centre.y * scale, zoom),
+	}
+}
+
+export function toPlan({ scale, x, y }: Viewport, onScreen: Point): Point {
+	return { x: (onScreen.x - x) / scale, y: (onScreen.y - y) / scale }
+}
+
+export function toScreen({ scale, x, y }: Viewport, onPlan: Point): Point {
+	return { x: onPlan.x * scale + x, y: onPlan.y * scale + y }
+}
+
+/** Takes the plan point under `from` to `to`, and zooms about it. Both default to the middle of the frame. */
+export type Move = { from?: Point; to?: Point; factor?: number }
+
+export function moved(camera: Camera, move: Move, plan: Size, frame: Size): Camera {
+	const middle = { x: frame.width / 2, y: frame.height / 2 }
+	const { from = middle, to = from, factor = 1 } = move
+	const before = viewportOf(camera, plan, frame)
+	const held = toPlan(before, from)
+	const zoom = clamp(camera.zoom * factor, 1, maxZoom)
+	const scale = (before.scale * zoom) / camera.zoom
+	return { zoom, centre: { x: held.x + (middle.x - to.x) / scale, y: held.y + (middle.y - to.y) / scale } }
+}

@@ -1,0 +1,57 @@
+import type { Point } from "@musterbell/core/model/room"
+import { useState } from "react"
+import { Gesture, type ComposedGesture } from "react-native-gesture-handler"
+import { toPlan } from "../helpers/viewport"
+import type { PlanCamera } from "./usePlanCamera"
+
+/** Points are on the plan. `scale` is screen points per plan pixel. */
+export type PlanHandlers = {
+	onTap?: (point: Point, scale: number) => void
+	/** When `start` answers true, one finger or the mouse drags for the caller instead of panning. */
+	drag?: { start: (point: Point, scale: number) => boolean; move: (point: Point) => void; end: () => void }
+}
+
+type Touch = { downAt: Point; dragging: boolean }
+
+/** A finger that strays less than this has tapped. */
+const slop = 7
+
+export function usePlanGestures(camera: PlanCamera, handlers: PlanHandlers): ComposedGesture {
+	const [touch] = useState<Touch>({ downAt: { x: 0, y: 0 }, dragging: false })
+	return planGestures(camera, handlers, touch)
+}
+
+function planGestures(camera: PlanCamera, { onTap, drag }: PlanHandlers, touch: Touch): ComposedGesture {
+	function endDrag(): void {
+		if (touch.dragging) drag?.end()
+		touch.dragging = false
+	}
+
+	const tap = Gesture.Tap()
+		.runOnJS(true)
+		.maxDistance(slop)
+		.onStart((event) => onTap?.(toPlan(camera.now(), event), camera.now().scale))
+
+	const pan = Gesture.Pan()
+		.runOnJS(true)
+		.minDistance(slop)
+		.averageTouches(true)
+		.onBegin(({ x, y }) => {
+			touch.downAt = { x, y }
+		})
+		.onStart(({ numberOfPointers }) => {
+			touch.dragging = numberOfPointers === 1 && !!drag?.start(toPlan(camera.now(), touch.downAt), camera.now().scale)
+		})
+		.onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
+			if (numberOfPointers > 1) endDrag()
+			if (touch.dragging) drag?.move(toPlan(camera.now(), { x, y }))
+			else camera.move({ from: { x: x - changeX, y: y - changeY }, to: { x, y } })
+		})
+		.onFinalize(endDrag)
+
+	const pinch = Gesture.Pinch()
+		.runOnJS(true)
+		.onChange(({ focalX, focalY, scaleChange }) => camera.move({ from: { x: focalX, y: focalY }, factor: scaleChange }))
+
+	return Gesture.Race(tap, Gesture.Simultaneous(pan, pinch))
+}
