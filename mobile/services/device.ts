@@ -1,3 +1,4 @@
+import type { Tone } from "@musterbell/core/model/notice"
 import type { PushGateway } from "./pushGateway"
 
 export type Unsubscribe = () => void
@@ -11,6 +12,8 @@ export interface Device {
 	speech: Speech
 	push: PushGateway
 	files: Files
+	/** Whether someone could be hiding with it, in the app or in its browser. False at a desk. */
+	isHandheld(): boolean
 	/** A nudge under the finger. A browser gives none. */
 	haptic(moment: "press" | "success"): void
 	/** Calls back when the app returns to the front, and when the network returns. */
@@ -30,13 +33,13 @@ export interface TokenStore {
 	clear(): Promise<void>
 }
 
-export type SoundName = "alarm" | "lockdown" | "chime"
-
 export interface Sounds {
 	/** Resolves once the sound has ended, failed or been stopped, so that speech always follows. */
-	play(name: SoundName, stop: AbortSignal): Promise<void>
+	play(tone: Tone, stop: AbortSignal): Promise<void>
 	/** Hands the speaker back to other apps, after the last sound and the last word. */
 	release(): Promise<void>
+	/** False while the system would swallow a sound because the app is not in front. */
+	canPlayNow(): boolean
 	/** Says now, and on each change, whether sound is held back until the person taps. */
 	watchBlocked(listener: (blocked: boolean) => void): Unsubscribe
 }
@@ -64,6 +67,8 @@ export interface Files {
 	pickDocuments(): Promise<PickedFile[]>
 	/** Null when the person backs out. */
 	pickImage(): Promise<PickedFile | null>
+	/** Files dropped on the window at a desk. Never fires on a phone. */
+	onDrop(handler: (files: PickedFile[]) => void): Unsubscribe
 	/** Opens the share sheet on a phone, and downloads in a browser. */
 	save(file: TextFile): Promise<void>
 	print(html: string): Promise<void>

@@ -1,30 +1,21 @@
-import { getRandomValues } from "expo-crypto"
-import type { Unsubscribe } from "./device"
-
-export interface PushPayload {
-	id: string
-	title: string
-	body: string
-}
+import type { Notice } from "@musterbell/core/model/notice"
 
 export type PushPermission = "granted" | "denied" | "undecided" | "unavailable"
 
 /** `tapped` is false for a push that arrived while the app was open. */
-export type PushHandler = (payload: PushPayload, how: { tapped: boolean }) => void
+export type PushHandler = (notice: Notice, how: { tapped: boolean }) => void
 
 export interface PushGateway {
-	/** The device's own token if the server has a relay to use it, and otherwise a `local:` id. */
+	/** The device's own token if it has one and the server has a relay to use it, and otherwise a `local:` id. */
 	register(server: { hasRelay: boolean }): Promise<string>
-	onReceive(handler: PushHandler): Unsubscribe
-	/** Replaces whatever was scheduled under the same id. A moment that has passed means now. */
-	schedule(at: Date, payload: PushPayload): Promise<void>
-	cancel(id: string): Promise<void>
-	scheduledIds(): Promise<string[]>
+	/** Returns the way to stop listening. */
+	onReceive(handler: PushHandler): () => void
+	/** Replaces whatever was scheduled under the same key. A moment that has passed means now. */
+	schedule(at: Date, notice: Notice): Promise<void>
+	cancel(key: string): Promise<void>
+	scheduledKeys(): Promise<string[]>
+	/** The notices that the system itself sounded while the app was away, as far as it remembers. */
+	soundedKeys(): Promise<string[]>
 	permission(): Promise<PushPermission>
 	requestPermission(): Promise<PushPermission>
-}
-
-/** Says that the person has a device, and is never handed to a relay. */
-export function localPushToken(): string {
-	return `local:${getRandomValues(new Uint32Array(4)).join("-")}`
 }

@@ -14,8 +14,9 @@ export function browserDevice(): Device {
 		storage: AsyncStorage,
 		sounds: browserSounds(),
 		speech: systemSpeech(),
-		push: browserPushGateway(),
+		push: browserPushGateway(AsyncStorage),
 		files: browserFiles(),
+		isHandheld: () => matchMedia("(pointer: coarse), (max-width: 480px)").matches,
 		haptic: () => {},
 		onForeground: onBrowserForeground,
 	}

@@ -7,6 +7,20 @@ export function browserFiles(): Files {
 
 		pickImage: async () => (await pick({ type: "image/*" }))[0] ?? null,
 
+		onDrop(handler) {
+			const listening = new AbortController()
+			const { signal } = listening
+			const handleDrop = (event: DragEvent): void => {
+				// Left alone, the browser would leave the app to open the file.
+				event.preventDefault()
+				const files = Array.from(event.dataTransfer?.files ?? [], toPickedFile)
+				if (files.length > 0) handler(files)
+			}
+			window.addEventListener("dragover", (event) => event.preventDefault(), { signal })
+			window.addEventListener("drop", handleDrop, { signal })
+			return () => listening.abort()
+		},
+
 		async save({ name, mimeType, text }) {
 			const link = document.createElement("a")
 			link.href = URL.createObjectURL(new Blob([text], { type: mimeType }))
@@ -34,9 +48,9 @@ export function browserFiles(): Files {
 
 async function pick(options: { multiple?: boolean; type?: string }): Promise<PickedFile[]> {
 	const { output } = await getDocumentAsync({ ...options, base64: false })
-	return Array.from(output ?? [], (file) => ({
-		name: file.name,
-		size: file.size,
-		appendTo: (form, field) => form.append(field, file),
-	}))
+	return Array.from(output ?? [], toPickedFile)
+}
+
+function toPickedFile(file: File): PickedFile {
+	return { name: file.name, size: file.size, appendTo: (form, field) => form.append(field, file) }
 }

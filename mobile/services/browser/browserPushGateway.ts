@@ -1,43 +1,44 @@
-import {
-	localPushToken,
-	type PushGateway,
-	type PushHandler,
-	type PushPayload,
-	type PushPermission,
-} from "../pushGateway"
+import type { Notice } from "@musterbell/core/model/notice"
+import type { KeyValueStorage } from "../device"
+import { localPushToken } from "../localPushToken"
+import type { PushGateway, PushHandler, PushPermission } from "../pushGateway"
+import { rememberedKeys } from "../rememberedKeys"
 
-// A timer stands still while the computer sleeps, so long waits are cut up and checked against the clock.
+// A timer stands still while the computer sleeps, so a long wait is cut up and checked against the clock.
 const LONGEST_WAIT_MS = 30_000
 
 /** The browser's Notification API. It lives only as long as the page, so nothing here can wake a closed one. */
-export function browserPushGateway(): PushGateway {
+export function browserPushGateway(storage: KeyValueStorage): PushGateway {
 	const handlers = new Set<PushHandler>()
 	const timers = new Map<string, ReturnType<typeof setTimeout>>()
+	const shown = rememberedKeys(storage, "musterbell.notified")
 
-	function fire(payload: PushPayload): void {
-		handlers.forEach((handler) => handler(payload, { tapped: false }))
-		if (currentPermission() !== "granted") return
-		const notification = new Notification(payload.title, { body: payload.body, tag: payload.id, silent: true })
+	async function fire(notice: Notice): Promise<void> {
+		handlers.forEach((handler) => handler(notice, { tapped: false }))
+		await shown.loaded
+		if (currentPermission() !== "granted" || shown.has(notice.key)) return
+		shown.add(notice.key)
+		// Silent, because the page plays our own sound.
+		const notification = new Notification(notice.title, { body: notice.body, tag: notice.key, silent: true })
 		notification.onclick = () => {
 			window.focus()
 			notification.close()
-			handlers.forEach((handler) => handler(payload, { tapped: true }))
+			handlers.forEach((handler) => handler(notice, { tapped: true }))
 		}
 	}
 
-	function cancel(id: string): void {
-		clearTimeout(timers.get(id))
-		timers.delete(id)
+	function cancel(key: string): void {
+		clearTimeout(timers.get(key))
+		timers.delete(key)
 	}
 
-	function schedule(at: Date, payload: PushPayload): void {
-		cancel(payload.id)
-		const waitMs = at.getTime() - Date.now()
-		if (waitMs <= 0) return fire(payload)
-		timers.set(
-			payload.id,
-			setTimeout(() => schedule(at, payload), Math.min(waitMs, LONGEST_WAIT_MS)),
-		)
+	function schedule(at: Date, notice: Notice): void {
+		cancel(notice.key)
+		const waitMs = Math.min(at.getTime() - Date.now(), LONGEST_WAIT_MS)
+		const checkAgain = (): void => schedule(at, notice)
+		if (waitMs > 0) timers.set(notice.key, setTimeout(checkAgain, waitMs))
+		// Chrome on Android lets no page make a notification. The app's own banner still shows.
+		else fire(notice).catch(() => {})
 	}
 
 	return {
@@ -46,9 +47,10 @@ export function browserPushGateway(): PushGateway {
 			handlers.add(handler)
 			return () => handlers.delete(handler)
 		},
-		schedule: async (at, payload) => schedule(at, payload),
-		cancel: async (id) => cancel(id),
-		scheduledIds: async () => [...timers.keys()],
+		schedule: async (at, notice) => schedule(at, notice),
+		cancel: async (key) => cancel(key),
+		scheduledKeys: async () => [...timers.keys()],
+		soundedKeys: async () => [],
 		permission: async () => currentPermission(),
 		async requestPermission() {
 			if (currentPermission() === "undecided") await Notification.requestPermission()

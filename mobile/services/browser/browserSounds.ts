@@ -1,6 +1,7 @@
+import type { Tone } from "@musterbell/core/model/notice"
 import { Asset } from "expo-asset"
 import { createStore } from "zustand"
-import type { SoundName, Sounds } from "../device"
+import type { Sounds } from "../device"
 import { SOUND_TIMEOUT_MS, soundFiles } from "../soundFiles"
 import { untilDone } from "../untilDone"
 
@@ -20,8 +21,8 @@ export function browserSounds(): Sounds {
 	window.addEventListener("keyup", handleGesture, true)
 
 	return {
-		async play(name, stop) {
-			const element = elements[name]
+		async play(tone, stop) {
+			const element = elements[tone]
 			const start = async (done: () => void): Promise<void> => {
 				if (element.error) element.load()
 				element.currentTime = 0
@@ -43,6 +44,8 @@ export function browserSounds(): Sounds {
 
 		release: async () => {},
 
+		canPlayNow: () => true,
+
 		watchBlocked(listener) {
 			listener(blocked.getState())
 			return blocked.subscribe(listener)
@@ -50,6 +53,6 @@ export function browserSounds(): Sounds {
 	}
 }
 
-function preload(name: SoundName): HTMLAudioElement {
-	return new Audio(Asset.fromModule(soundFiles[name]).uri)
+function preload(tone: Tone): HTMLAudioElement {
+	return new Audio(Asset.fromModule(soundFiles[tone]).uri)
 }

@@ -18,6 +18,7 @@ export function phoneDevice(): Device {
 		// Loaded only here, because merely importing it logs a warning in a browser.
 		push: phonePushGateway(import("expo-notifications")),
 		files: phoneFiles(),
+		isHandheld: () => true,
 		haptic: phoneHaptic,
 		onForeground: onPhoneForeground,
 	}

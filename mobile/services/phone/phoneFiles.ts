@@ -22,6 +22,8 @@ export function phoneFiles(): Files {
 			return image ? toPickedFile({ ...image, name: image.fileName ?? "image", size: image.fileSize }) : null
 		},
 
+		onDrop: () => () => {},
+
 		async save({ name, mimeType, text }) {
 			const file = new File(Paths.cache, name)
 			file.create({ overwrite: true })

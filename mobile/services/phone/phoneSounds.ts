@@ -5,7 +5,7 @@ import {
 	setAudioModeAsync,
 	setIsAudioActiveAsync,
 } from "expo-audio"
-import { Platform } from "react-native"
+import { AppState, Platform } from "react-native"
 import type { Sounds } from "../device"
 import { SOUND_TIMEOUT_MS, soundFiles } from "../soundFiles"
 import { untilDone } from "../untilDone"
@@ -21,13 +21,13 @@ const PLAYBACK_MODE: AudioMode = {
 
 export function phoneSounds(): Sounds {
 	return {
-		async play(name, stop) {
+		async play(tone, stop) {
 			// A phone that refuses the mode, as in a call, may still play the sound.
 			await setAudioModeAsync(PLAYBACK_MODE).catch(() => {})
 			let player: AudioPlayer | undefined
 			const start = (done: () => void): void => {
 				// Speech follows on this session, so it must outlive the sound.
-				player = createAudioPlayer(soundFiles[name], { keepAudioSessionActive: true })
+				player = createAudioPlayer(soundFiles[tone], { keepAudioSessionActive: true })
 				player.addListener("playbackStatusUpdate", (status) => {
 					if (status.didJustFinish) done()
 				})
@@ -44,6 +44,8 @@ export function phoneSounds(): Sounds {
 			// On Android this call would switch off all later playback.
 			if (Platform.OS === "ios") await setIsAudioActiveAsync(false).catch(() => {})
 		},
+
+		canPlayNow: () => Platform.OS === "android" || AppState.currentState !== "background",
 
 		watchBlocked(listener) {
 			listener(false)
