@@ -1,0 +1,54 @@
+import { Nunito_400Regular } from "@expo-google-fonts/nunito/400Regular"
+import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
+import Ionicons from "@expo/vector-icons/Ionicons"
+import { useFonts } from "expo-font"
+import { StatusBar } from "expo-status-bar"
+import { type ComponentType, type ReactElement, useMemo } from "react"
+import { GestureHandlerRootView } from "react-native-gesture-handler"
+import { SafeAreaProvider } from "react-native-safe-area-context"
+import { useStore } from "zustand"
+import { LoadingState } from "./components/ui/LoadingState"
+import { ServicesContext } from "./contexts/ServicesContext"
+import { newId } from "./lib/newId"
+import { SignedInApp } from "./navigation/SignedInApp"
+import { SignInScreen } from "./screens/SignInScreen"
+import type { Device } from "./services/device"
+import type { Realtime } from "./services/realtime"
+import { createSession } from "./stores/session"
+import { followSession } from "./stores/signedIn"
+
+interface AppParts {
+	serverUrl: string
+	realtime: Realtime
+	device: Device
+}
+
+/** The stores start here, outside React, so that nothing a screen does can keep an alert from sounding. */
+export function createApp({ serverUrl, realtime, device }: AppParts): ComponentType {
+	const { tokens, storage } = device
+	const session = createSession({ serverUrl, tokens, storage })
+	const signedIn = followSession({ session, realtime, storage, newId }, device)
+	void session.restore()
+
+	function Content(): ReactElement {
+		const restoring = useStore(session, (state) => state.restoring)
+		const { key, stores } = useStore(signedIn)
+		if (restoring) return <LoadingState />
+		return stores ? <SignedInApp key={key} stores={stores} /> : <SignInScreen />
+	}
+
+	return function App(): ReactElement {
+		const [fontsLoaded, fontsFailed] = useFonts({ Nunito_400Regular, Nunito_700Bold, ...Ionicons.font })
+		const api = useStore(session, (state) => state.api)
+		const services = useMemo(() => ({ api, device, session }), [api])
+
+		return (
+			<GestureHandlerRootView>
+				<SafeAreaProvider>
+					<StatusBar style="dark" />
+					<ServicesContext value={services}>{(fontsLoaded || !!fontsFailed) && <Content />}</ServicesContext>
+				</SafeAreaProvider>
+			</GestureHandlerRootView>
+		)
+	}
+}

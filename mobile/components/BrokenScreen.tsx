@@ -1,0 +1,25 @@
+import type { ReactElement } from "react"
+import type { FallbackProps } from "react-error-boundary"
+import { theme } from "../helpers/theme"
+import { AlertStrip } from "./live/AlertStrip"
+import { DialButton } from "./live/DialButton"
+import { SilenceButton } from "./notices/SilenceButton"
+import { EmptyState } from "./ui/EmptyState"
+import { Screen } from "./ui/Screen"
+
+export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+	return (
+		<Screen strips={<AlertStrip />}>
+			<EmptyState
+				icon="construct-outline"
+				tone={theme.tones.redSoft}
+				title="This screen stopped working"
+				message="Alerts will still sound on this device."
+				action={{ label: "Back to Alert", onPress: resetErrorBoundary }}
+			>
+				<SilenceButton />
+				<DialButton to="office" />
+			</EmptyState>
+		</Screen>
+	)
+}

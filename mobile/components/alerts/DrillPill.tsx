@@ -1,0 +1,7 @@
+import type { ReactElement } from "react"
+import { theme } from "../../helpers/theme"
+import { Pill } from "../ui/Pill"
+
+export function DrillPill(): ReactElement {
+	return <Pill label="DRILL" tone={theme.tones.dark} />
+}

@@ -1,0 +1,62 @@
+import { openRequests } from "@musterbell/core/live/counts"
+import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
+import { alertNames } from "@musterbell/core/rules/announcement"
+import { type ReactElement, useState } from "react"
+import { useStores } from "../../contexts/StoresContext"
+import { useAction } from "../../hooks/useAction"
+import { useLive } from "../../hooks/useLive"
+import { ChoiceGroup } from "../ui/ChoiceGroup"
+import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { Message } from "../ui/Message"
+
+type Props = { alert: Alert; onClose: () => void }
+
+const outcomes = [
+	{ value: "resolved", label: "Resolved", icon: "checkmark-circle" },
+	{ value: "falseAlarm", label: "False alarm", icon: "close-circle" },
+] as const
+
+export function EndAlertSheet({ visible, ...props }: Props & { visible: boolean }): ReactElement | null {
+	return visible ? <EndAlertForm {...props} /> : null
+}
+
+function EndAlertForm({ alert: inForce, onClose }: Props): ReactElement {
+	const { api, live } = useStores()
+	// It ends the alert that it was opened for, never one that replaces it under the finger.
+	const [alert] = useState(inForce)
+	const [outcome, setOutcome] = useState<EndOutcome>("resolved")
+	const missing = useLive(({ attendance }) => attendance.filter(({ status }) => status === "missing").length)
+	const waiting = useLive(({ helpRequests }) => openRequests(helpRequests).length)
+
+	const end = useAction(async () => {
+		await api.post(`/alerts/${alert.id}/end`, { outcome }).finally(() => void live.refresh(alert.schoolId))
+		onClose()
+	})
+
+	const name = alertNames[alert.type] + (alert.isDrill ? " drill" : "")
+	const unfinished = missing + waiting > 0
+	return (
+		<ConfirmSheet
+			title={`End ${name}?`}
+			message="Everyone at the school will be told that it has ended."
+			confirmLabel={unfinished ? `End ${name} anyway` : `End ${name}`}
+			cancelLabel="Keep it in force"
+			destructive={unfinished}
+			busy={end.busy}
+			error={end.error}
+			onConfirm={end.run}
+			onClose={onClose}
+		>
+			{missing > 0 && (
+				<Message kind="warning" title={`${missing} ${missing === 1 ? "student is" : "students are"} still missing.`} />
+			)}
+			{waiting > 0 && (
+				<Message
+					kind="warning"
+					title={`${waiting} help ${waiting === 1 ? "request is" : "requests are"} still open.`}
+				/>
+			)}
+			<ChoiceGroup label="How did it end?" options={outcomes} value={outcome} onChange={setOutcome} />
+		</ConfirmSheet>
+	)
+}

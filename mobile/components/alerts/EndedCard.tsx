@@ -1,0 +1,35 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import { announce } from "@musterbell/core/rules/announcement"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import { clockTime } from "../../helpers/time"
+import { useTimeZone } from "../../hooks/useTimeZone"
+import { Card } from "../ui/Card"
+import { Text } from "../ui/Text"
+
+const { fill, ink } = theme.tones.brand
+
+export function EndedCard({ alert }: { alert: Alert }): ReactElement {
+	const timeZone = useTimeZone()
+	const { headline, instruction, details } = announce(alert)
+	const facts = alert.endedAt ? [`Ended at ${clockTime(alert.endedAt, timeZone)}`, ...details] : details
+
+	return (
+		<Card style={styles.card}>
+			<View role="status" aria-live="polite" style={styles.words}>
+				<Text variant="title" color={ink} role="heading" aria-level={2}>
+					{headline}
+				</Text>
+				<Text bold color={ink}>
+					{instruction}
+				</Text>
+				<Text variant="small" color={ink}>
+					{facts.join(" · ")}
+				</Text>
+			</View>
+		</Card>
+	)
+}
+
+const styles = StyleSheet.create({ card: { backgroundColor: fill }, words: { gap: theme.spacing.xxs } })

@@ -1,0 +1,3 @@
+export function NextDrillCard(): null {
+	return null
+}

@@ -1,0 +1,3 @@
+export function NurseRequests(): null {
+	return null
+}

@@ -1,0 +1,12 @@
+import type { ReactElement } from "react"
+import { recentTime } from "../../helpers/time"
+import { useConnection } from "../../hooks/useConnection"
+import { useTimeZone } from "../../hooks/useTimeZone"
+import { Message } from "../ui/Message"
+
+export function OfflineStrip({ note = "What you see may be out of date." }: { note?: string }): ReactElement | null {
+	const { offlineSince } = useConnection()
+	const timeZone = useTimeZone()
+	if (!offlineSince) return null
+	return <Message strip kind="offline" title={`Offline since ${recentTime(offlineSince, timeZone)}.`} text={note} />
+}

@@ -1,0 +1,3 @@
+export function SilenceButton(): null {
+	return null
+}

@@ -1,0 +1,3 @@
+export function WakeLine(): null {
+	return null
+}

@@ -1,0 +1,3 @@
+export function PendingItems(): null {
+	return null
+}

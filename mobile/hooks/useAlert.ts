@@ -1,0 +1,6 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import { useLive } from "./useLive"
+
+export function useAlert(): Alert | null {
+	return useLive((live) => live.alert)
+}

@@ -1,0 +1,31 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { TouchWatch } from "../components/notices/TouchWatch"
+import { OpenSheetsProvider } from "../components/ui/OpenSheets"
+import { ListsProvider } from "../contexts/ListsProvider"
+import { SchoolContext } from "../contexts/SchoolContext"
+import { StoresContext } from "../contexts/StoresContext"
+import { theme } from "../helpers/theme"
+import type { Stores } from "../stores/signedIn"
+import { navigationRef } from "./navigationRef"
+import { RootStack } from "./RootStack"
+
+const navigationTheme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: theme.colors.canvas } }
+
+export function SignedInApp({ stores }: { stores: Stores }): ReactElement {
+	return (
+		<StoresContext value={stores}>
+			<SchoolContext value={stores.user.schoolId}>
+				<ListsProvider>
+					<OpenSheetsProvider>
+						<NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
+							<TouchWatch>
+								<RootStack />
+							</TouchWatch>
+						</NavigationContainer>
+					</OpenSheetsProvider>
+				</ListsProvider>
+			</SchoolContext>
+		</StoresContext>
+	)
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from "react"
+import { type StyleProp, StyleSheet, type ViewStyle } from "react-native"
+import { IconDisc } from "../components/ui/IconDisc"
+import { Text } from "../components/ui/Text"
+import { Touchable } from "../components/ui/Touchable"
+import { theme } from "../helpers/theme"
+import type { TabName } from "../types/navigation"
+import { tabIcons } from "./tabs"
+
+type Props = { name: TabName; active: boolean; urgent: boolean; onPress: () => void; style?: StyleProp<ViewStyle> }
+
+const { colors, tones } = theme
+const calmTones = { active: tones.brand, idle: { fill: colors.surface, ink: colors.muted } }
+const urgentTones = { active: tones.red, idle: tones.redSoft }
+
+export function TabButton({ name, active, urgent, onPress, style }: Props): ReactElement {
+	const state = active ? "active" : "idle"
+	const tone = (urgent ? urgentTones : calmTones)[state]
+
+	return (
+		<Touchable
+			role="tab"
+			aria-label={name}
+			aria-selected={active}
+			accessibilityHint={urgent ? "An alert is in force" : undefined}
+			accessibilityShowsLargeContentViewer
+			accessibilityLargeContentTitle={name}
+			onPress={onPress}
+			style={[styles.tab, style]}
+		>
+			<IconDisc icon={tabIcons[name][urgent ? "active" : state]} tone={tone} size={44} />
+			<Text
+				variant="caption"
+				bold={active}
+				color={active ? tone.fill : tone.ink}
+				numberOfLines={1}
+				maxFontSizeMultiplier={1.2}
+			>
+				{name}
+			</Text>
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({ tab: { alignItems: "center", paddingVertical: theme.spacing.xs } })

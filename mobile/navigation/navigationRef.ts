@@ -1,0 +1,13 @@
+import { createNavigationContainerRef, type NavigationAction, StackActions } from "@react-navigation/native"
+import type { StackParams, TabName } from "../types/navigation"
+
+export const navigationRef = createNavigationContainerRef<StackParams>()
+
+/** Closes every screen above the tabs, and shows this one. */
+export function openTab(screen: TabName): void {
+	if (navigationRef.isReady()) navigationRef.dispatch(StackActions.popTo("Tabs", { screen }))
+}
+
+export function opensAlertTab({ payload }: NavigationAction): boolean {
+	return (payload as { params?: StackParams["Tabs"] } | undefined)?.params?.screen === "Alert"
+}

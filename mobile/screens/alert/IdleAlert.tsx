@@ -1,0 +1,45 @@
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useStore } from "zustand"
+import { EndedCard } from "../../components/alerts/EndedCard"
+import { NoAlertCard } from "../../components/alerts/NoAlertCard"
+import { SendAlertDisc } from "../../components/alerts/SendAlertDisc"
+import { NextDrillCard } from "../../components/drills/NextDrillCard"
+import { NurseRequests } from "../../components/help/NurseRequests"
+import { LivePill } from "../../components/live/LivePill"
+import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { PendingItems } from "../../components/replies/PendingItems"
+import { CurrentRoomCard } from "../../components/rooms/CurrentRoomCard"
+import { Screen } from "../../components/ui/Screen"
+import { useSchoolId } from "../../contexts/SchoolContext"
+import { useStores } from "../../contexts/StoresContext"
+import { useLive } from "../../hooks/useLive"
+import { useNow } from "../../hooks/useNow"
+import { useSchool } from "../../hooks/useSchool"
+import { endIsNews } from "../../helpers/endIsNews"
+
+export function IdleAlert(): ReactElement {
+	const navigation = useNavigation()
+	const schoolId = useSchoolId()
+	const school = useSchool()
+	const confirmed = useStore(useStores().live, (live) => !!live.confirmed[schoolId])
+	const lastEnded = useLive((live) => live.lastEnded)
+	const now = useNow(60_000)
+
+	return (
+		<Screen
+			title="Alert"
+			subtitle={school?.name}
+			right={<LivePill />}
+			strips={<OfflineStrip note="Alerts cannot reach this device." />}
+		>
+			{lastEnded && endIsNews(lastEnded, now) && <EndedCard alert={lastEnded} />}
+			<NoAlertCard confirmed={confirmed} />
+			<PendingItems />
+			<NurseRequests />
+			<SendAlertDisc onPress={() => navigation.navigate("SendAlert", { schoolId })} />
+			<CurrentRoomCard />
+			<NextDrillCard />
+		</Screen>
+	)
+}

@@ -1,0 +1,37 @@
+import type { LiveState } from "@musterbell/core/live/liveState"
+import type { Directory } from "@musterbell/core/model/directory"
+import type { Me } from "@musterbell/core/model/user"
+import type { KeyValueStorage } from "../services/device"
+
+interface Cached {
+	user: Me
+	live: LiveState
+	directory: Directory
+	lastContact: string
+}
+
+const keys: Record<keyof Cached, string> = {
+	user: "musterbell.user",
+	live: "musterbell.live",
+	directory: "musterbell.directory",
+	lastContact: "musterbell.lastContact",
+}
+
+/** What the app starts from when it is offline. The server has it all, so storage that fails loses nothing. */
+interface Cache {
+	read<Name extends keyof Cached>(name: Name): Promise<Cached[Name] | null>
+	write<Name extends keyof Cached>(name: Name, value: Cached[Name]): void
+	wipe(): Promise<unknown>
+}
+
+export function cacheIn(storage: KeyValueStorage): Cache {
+	return {
+		read: (name) =>
+			storage
+				.getItem(keys[name])
+				.then((json) => JSON.parse(json ?? "null"))
+				.catch(() => null),
+		write: (name, value) => void storage.setItem(keys[name], JSON.stringify(value)).catch(() => {}),
+		wipe: () => Promise.allSettled(Object.values(keys).map((key) => storage.removeItem(key))),
+	}
+}

@@ -1,0 +1,5 @@
+import type { BaseStores } from "./base"
+
+export function startCounting(_base: BaseStores): object {
+	return {}
+}

@@ -1,0 +1,36 @@
+import { createStore, type StoreApi } from "zustand/vanilla"
+import type { Device } from "../services/device"
+import { type BaseStores, startBaseStores, type StoreParts } from "./base"
+import { startCounting } from "./counting"
+import { startDrillReminders } from "./drillReminders"
+import { startWarnings } from "./warnings"
+
+export type Stores = BaseStores & ReturnType<typeof startWarnings> & ReturnType<typeof startCounting>
+
+interface SignedInState {
+	/** Changes with the session, the role or the school, and everything then starts afresh. */
+	key: string | null
+	stores: Stores | null
+}
+
+function startStores(parts: StoreParts, device: Device): Stores {
+	const base = startBaseStores(parts)
+	const warned = { ...base, ...startWarnings(base, device) }
+	startDrillReminders(warned, device)
+	base.onStop(device.onForeground(base.connection.wake))
+	return { ...warned, ...startCounting(warned) }
+}
+
+/** Starts the stores at each sign-in, and stops them at its sign-out. */
+export function followSession(parts: StoreParts, device: Device): StoreApi<SignedInState> {
+	const signedIn = createStore<SignedInState>(() => ({ key: null, stores: null }))
+
+	parts.session.subscribe(({ user }) => {
+		const key = user && [user.id, user.role, user.schoolId].join()
+		if (key === signedIn.getState().key) return
+		signedIn.getState().stores?.stop()
+		signedIn.setState({ key, stores: user && startStores(parts, device) })
+	})
+
+	return signedIn
+}
