@@ -11,6 +11,10 @@ interface Payloads {
 	"alert:updated": { seq: number; alert: Alert }
 	/** Sent at End alone. An alert that replaces another is just `alert:started`. */
 	"alert:ended": { seq: number; alert: Alert }
+	/** Greets a device that connects during an alert, so that it sounds without waiting for its refetch. */
+	"alert:current": { seq: number; alert: Alert }
+	/** The server may have missed events of this school: fetch its live state again. */
+	"live:stale": object
 	"reply:updated": { reply: Reply }
 	/** A new request, or an open one that has moved to another room. */
 	"help:opened": { request: HelpRequest }

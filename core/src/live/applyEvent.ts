@@ -15,6 +15,7 @@ export function applyEvent(state: LiveState, event: LiveEvent): LiveState {
 			return event.seq > state.seq
 				? { ...withAlert(state, event.seq, event.alert), directoryVersion: event.directoryVersion }
 				: state
+		case "alert:current":
 		case "alert:updated":
 		case "alert:ended":
 			return event.seq > state.seq ? withAlert(state, event.seq, event.alert) : state
@@ -31,6 +32,7 @@ export function applyEvent(state: LiveState, event: LiveEvent): LiveState {
 			return { ...state, deliveries: mergeDeliveries(state.deliveries, current) }
 		}
 		case "drill:changed":
+		case "live:stale":
 			return state
 	}
 }

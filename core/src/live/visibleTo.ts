@@ -49,6 +49,8 @@ export function eventVisibleTo(viewer: Viewer, event: LiveEvent): LiveEvent | nu
 		case "alert:started":
 		case "alert:updated":
 		case "alert:ended":
+		case "alert:current":
+		case "live:stale":
 		case "drill:changed":
 			return event
 		case "reply:updated":

@@ -28,6 +28,7 @@ export interface AlertJoin {
 export interface Alert extends AlertDetails {
 	id: string
 	schoolId: string
+	schoolName: string
 	/** The chain of alerts that this one belongs to. Attendance and help requests carry over within it. */
 	incidentId: string
 	type: AlertType

@@ -23,6 +23,8 @@ export interface Me extends User {
 	hasPassword: boolean
 	pushToken: string | null
 	notificationsAllowed: boolean | null
+	/** Only through a relay can the server wake a closed app. */
+	hasPushRelay: boolean
 }
 
 export const roleNames: Record<Role, string> = {

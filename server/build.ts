@@ -1,0 +1,12 @@
+import { build } from "esbuild"
+import manifest from "./package.json" with { type: "json" }
+
+await build({
+	entryPoints: { main: "src/main.ts" },
+	outdir: "dist",
+	bundle: true,
+	platform: "node",
+	format: "esm",
+	// core is source, so it goes into the bundle.
+	external: Object.keys(manifest.dependencies).filter((name) => name !== "@musterbell/core"),
+})

@@ -1,0 +1,87 @@
+import { once } from "node:events"
+import { createServer as createHttpServer, type Server as HttpServer } from "node:http"
+import type { AddressInfo } from "node:net"
+import type { RequestHandler } from "express"
+import type { Database } from "./db/database"
+import type { Deps } from "./deps"
+import { collectReceipts } from "./features/deliveries/receipts"
+import { createApi } from "./http/createApi"
+import { drain } from "./http/drain"
+import type { Log } from "./log"
+import type { Clock } from "./ports/clock"
+import type { Mailer } from "./ports/mailer"
+import type { PushSender } from "./ports/pushSender"
+import { acceptDevices } from "./realtime/acceptDevices"
+import { dropRevoked } from "./realtime/dropRevoked"
+import { createLive } from "./realtime/live"
+import { createSocketServer, type SocketServer } from "./realtime/socketServer"
+import { watchForGaps } from "./realtime/watchForGaps"
+import { repeat } from "./repeat"
+
+export interface ServerParts {
+	/** Already migrated. Whoever opened it closes it. */
+	database: Database
+	mailer: Mailer
+	pushSender: PushSender | null
+	clock: Clock
+	log: Log
+	/** Answers whatever is not a call of the API. */
+	serveConsole?: RequestHandler
+	settings: {
+		host: string
+		port: number
+		/** Left out, it is the address that the server listens on. */
+		publicUrl?: string
+		trustProxy?: number
+		hasPushRelay?: boolean
+	}
+}
+
+export interface RunningServer {
+	url: string
+	http: HttpServer
+	io: SocketServer
+	/** Lets the calls under way finish, while devices reconnect to another process. */
+	close(): Promise<void>
+}
+
+/** Longer than a proxy's usual minute, so that the proxy never reuses a connection that is just closing. */
+const keepAliveTimeout = 75_000
+
+export async function createServer(parts: ServerParts): Promise<RunningServer> {
+	const { database, mailer, clock, log, serveConsole, settings } = parts
+	const { db, alertDb, bulkDb, eventPool } = database
+
+	const http = createHttpServer({ keepAliveTimeout }).listen({
+		host: settings.host,
+		port: settings.port,
+		backlog: 4096,
+	})
+	await once(http, "listening")
+	const url = `http://${settings.host}:${(http.address() as AddressInfo).port}`
+
+	const io = createSocketServer(eventPool, log)
+	const live = createLive(io, { db, clock, log })
+	const receipts = collectReceipts({ db, live, clock, log })
+	const { publicUrl = url, trustProxy = 0, hasPushRelay = false } = settings
+	const deps: Deps = { db, alertDb, bulkDb, live, receipts, mailer, clock, log, publicUrl, hasPushRelay }
+
+	acceptDevices(io, deps)
+	io.attach(http.on("request", createApi(deps, trustProxy, serveConsole)))
+
+	const background = [
+		repeat(1000, watchForGaps(io, eventPool, deps), log),
+		// Sessions expire, substitutes' accounts end and subscriptions lapse with no call to say so.
+		repeat(15_000, () => dropRevoked(io, deps), log),
+	]
+
+	async function close(): Promise<void> {
+		const drained = drain(http)
+		io.engine.close()
+		await Promise.all([drained, ...background.map((task) => task.stop())])
+		await receipts.close()
+		await io.sockets.adapter.close()
+	}
+
+	return { url, http, io, close }
+}

@@ -1,0 +1,21 @@
+import { endOutcomes } from "@musterbell/core/model/alert"
+import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core"
+import { instant } from "../columns"
+import { schools } from "./schools"
+
+/** The chain of alerts from the first start to End, or to the real alert that breaks a drill. */
+export const incidents = pgTable(
+	"incidents",
+	{
+		id: uuid().primaryKey().defaultRandom(),
+		schoolId: uuid()
+			.notNull()
+			.references(() => schools.id),
+		isDrill: boolean().notNull(),
+		startedAt: instant().notNull(),
+		endedAt: instant(),
+		/** Stays null for a drill that a real alert broke. */
+		outcome: text({ enum: endOutcomes }),
+	},
+	(table) => [index("incidents_school").on(table.schoolId, table.startedAt)],
+)

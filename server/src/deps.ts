@@ -1,0 +1,20 @@
+import type { Pooled } from "./db/database"
+import type { Receipts } from "./features/deliveries/receipts"
+import type { Log } from "./log"
+import type { Clock } from "./ports/clock"
+import type { Mailer } from "./ports/mailer"
+import type { Live } from "./realtime/live"
+
+/** What every action is handed. */
+export interface Deps {
+	db: Pooled
+	alertDb: Pooled
+	bulkDb: Pooled
+	live: Live
+	receipts: Receipts
+	mailer: Mailer
+	clock: Clock
+	log: Log
+	publicUrl: string
+	hasPushRelay: boolean
+}

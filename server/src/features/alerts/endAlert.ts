@@ -1,0 +1,35 @@
+import type { LiveEvent } from "@musterbell/core/contract/events"
+import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
+import { transaction } from "../../db/transaction"
+import type { Deps } from "../../deps"
+import { Refusal } from "../../http/refusal"
+import type { Actor } from "../auth/authenticate"
+import { authorise } from "../auth/authorise"
+import { appendToLog } from "../incidents/appendToLog"
+import { endIncident, lockSchool, raiseSeq, readAlert } from "./queries"
+
+export async function endAlert(
+	{ db, live, clock }: Deps,
+	actor: Actor,
+	id: string,
+	outcome: EndOutcome,
+): Promise<Alert> {
+	const { schoolId } = await readAlert(db, id)
+	authorise(actor, "endAlert", schoolId)
+
+	const { alert, events } = await transaction(db, async (tx): Promise<{ alert: Alert; events: LiveEvent[] }> => {
+		await lockSchool(tx, schoolId)
+		const current = await readAlert(tx, id)
+		// Two administrators may end it at once.
+		if (current.outcome) return { alert: current, events: [] }
+		if (current.status === "ended")
+			throw new Refusal(409, "alertReplaced", "Another alert has replaced this one, so nothing was ended.")
+
+		const at = clock.now().toISOString()
+		const alert = await endIncident(tx, current, outcome, at)
+		await appendToLog(tx, { alert, actor, at, event: { kind: "alertEnded", outcome } })
+		return { alert, events: [{ name: "alert:ended", schoolId, alert, seq: await raiseSeq(tx, alert) }] }
+	})
+	events.forEach(live.publish)
+	return alert
+}

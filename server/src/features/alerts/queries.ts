@@ -1,0 +1,62 @@
+import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
+import { eq, sql } from "drizzle-orm"
+import type { Db } from "../../db/database"
+import { pick } from "../../db/pick"
+import { placeholders, prepared } from "../../db/prepared"
+import { alerts } from "../../db/schema/alerts"
+import { incidents } from "../../db/schema/incidents"
+import { schools } from "../../db/schema/schools"
+import { found } from "../../http/refusal"
+
+export interface LockedSchool {
+	id: string
+	name: string
+	seq: number
+	latestAlertId: string | null
+	directoryVersion: number
+}
+
+const { schoolId, alertId } = placeholders("schoolId", "alertId")
+
+const alertById = prepared((db) => db.select().from(alerts).where(eq(alerts.id, alertId)))
+
+export async function readAlert(db: Db, id: string): Promise<Alert> {
+	return found(await alertById(db).execute({ alertId: id }))
+}
+
+// Not FOR UPDATE, which would also wait for every insert that refers to the school.
+const schoolLock = prepared((db) =>
+	db
+		.select(pick(schools, "id", "name", "seq", "latestAlertId", "directoryVersion"))
+		.from(schools)
+		.where(eq(schools.id, schoolId))
+		.for("no key update"),
+)
+
+/** Whatever starts, changes or ends an alert holds this first, so such things happen one at a time in a school. */
+export async function lockSchool(tx: Db, id: string): Promise<LockedSchool> {
+	return found(await schoolLock(tx).execute({ schoolId: id }))
+}
+
+const nextSeq = prepared((db) =>
+	db
+		.update(schools)
+		.set({ seq: sql`${schools.seq} + 1`, latestAlertId: sql`${alertId}` })
+		.where(eq(schools.id, schoolId))
+		.returning({ seq: schools.seq }),
+)
+
+/** Records that the school's alert has started, changed or ended, and returns the new `seq`. */
+export async function raiseSeq(tx: Db, alert: Alert): Promise<number> {
+	return found(await nextSeq(tx).execute({ schoolId: alert.schoolId, alertId: alert.id })).seq
+}
+
+export async function updateAlert(tx: Db, alert: Alert, changes: Partial<Alert>): Promise<Alert> {
+	return found(await tx.update(alerts).set(changes).where(eq(alerts.id, alert.id)).returning())
+}
+
+/** With no outcome, it is a drill that a real alert broke. */
+export async function endIncident(tx: Db, inForce: Alert, outcome: EndOutcome | null, at: string): Promise<Alert> {
+	await tx.update(incidents).set({ endedAt: at, outcome }).where(eq(incidents.id, inForce.incidentId))
+	return updateAlert(tx, inForce, { status: "ended", endedAt: at, outcome })
+}

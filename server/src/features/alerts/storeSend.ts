@@ -1,0 +1,125 @@
+import { randomUUID } from "node:crypto"
+import type { SendAlertBody, SendAnswer } from "@musterbell/core/contract/alerts"
+import type { LiveEvent } from "@musterbell/core/contract/events"
+import type { Alert } from "@musterbell/core/model/alert"
+import { helpAskedBy } from "@musterbell/core/rules/alertDetails"
+import type { AcceptedSend } from "@musterbell/core/rules/decideSend"
+import { getTableColumns } from "drizzle-orm"
+import type { Db } from "../../db/database"
+import { placeholders, prepared } from "../../db/prepared"
+import { alerts } from "../../db/schema/alerts"
+import { incidents } from "../../db/schema/incidents"
+import type { Actor } from "../auth/authenticate"
+import { linkDrill } from "../drills/linkDrill"
+import { openHelpRequest } from "../help/openHelpRequest"
+import { appendToLog } from "../incidents/appendToLog"
+import { endIncident, type LockedSchool, raiseSeq, updateAlert } from "./queries"
+
+interface DecidedSend {
+	send: SendAlertBody
+	decision: AcceptedSend
+	sender: Actor
+	school: LockedSchool
+	inForce: Alert | null
+	at: string
+}
+
+interface Change {
+	alert: Alert
+	seq: number
+	events: LiveEvent[]
+}
+
+/** Writes what `decideSend` decided, and returns what to publish once it is committed. */
+export async function storeSend(tx: Db, decided: DecidedSend): Promise<{ answer: SendAnswer; events: LiveEvent[] }> {
+	const { send, decision, sender, at } = decided
+	const { outcome, isDrill, details } = decision
+	const { alert, seq, events } = await changeAlert(tx, decided)
+
+	await appendToLog(tx, {
+		id: send.id,
+		alert,
+		actor: sender,
+		at,
+		event: { kind: "alertSent", outcome, type: send.type, details },
+	})
+	for (const kind of helpAskedBy({ type: send.type, isDrill, ...details })) {
+		const source = send.type === "codeBlue" ? "codeBlue" : "codeYellow"
+		const request = await openHelpRequest(tx, { alert, actor: sender, kind, source, late: false, at })
+		events.push({ name: "help:opened", schoolId: alert.schoolId, request })
+	}
+	return { answer: { outcome, alert, seq }, events }
+}
+
+async function changeAlert(tx: Db, decided: DecidedSend): Promise<Change> {
+	const { decision, school, inForce, at } = decided
+	if (!inForce || decision.outcome === "brokeDrill") {
+		if (inForce) await endIncident(tx, inForce, null, at)
+		return startAlert(tx, decided, await startIncident(tx, decided))
+	}
+	if (decision.outcome === "superseded") {
+		await updateAlert(tx, inForce, { status: "ended", endedAt: at })
+		return startAlert(tx, decided, inForce.incidentId)
+	}
+	const unchanged = { alert: inForce, seq: school.seq, events: [] }
+	return decision.outcome === "joined" && !isPinned(inForce, decided.sender)
+		? addPin(tx, inForce, decided.sender)
+		: unchanged
+}
+
+const insertIncident = prepared((db) =>
+	db.insert(incidents).values(placeholders("id", "schoolId", "isDrill", "startedAt")),
+)
+
+async function startIncident(tx: Db, { school, decision, at }: DecidedSend): Promise<string> {
+	const id = randomUUID()
+	await insertIncident(tx).execute({ id, schoolId: school.id, isDrill: decision.isDrill, startedAt: at })
+	return id
+}
+
+const alertColumns = Object.keys(getTableColumns(alerts)) as (keyof Alert)[]
+const insertAlert = prepared((db) => db.insert(alerts).values(placeholders(...alertColumns)))
+
+async function startAlert(
+	tx: Db,
+	{ send, decision, sender, school, at }: DecidedSend,
+	incidentId: string,
+): Promise<Change> {
+	const alert: Alert = {
+		id: send.id,
+		schoolId: school.id,
+		schoolName: school.name,
+		incidentId,
+		type: send.type,
+		isDrill: decision.isDrill,
+		brokeDrill: decision.outcome === "brokeDrill",
+		drillId: send.drillId ? await linkDrill(tx, school.id, send.drillId, send.id) : null,
+		originRoomId: sender.roomId,
+		originRoomName: sender.roomName,
+		senderId: sender.id,
+		senderName: sender.name,
+		joins: [],
+		status: "active",
+		startedAt: at,
+		endedAt: null,
+		outcome: null,
+		...decision.details,
+	}
+	await insertAlert(tx).execute({ ...alert })
+	const seq = await raiseSeq(tx, alert)
+	const { directoryVersion } = school
+	return { alert, seq, events: [{ name: "alert:started", schoolId: school.id, seq, alert, directoryVersion }] }
+}
+
+function isPinned(alert: Alert, sender: Actor): boolean {
+	const pins = [{ roomId: alert.originRoomId, userId: alert.senderId }, ...alert.joins]
+	return pins.some((pin) => (pin.roomId ?? pin.userId) === (sender.roomId ?? sender.id))
+}
+
+async function addPin(tx: Db, inForce: Alert, { id, name, roomId, roomName }: Actor): Promise<Change> {
+	const alert = await updateAlert(tx, inForce, {
+		joins: [...inForce.joins, { userId: id, userName: name, roomId, roomName }],
+	})
+	const seq = await raiseSeq(tx, alert)
+	return { alert, seq, events: [{ name: "alert:updated", schoolId: alert.schoolId, seq, alert }] }
+}

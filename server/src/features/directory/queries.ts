@@ -1,0 +1,63 @@
+import type { Floor } from "@musterbell/core/model/floor"
+import type { Room } from "@musterbell/core/model/room"
+import type { School } from "@musterbell/core/model/school"
+import type { SchoolClass } from "@musterbell/core/model/schoolClass"
+import type { Student } from "@musterbell/core/model/student"
+import { and, eq, isNull, sql, type SQL } from "drizzle-orm"
+import type { PgColumn } from "drizzle-orm/pg-core"
+import type { Db } from "../../db/database"
+import { floors, rooms } from "../../db/schema/places"
+import { classes, students } from "../../db/schema/roster"
+import { schools } from "../../db/schema/schools"
+import { found } from "../../http/refusal"
+import type { Place } from "../auth/authenticate"
+import { classFields, floorFields, roomFields, schoolFields, studentFields } from "./fields"
+
+/** The rows that a school has now: its own, less the archived. */
+export function keptBy(table: { schoolId: PgColumn; archivedAt: PgColumn }, schoolId: string): SQL | undefined {
+	return and(eq(table.schoolId, schoolId), isNull(table.archivedAt))
+}
+
+/** Room 2 comes before Room 10, whatever the database's collation. */
+const collator = new Intl.Collator("en", { numeric: true })
+
+export function byName<Row extends { name: string }>(rows: Row[]): Row[] {
+	return rows.sort((a, b) => collator.compare(a.name, b.name))
+}
+
+export async function readSchool(db: Db, schoolId: string): Promise<School> {
+	return found(await db.select(schoolFields).from(schools).where(eq(schools.id, schoolId)))
+}
+
+export function listFloors(db: Db, schoolId: string): Promise<Floor[]> {
+	return db.select(floorFields).from(floors).where(keptBy(floors, schoolId)).orderBy(floors.position)
+}
+
+export async function listRooms(db: Db, schoolId: string): Promise<Room[]> {
+	return byName(await db.select(roomFields).from(rooms).where(keptBy(rooms, schoolId)))
+}
+
+export async function listClasses(db: Db, schoolId: string): Promise<SchoolClass[]> {
+	return byName(await db.select(classFields).from(classes).where(keptBy(classes, schoolId)))
+}
+
+export async function listStudents(db: Db, schoolId: string): Promise<Student[]> {
+	return byName(await db.select(studentFields).from(students).where(keptBy(students, schoolId)))
+}
+
+/** Finds an archived room too: a device may have chosen it from its own copy, and the name still says where. */
+export async function findPlace(db: Db, schoolId: string, roomId: string): Promise<Place | undefined> {
+	const [place] = await db
+		.select({ roomId: rooms.id, roomName: rooms.name })
+		.from(rooms)
+		.where(and(eq(rooms.id, roomId), eq(rooms.schoolId, schoolId)))
+	return place
+}
+
+/** Tells devices that their copy is out of date. It locks the school against alerts, so make it a transaction's last step. */
+export async function raiseDirectoryVersion(tx: Db, schoolId: string): Promise<void> {
+	await tx
+		.update(schools)
+		.set({ directoryVersion: sql`${schools.directoryVersion} + 1` })
+		.where(eq(schools.id, schoolId))
+}
