@@ -15,7 +15,6 @@ export function appConfig(assets: string): ExpoConfig {
 		description: "Everyone warned. Everyone counted.",
 		version: "1.0.0",
 		scheme: "musterbell",
-		userInterfaceStyle: "light",
 		icon: `${assets}/images/icon.png`,
 		ios: {
 			bundleIdentifier: appId,

@@ -1,5 +1,7 @@
+import { SettingsScreen } from "../screens/SettingsScreen"
 import type { ScreenList } from "../types/navigation"
 
-export type SettingsParams = Record<never, undefined>
+/** An administrator has no Settings tab, and opens it from More. */
+export type SettingsParams = { MySettings: undefined }
 
-export const settingsScreens: ScreenList<SettingsParams> = {}
+export const settingsScreens: ScreenList<SettingsParams> = { MySettings: SettingsScreen }

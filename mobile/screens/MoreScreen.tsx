@@ -1,6 +1,39 @@
+import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { useStore } from "zustand"
+import { AlertStrip } from "../components/live/AlertStrip"
+import { LivePill } from "../components/live/LivePill"
+import { OfflineStrip } from "../components/live/OfflineStrip"
+import { Card } from "../components/ui/Card"
+import { ListRow } from "../components/ui/ListRow"
 import { Screen } from "../components/ui/Screen"
+import { useStores } from "../contexts/StoresContext"
+import { theme } from "../helpers/theme"
+import { useSchool } from "../hooks/useSchool"
 
 export function MoreScreen(): ReactElement {
-	return <Screen title="More" />
+	const { navigate } = useNavigation()
+	const school = useSchool()
+	const denied = useStore(useStores().push, (state) => state.permission === "denied")
+
+	const strips = (
+		<>
+			<AlertStrip />
+			<OfflineStrip />
+		</>
+	)
+	return (
+		<Screen title="More" subtitle={school?.name} right={<LivePill />} strips={strips}>
+			<Card title="You" rows>
+				<ListRow
+					divider
+					icon={denied ? "notifications-off" : "settings"}
+					tone={denied ? theme.tones.redSoft : undefined}
+					title="Settings"
+					subtitle={denied ? "Notifications are off" : "Your room, alarm and password"}
+					onPress={() => navigate("MySettings")}
+				/>
+			</Card>
+		</Screen>
+	)
 }

@@ -1,4 +1,5 @@
 import type { Tone } from "@musterbell/core/model/notice"
+import type { StoreApi } from "zustand/vanilla"
 import type { PushGateway } from "./pushGateway"
 
 export type Unsubscribe = () => void
@@ -40,8 +41,10 @@ export interface Sounds {
 	release(): Promise<void>
 	/** False while the system would swallow a sound because the app is not in front. */
 	canPlayNow(): boolean
-	/** Says now, and on each change, whether sound is held back until the person taps. */
-	watchBlocked(listener: (blocked: boolean) => void): Unsubscribe
+	/** True while a browser holds sound back until the person taps. */
+	blocked: StoreApi<boolean>
+	/** Works only during a tap. */
+	unblock(): void
 }
 
 export interface Speech {

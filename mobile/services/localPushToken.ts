@@ -1,6 +1,6 @@
 import { localTokenPrefix } from "@musterbell/core/model/notice"
-import { getRandomValues } from "expo-crypto"
+import { newId } from "../lib/newId"
 
 export function localPushToken(): string {
-	return localTokenPrefix + getRandomValues(new Uint32Array(4)).join("-")
+	return localTokenPrefix + newId()
 }

@@ -7,7 +7,7 @@ import { Platform } from "react-native"
 jest.mock("expo", () => ({ ...jest.requireActual<object>("expo"), isRunningInExpoGo: () => false }))
 jest.mock("expo-notifications")
 jest.mock("expo-crypto", () => ({
-	getRandomValues: (array: Uint32Array<ArrayBuffer>) => crypto.getRandomValues(array),
+	getRandomValues: (array: Uint8Array<ArrayBuffer>) => crypto.getRandomValues(array),
 }))
 const library = jest.mocked(Notifications)
 

@@ -10,12 +10,20 @@ function toneFor(alert: Alert, role: Role): Tone | null {
 	return alert.type === "lockdown" ? "lockdown" : "alarm"
 }
 
+function kindOf(alert: Alert): Notice["kind"] {
+	return alert.status === "active" ? "alert" : "alertEnded"
+}
+
+export function alertKey(alert: Alert): string {
+	return `${kindOf(alert)}:${alert.id}`
+}
+
 /** The start of an alert in force, or the end of one that is over. */
 export function alertNotice(alert: Alert, role: Role, schoolName: string): Notice {
 	const { headline, text } = announce(alert, role === "districtAdmin" ? schoolName : undefined)
-	const kind = alert.status === "active" ? "alert" : "alertEnded"
+	const kind = kindOf(alert)
 	const tone = kind === "alert" ? toneFor(alert, role) : null
-	return { key: `${kind}:${alert.id}`, kind, schoolId: alert.schoolId, title: headline, body: text, tone }
+	return { key: alertKey(alert), kind, schoolId: alert.schoolId, title: headline, body: text, tone }
 }
 
 export const rolesToldOf: Record<HelpKind | "missing", readonly Role[]> = {

@@ -1,6 +1,6 @@
 import type { Tone } from "@musterbell/core/model/notice"
 import { Asset } from "expo-asset"
-import { createStore } from "zustand"
+import { createStore } from "zustand/vanilla"
 import type { Sounds } from "../device"
 import { SOUND_TIMEOUT_MS, soundFiles } from "../soundFiles"
 import { untilDone } from "../untilDone"
@@ -10,15 +10,15 @@ export function browserSounds(): Sounds {
 	const elements = { alarm: preload("alarm"), lockdown: preload("lockdown"), chime: preload("chime") }
 	const blocked = createStore<boolean>(() => !navigator.userActivation?.hasBeenActive)
 
-	function handleGesture(): void {
+	function unblock(): void {
 		if (!blocked.getState() || navigator.userActivation?.hasBeenActive === false) return
 		// Safari allows each element separately, once it has been loaded during a tap.
 		for (const element of Object.values(elements)) if (element.paused) element.load()
 		blocked.setState(false)
 	}
-	// On release, so that the screen does not move under a finger that is still down.
-	window.addEventListener("click", handleGesture, true)
-	window.addEventListener("keyup", handleGesture, true)
+	// Any tap or key will do. On release, so that the screen does not move under a finger that is still down.
+	window.addEventListener("click", unblock, true)
+	window.addEventListener("keyup", unblock, true)
 
 	return {
 		async play(tone, stop) {
@@ -46,10 +46,8 @@ export function browserSounds(): Sounds {
 
 		canPlayNow: () => true,
 
-		watchBlocked(listener) {
-			listener(blocked.getState())
-			return blocked.subscribe(listener)
-		},
+		blocked,
+		unblock,
 	}
 }
 

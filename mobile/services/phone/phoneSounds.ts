@@ -6,6 +6,7 @@ import {
 	setIsAudioActiveAsync,
 } from "expo-audio"
 import { AppState, Platform } from "react-native"
+import { createStore } from "zustand/vanilla"
 import type { Sounds } from "../device"
 import { SOUND_TIMEOUT_MS, soundFiles } from "../soundFiles"
 import { untilDone } from "../untilDone"
@@ -47,9 +48,7 @@ export function phoneSounds(): Sounds {
 
 		canPlayNow: () => Platform.OS === "android" || AppState.currentState !== "background",
 
-		watchBlocked(listener) {
-			listener(false)
-			return () => {}
-		},
+		blocked: createStore<boolean>(() => false),
+		unblock: () => {},
 	}
 }

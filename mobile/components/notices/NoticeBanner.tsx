@@ -1,0 +1,61 @@
+import { type ReactElement, useEffect } from "react"
+import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import { useStores } from "../../contexts/StoresContext"
+import type { Banner } from "../../helpers/banners"
+import { theme } from "../../helpers/theme"
+import { DialButton } from "../live/DialButton"
+import { IconButton } from "../ui/IconButton"
+import { IconDisc } from "../ui/IconDisc"
+import { Text } from "../ui/Text"
+import { Touchable } from "../ui/Touchable"
+
+type Props = { banner: Banner; more: number }
+
+export function NoticeBanner({ banner, more }: Props): ReactElement {
+	const { title, body, look } = banner
+	const { notices } = useStores()
+
+	// A browser reads out the alert role by itself. A phone has to be asked.
+	useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body])
+
+	return (
+		<View role="alert" style={[styles.banner, { backgroundColor: look.fill }]}>
+			<View style={styles.row}>
+				<Touchable onPress={() => notices.open(banner)} style={styles.main}>
+					<IconDisc icon={look.icon} tone={{ fill: look.ink, ink: look.fill }} size={36} />
+					<View style={styles.words}>
+						<Text bold color={look.ink}>
+							{title}
+						</Text>
+						<Text variant="small" color={look.ink}>
+							{body}
+							{more > 0 && <Text variant="small" bold color={look.ink}>{` +${more}\u00a0more`}</Text>}
+						</Text>
+					</View>
+				</Touchable>
+				<IconButton icon="close" label="Dismiss" color={look.ink} onPress={() => notices.dismiss(banner.key)} />
+			</View>
+			{banner.kind === "emergencyCall" && (
+				<View style={styles.dial}>
+					<DialButton to="emergency" />
+				</View>
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	banner: { flex: 1, justifyContent: "center", borderRadius: theme.radius.md },
+	row: { flexDirection: "row", alignItems: "center" },
+	main: {
+		flex: 1,
+		minHeight: 60,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.sm,
+		paddingLeft: theme.spacing.sm,
+		paddingVertical: theme.spacing.xs,
+	},
+	words: { flex: 1 },
+	dial: { paddingHorizontal: theme.spacing.xs, paddingBottom: theme.spacing.xs },
+})

@@ -1,0 +1,65 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import type { Notice } from "@musterbell/core/model/notice"
+import { alertKey, alertNotice } from "@musterbell/core/rules/notices"
+import { within } from "../helpers/within"
+import type { Device } from "../services/device"
+import { rememberedKeys } from "../services/rememberedKeys"
+import type { AlarmStore } from "./alarm"
+import type { BaseStores } from "./base"
+
+// Past this, sounding twice is better than sounding late.
+const MEMORY_TIMEOUT_MS = 500
+
+export interface AlarmTrigger {
+	/** True if this device had not heard of the alert before. */
+	soundOnce(notice: Notice): boolean
+	markSounded(key: string): void
+}
+
+/** Sounds each alert once on this device, however often and by whatever road it arrives, and stops it at its end. */
+export function startAlarmTrigger(
+	base: BaseStores,
+	device: Pick<Device, "sounds" | "push">,
+	alarm: AlarmStore,
+): AlarmTrigger {
+	const { live, user } = base
+	const sounded = rememberedKeys(base.storage, "musterbell.sounded")
+
+	/** An alert that only the cache knows of may have ended long ago. */
+	function unsounded(): Alert[] {
+		const { schools, confirmed } = live.getState()
+		return Object.values(schools).flatMap(({ alert }) =>
+			alert && confirmed[alert.schoolId] && !sounded.has(alertKey(alert)) ? alert : [],
+		)
+	}
+
+	function soundOnce(notice: Notice): boolean {
+		if (sounded.has(notice.key)) return false
+		sounded.add(notice.key)
+		alarm.sound(notice)
+		return true
+	}
+
+	async function soundNewAlerts(): Promise<void> {
+		if (unsounded().length === 0 || !device.sounds.canPlayNow()) return
+		const bySystem = device.push.soundedKeys().then((keys) => sounded.add(...keys))
+		await within<unknown>(MEMORY_TIMEOUT_MS, Promise.allSettled([sounded.loaded, bySystem]), null)
+
+		for (const alert of unsounded()) {
+			if (user.role === "districtAdmin" && alert.senderId === user.id) sounded.add(alertKey(alert))
+			else soundOnce(alertNotice(alert, user.role, alert.schoolName))
+		}
+	}
+
+	base.onStop(
+		live.subscribe((now, before) => {
+			for (const { alert } of Object.values(before.schools)) {
+				if (!alert || now.schools[alert.schoolId]?.alert?.id === alert.id) continue
+				sounded.add(alertKey(alert))
+				alarm.withdraw(alertKey(alert))
+			}
+			void soundNewAlerts()
+		}),
+	)
+	return { soundOnce, markSounded: sounded.add }
+}

@@ -1,0 +1,99 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import type { Notice } from "@musterbell/core/model/notice"
+import { phonesMustStayQuiet } from "@musterbell/core/rules/notices"
+import { createStore, type StoreApi } from "zustand/vanilla"
+import { type Banner, standingBanners, toBanner, troubleBanner } from "../helpers/banners"
+import type { Device } from "../services/device"
+import { rememberedKeys } from "../services/rememberedKeys"
+import type { AlarmStore } from "./alarm"
+import type { BaseStores } from "./base"
+
+type Tapped = Pick<Banner, "key" | "kind" | "schoolId">
+
+interface NoticesState {
+	/** Most urgent first. */
+	banners: Banner[]
+	/** A notice that was tapped, until its screen has been opened. */
+	toOpen: Tapped | null
+}
+
+export interface NoticesStore extends StoreApi<NoticesState> {
+	/** Raises a notice that the live state does not hold. */
+	show(notice: Notice): void
+	/** Says, without a sound, that something went wrong. */
+	tell(words: Pick<Notice, "title" | "body">): void
+	hasShown(key: string): boolean
+	dismiss(key: string): void
+	open(notice: Tapped): void
+	opened(): void
+}
+
+const isListedTogether = ({ kind }: Tapped): boolean => kind === "help" || kind === "missing"
+const wordsOf = (banners: Banner[]): string => banners.map(({ key, title, body }) => key + title + body).join()
+
+export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld">, alarm: AlarmStore): NoticesStore {
+	const { live, connection, user } = base
+	const store = createStore<NoticesState>(() => ({ banners: [], toOpen: null }))
+	const dismissed = rememberedKeys(base.storage, `musterbell.dismissed.${user.id}`)
+	const shown = new Set<string>()
+	let raised: Banner[] = []
+
+	function alertInForce(): Alert | null {
+		return (user.schoolId && live.getState().schools[user.schoolId]?.alert) || null
+	}
+
+	async function redraw(): Promise<void> {
+		await dismissed.loaded
+		const alert = alertInForce()
+		if (alert && !alert.isDrill) raised = raised.filter(({ kind }) => kind !== "drillReminder")
+
+		const all = [...standingBanners(Object.values(live.getState().schools), user), ...raised]
+		const distinct = new Map(all.map((banner) => [banner.key, banner]))
+		const banners = [...distinct.values()].filter(({ key }) => !dismissed.has(key))
+		if (wordsOf(banners) === wordsOf(store.getState().banners)) return
+		store.setState({ banners })
+
+		const mustStayQuiet = device.isHandheld() && phonesMustStayQuiet(alert)
+		if (!mustStayQuiet && banners.some(({ key, tone }) => tone === "chime" && !shown.has(key))) alarm.chime()
+		for (const { key } of banners) shown.add(key)
+	}
+
+	function keepRaised(wanted: (banner: Banner) => boolean): void {
+		raised = raised.filter(wanted)
+		void redraw()
+	}
+
+	function raise(banner: Banner): void {
+		raised = [banner, ...raised.filter(({ key }) => key !== banner.key)]
+		void redraw()
+	}
+
+	function dismiss(...keys: string[]): void {
+		dismissed.add(...keys)
+		void redraw()
+	}
+
+	base.onStop(live.subscribe(() => void redraw()))
+	// Once the server answers again, the live state says which of the pushed notices still stand.
+	base.onStop(connection.onCatchUp(() => keepRaised(({ kind }) => kind === "drillReminder" || kind === "trouble")))
+	base.onStop(
+		live.onEvent((event) => {
+			if (event.name === "drill:changed") keepRaised(({ key }) => !key.includes(event.drillId))
+		}),
+	)
+
+	return {
+		...store,
+		show: (notice) => raise(toBanner(notice)),
+		tell: (words) => raise(troubleBanner(base.newId(), words)),
+		hasShown: (key) => shown.has(key) || dismissed.has(key),
+		dismiss,
+		open(notice) {
+			store.setState({ toOpen: notice })
+			// The screen that opens lists the others too. A call to make stays, with its dial button.
+			const listed = isListedTogether(notice) ? store.getState().banners.filter(isListedTogether) : []
+			if (notice.kind !== "emergencyCall") dismiss(notice.key, ...listed.map(({ key }) => key))
+		},
+		opened: () => store.setState({ toOpen: null }),
+	}
+}
