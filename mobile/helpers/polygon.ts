@@ -45,17 +45,37 @@ export function labelBox(polygon: Point[]): Box {
 	return best
 }
 
+type Drawn = { polygon: Point[] }
+
+function floorArea(polygon: Point[]): number {
+	const twice = polygon.reduce((sum, a, index) => {
+		const b = polygon.at(index - 1) ?? a
+		return sum + a.x * b.y - b.x * a.y
+	}, 0)
+	return Math.abs(twice) / 2
+}
+
+/** The order to draw in, so that an office inside a library shows. It does not depend on the order given. */
+export function largestFirst<Room extends Drawn & { id: string }>(rooms: Room[]): Room[] {
+	return rooms
+		.map((room) => ({ room, area: floorArea(room.polygon) }))
+		.sort((a, b) => b.area - a.area || (a.room.id < b.room.id ? -1 : 1))
+		.map(({ room }) => room)
+}
+
 /** The room under a point: the smaller one where two overlap, or else the nearest whose middle is within `reach`. */
-export function roomAt<Drawn extends { polygon: Point[] }>(rooms: Drawn[], point: Point, reach = 0): Drawn | undefined {
-	const measured = rooms
-		.filter((room) => room.polygon.length > 0)
-		.map((room) => {
-			const box = labelBox(room.polygon)
-			return { room, area: areaOf(box), distance: Math.hypot(box.centre.x - point.x, box.centre.y - point.y) }
-		})
-	const under = measured.filter(({ room }) => spanThrough(room.polygon, point)).sort((a, b) => a.area - b.area)
-	const near = measured.filter(({ distance }) => distance <= reach).sort((a, b) => a.distance - b.distance)
-	return (under[0] ?? near[0])?.room
+export function roomAt<Room extends Drawn>(rooms: Room[], point: Point, reach = 0): Room | undefined {
+	function distanceTo({ polygon }: Room): number {
+		const { centre } = labelBox(polygon)
+		return Math.hypot(centre.x - point.x, centre.y - point.y)
+	}
+
+	const [under] = rooms
+		.filter(({ polygon }) => spanThrough(polygon, point))
+		.sort((a, b) => floorArea(a.polygon) - floorArea(b.polygon))
+	if (under) return under
+	const near = rooms.filter((room) => room.polygon.length > 0 && distanceTo(room) <= reach)
+	return near.sort((a, b) => distanceTo(a) - distanceTo(b))[0]
 }
 
 export function svgPoints(polygon: Point[]): string {

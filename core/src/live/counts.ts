@@ -1,4 +1,5 @@
 import { type AttendanceEntry, attendanceStatuses } from "../model/attendance"
+import { type Delivery, isReached } from "../model/delivery"
 import { helpKinds, type HelpRequest } from "../model/helpRequest"
 
 /** Most urgent first, then the longest waiting. */
@@ -14,6 +15,15 @@ export function needingAttention(entries: AttendanceEntry[]): AttendanceEntry[] 
 	return entries
 		.filter((entry) => entry.status !== "present" || entry.others.some((mark) => mark.status !== "present"))
 		.sort((a, b) => rank(a) - rank(b) || a.markedAt.localeCompare(b.markedAt))
+}
+
+const alphabet = new Intl.Collator()
+
+/** Those who have not been reached, then those who have, each by name. */
+export function unreachedFirst(deliveries: Delivery[]): Delivery[] {
+	return [...deliveries].sort(
+		(a, b) => Number(isReached(a)) - Number(isReached(b)) || alphabet.compare(a.userName, b.userName),
+	)
 }
 
 /** Rounds down, so that 100% means everyone. */

@@ -4,7 +4,7 @@ import type { Delivery } from "../model/delivery"
 import type { HelpRequest } from "../model/helpRequest"
 import type { Reply } from "../model/reply"
 import type { Room } from "../model/room"
-import { roomStates, statesByPlace, type RoomState } from "../rules/roomState"
+import { statesByPlace, type RoomState } from "../rules/roomState"
 import { standingMarks } from "../rules/studentStatus"
 import { openRequests } from "./counts"
 import type { LiveState } from "./liveState"
@@ -37,6 +37,13 @@ interface Whereabouts {
 function senders(alert: Alert): Whereabouts[] {
 	const { senderId, senderName, originRoomId, originRoomName } = alert
 	return [{ userId: senderId, userName: senderName, roomId: originRoomId, roomName: originRoomName }, ...alert.joins]
+}
+
+const byConcern: RoomState[] = ["medical", "admin", "missing", "noReply", "secured"]
+
+/** Silence is worse than "secured" where there is someone to reply, and means nothing where there is not. */
+function rankOf({ state, people }: Place): number {
+	return state === "noReply" && people.length === 0 ? byConcern.length : byConcern.indexOf(state)
 }
 
 /** Every room, and everyone outside one: the worst first, and otherwise in the order of `rooms`. */
@@ -77,5 +84,17 @@ export function placesOf(live: LiveState, rooms: Room[]): Place[] {
 		// A district administrator sends from no room, and is not in the building.
 		if (sender.roomId || places.has(sender.userId)) placeOf(sender).pinned = true
 	}
-	return [...places.values()].sort((a, b) => roomStates.indexOf(a.state) - roomStates.indexOf(b.state))
+	return [...places.values()].sort((a, b) => rankOf(a) - rankOf(b))
+}
+
+export function floorState(worstFirst: Place[], floorId: string): RoomState {
+	return worstFirst.find((place) => place.floorId === floorId)?.state ?? "noReply"
+}
+
+export function isDrawn({ floorId, polygon }: Pick<Room, "floorId" | "polygon">): boolean {
+	return floorId !== null && polygon.length > 0
+}
+
+export function needsHelp({ state }: Place): boolean {
+	return state !== "secured" && state !== "noReply"
 }

@@ -6,13 +6,15 @@ import { Text } from "./Text"
 type Props = {
 	title?: string
 	count?: string | number
+	/** An icon button at the end of the title's line. */
+	action?: ReactNode
 	/** Holds list rows, which bring their own space above and below. */
 	rows?: boolean
 	style?: StyleProp<ViewStyle>
 	children?: ReactNode
 }
 
-export function Card({ title, count, rows, style, children }: Props): ReactElement {
+export function Card({ title, count, action, rows, style, children }: Props): ReactElement {
 	return (
 		<View role={title ? "group" : undefined} aria-label={title} style={[styles.card, rows && styles.rows, style]}>
 			{title !== undefined && (
@@ -25,6 +27,7 @@ export function Card({ title, count, rows, style, children }: Props): ReactEleme
 							{count}
 						</Text>
 					)}
+					{!!action && <View style={styles.action}>{action}</View>}
 				</View>
 			)}
 			{children}
@@ -46,9 +49,9 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
-		justifyContent: "space-between",
 		columnGap: theme.spacing.sm,
 	},
 	headOverRows: { paddingVertical: theme.spacing.xs },
-	title: { flexShrink: 1 },
+	title: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+	action: { margin: -theme.spacing.xs },
 })

@@ -14,6 +14,7 @@ type Props = {
 	/** What the chip fills with when it is chosen. */
 	tone?: Tone
 	right?: ReactNode
+	compact?: boolean
 	disabled?: boolean
 	accessibilityLabel?: string
 	style?: StyleProp<ViewStyle>
@@ -32,13 +33,19 @@ export function Chip(props: Props): ReactElement {
 			disabled={disabled}
 			style={[
 				styles.chip,
+				props.compact && styles.compact,
 				selected && { backgroundColor: tone.fill, borderColor: tone.fill },
 				disabled && theme.disabled,
 				style,
 			]}
 		>
 			{icon && <Icon name={icon} color={selected ? tone.ink : theme.colors.muted} />}
-			<Text bold color={selected ? tone.ink : theme.colors.text} style={styles.label}>
+			<Text
+				variant={props.compact ? "small" : "body"}
+				bold
+				color={selected ? tone.ink : theme.colors.text}
+				style={styles.label}
+			>
 				{label}
 			</Text>
 			{right}
@@ -60,5 +67,6 @@ const styles = StyleSheet.create({
 		borderColor: theme.colors.border,
 		backgroundColor: theme.colors.surface,
 	},
+	compact: { paddingHorizontal: theme.spacing.sm },
 	label: { flexGrow: 1, flexShrink: 1 },
 })

@@ -1,73 +1,55 @@
-import { useState, type ReactElement, type ReactNode } from "react"
-import { FlatList } from "react-native"
-import { search } from "../../helpers/search"
+import type { ReactElement, ReactNode } from "react"
 import { theme } from "../../helpers/theme"
-import { EmptyState } from "./EmptyState"
 import { Icon, type IconName } from "./Icon"
 import { ListRow } from "./ListRow"
-import { SearchField } from "./SearchField"
+import { SearchList } from "./SearchList"
 import { Sheet } from "./Sheet"
 import { Touchable } from "./Touchable"
 
 type Option<Value> = { value: Value; label: string; detail?: string | null; icon?: IconName }
 
-type ListProps<Value> = {
+type Props<Value> = {
+	visible?: boolean
+	title: string
 	options: readonly Option<Value>[]
 	selected: readonly Value[]
 	/** Called with the row that was tapped. Closing, or toggling one of several, is the caller's to do. */
 	onPick: (value: Value) => void
+	onClose: () => void
 	multiple?: boolean
 	searchLabel?: string
 	emptyText?: string
+	footer?: ReactNode
 }
 
-type Props<Value> = ListProps<Value> & { visible?: boolean; title: string; onClose: () => void; footer?: ReactNode }
-
-export function PickerSheet<Value>({ visible, title, onClose, footer, ...list }: Props<Value>): ReactElement {
-	return (
-		<Sheet visible={visible} title={title} onClose={onClose} footer={footer} scroll={false}>
-			<PickerList {...list} />
-		</Sheet>
-	)
-}
-
-function PickerList<Value>(props: ListProps<Value>): ReactElement {
+export function PickerSheet<Value>(props: Props<Value>): ReactElement {
 	const { options, selected, onPick, multiple, searchLabel = "Search", emptyText = "Nothing to choose yet." } = props
-	const [query, setQuery] = useState("")
-	const found = search(options, query, (option) => `${option.label} ${option.detail ?? ""}`)
+	const [on, off]: [IconName, IconName] = multiple
+		? ["checkbox", "square-outline"]
+		: ["checkmark-circle", "ellipse-outline"]
 
-	function renderOption({ item, index }: { item: Option<Value>; index: number }): ReactElement {
-		const checked = selected.includes(item.value)
-		const [on, off]: [IconName, IconName] = multiple
-			? ["checkbox", "square-outline"]
-			: ["checkmark-circle", "ellipse-outline"]
+	function renderOption(option: Option<Value>, index: number): ReactElement {
+		const checked = selected.includes(option.value)
 		const tick = (
 			<Icon name={checked ? on : off} size={26} color={checked ? theme.colors.brand : theme.colors.outline} />
 		)
 		return (
-			<Touchable role={multiple ? "checkbox" : "radio"} aria-checked={checked} onPress={() => onPick(item.value)}>
-				<ListRow title={item.label} subtitle={item.detail} icon={item.icon} divider={index > 0} right={tick} />
+			<Touchable role={multiple ? "checkbox" : "radio"} aria-checked={checked} onPress={() => onPick(option.value)}>
+				<ListRow title={option.label} subtitle={option.detail} icon={option.icon} divider={index > 0} right={tick} />
 			</Touchable>
 		)
 	}
 
 	return (
-		<>
-			<SearchField label={searchLabel} value={query} onChangeText={setQuery} />
-			<FlatList
-				data={found}
-				keyExtractor={(option) => String(option.value)}
+		<Sheet visible={props.visible} title={props.title} onClose={props.onClose} footer={props.footer} scroll={false}>
+			<SearchList
+				label={searchLabel}
+				items={options}
+				keyOf={(option) => String(option.value)}
+				textOf={(option) => `${option.label} ${option.detail ?? ""}`}
 				renderItem={renderOption}
-				initialNumToRender={14}
-				keyboardShouldPersistTaps="handled"
-				ListEmptyComponent={
-					options.length === 0 ? (
-						<EmptyState icon="file-tray-outline" title={emptyText} />
-					) : (
-						<EmptyState icon="search" title="No match" message="Check the spelling, or type fewer letters." />
-					)
-				}
+				emptyText={emptyText}
 			/>
-		</>
+		</Sheet>
 	)
 }

@@ -1,3 +1,4 @@
+import { percentOf } from "@musterbell/core/live/counts"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
@@ -5,8 +6,7 @@ import { theme } from "../../helpers/theme"
 type Props = { label: string; value: number; total: number; color?: string }
 
 export function ProgressBar({ label, value, total, color = theme.colors.green }: Props): ReactElement {
-	// Rounded down, so that the bar is full only when nobody is left.
-	const percent = total > 0 ? Math.min(100, Math.floor((100 * value) / total)) : 0
+	const percent = percentOf(value, total)
 	return (
 		<View
 			accessible

@@ -1,9 +1,8 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs"
-import { use, type ReactElement, type ReactNode } from "react"
+import type { ReactElement, ReactNode } from "react"
 import { RefreshControl, ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
-import { useWide } from "../../hooks/useWide"
+import { useBottomInset } from "../../hooks/useBottomInset"
 import { Header, type HeaderProps } from "./Header"
 import { KeyboardSafe } from "./KeyboardSafe"
 
@@ -22,9 +21,7 @@ type Props = Partial<HeaderProps> & {
 export function Screen(props: Props): ReactElement {
 	const { title, subtitle, onBack, right, header, strips, footer, scroll = true, onRefresh, children } = props
 	const insets = useSafeAreaInsets()
-	const wide = useWide()
-	const aboveTabBar = use(BottomTabBarHeightContext) !== undefined && !wide
-	const paddingBottom = aboveTabBar ? 0 : insets.bottom
+	const paddingBottom = useBottomInset()
 	const paddingTop = header || title ? 0 : insets.top
 
 	return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import { Screen } from "../../components/ui/Screen"
+import { OfficeView } from "../../components/office/OfficeView"
 
 export function MapScreen(): ReactElement {
-	return <Screen title="Map" />
+	return <OfficeView view="Map" />
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import { Screen } from "../../components/ui/Screen"
+import { OfficeView } from "../../components/office/OfficeView"
 
 export function OverviewScreen(): ReactElement {
-	return <Screen title="Overview" />
+	return <OfficeView view="Overview" />
 }

@@ -1,6 +1,46 @@
-import type { ReactElement } from "react"
-import { Screen } from "../../components/ui/Screen"
+import { useState, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { WatchedSchool } from "../../components/live/WatchedSchool"
+import { OfficeView, type ViewName } from "../../components/office/OfficeView"
+import { Chip } from "../../components/ui/Chip"
+import { theme } from "../../helpers/theme"
+import { useWide } from "../../hooks/useWide"
+import type { ScreenProps } from "../../types/navigation"
 
-export function SchoolScreen(): ReactElement {
-	return <Screen title="School" />
+const views = [
+	{ name: "Map", icon: "map" },
+	{ name: "Overview", icon: "people" },
+] as const
+
+/** One school as its district sees it. A desk shows the map and the overview together, and a phone each in turn. */
+export function SchoolScreen({ route, navigation }: ScreenProps<"School">): ReactElement {
+	const [view, setView] = useState<ViewName>("Map")
+	const wide = useWide()
+
+	const tabs = (
+		<View role="tablist" aria-label="Views of the school" style={styles.tabs}>
+			{views.map(({ name, icon }) => (
+				<Chip
+					key={name}
+					role="tab"
+					label={name}
+					icon={icon}
+					selected={view === name}
+					onPress={() => setView(name)}
+					style={styles.tab}
+				/>
+			))}
+		</View>
+	)
+
+	return (
+		<WatchedSchool schoolId={route.params.schoolId}>
+			<OfficeView view={wide ? "Overview" : view} onBack={navigation.goBack} footer={!wide && tabs} />
+		</WatchedSchool>
+	)
 }
+
+const styles = StyleSheet.create({
+	tabs: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
+	tab: { flexGrow: 1 },
+})

@@ -1,0 +1,93 @@
+import { isDrawn, needsHelp, type Place } from "@musterbell/core/live/places"
+import type { Floor } from "@musterbell/core/model/floor"
+import type { Point } from "@musterbell/core/model/room"
+import { memo, type ReactElement } from "react"
+import type { StyleProp, ViewStyle } from "react-native"
+import { G, Polygon, Rect } from "react-native-svg"
+import { roomLook } from "../../helpers/alertLook"
+import { largestFirst, roomAt, svgPoints } from "../../helpers/polygon"
+import { theme, type Tone } from "../../helpers/theme"
+import type { Viewport } from "../../helpers/viewport"
+import type { LiveMap } from "../../hooks/useLiveMap"
+import { usePlanImage } from "../../hooks/usePlanImage"
+import { PlanView } from "../plan/PlanView"
+import { Message } from "../ui/Message"
+import { OriginPin } from "./OriginPin"
+import { RoomLabel } from "./RoomLabel"
+
+type Props = { map: LiveMap; floor: Floor; buttonsAt?: StyleProp<ViewStyle> }
+
+const RoomShape = memo(function RoomShape({ polygon, fill }: { polygon: Point[]; fill: string }): ReactElement {
+	return <Polygon points={svgPoints(polygon)} fill={fill} />
+})
+
+export function FloorPlan({ map, floor, buttonsAt }: Props): ReactElement {
+	const { image, failed, onError, retry } = usePlanImage(floor)
+	const rooms = largestFirst(map.places.filter((place) => place.floorId === floor.id && isDrawn(place)))
+	const selected = rooms.find((room) => room === map.selected)
+	const lookOf = ({ state }: Place): Tone => (map.active ? roomLook[state] : theme.tones.brandSoft)
+
+	function handleTap(point: Point, scale: number): void {
+		if (map.active) map.select(roomAt(rooms, point, theme.target / 2 / scale)?.id ?? null)
+	}
+
+	function renderShapes(scale: number): ReactElement {
+		return (
+			<G stroke={map.active ? theme.colors.white : theme.colors.outline} strokeWidth={1 / scale} strokeLinejoin="round">
+				{!image && <Rect width={floor.width} height={floor.height} fill={theme.colors.sunken} />}
+				{rooms.map((room) => (
+					<RoomShape key={room.id} polygon={room.polygon} fill={lookOf(room).fill} />
+				))}
+				{selected && (
+					<Polygon
+						points={svgPoints(selected.polygon)}
+						fill="none"
+						stroke={theme.colors.text}
+						strokeWidth={3 / scale}
+					/>
+				)}
+			</G>
+		)
+	}
+
+	function renderLabels(viewport: Viewport): ReactElement {
+		return (
+			<>
+				{rooms.map((room) => (
+					<RoomLabel
+						key={room.id}
+						name={room.name}
+						polygon={room.polygon}
+						viewport={viewport}
+						look={lookOf(room)}
+						urgent={needsHelp(room)}
+					/>
+				))}
+				{rooms.map((room) => room.pinned && <OriginPin key={room.id} place={room} viewport={viewport} />)}
+			</>
+		)
+	}
+
+	return (
+		<>
+			<PlanView
+				key={floor.id}
+				size={floor}
+				image={image}
+				onImageError={onError}
+				onTap={handleTap}
+				overlay={renderLabels}
+				buttonsAt={buttonsAt}
+			>
+				{renderShapes}
+			</PlanView>
+			{failed && (
+				<Message
+					kind="warning"
+					text="The plan's picture did not load."
+					action={{ label: "Try again", onPress: retry }}
+				/>
+			)}
+		</>
+	)
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from "react"
+import { Message } from "../ui/Message"
+
+export function IdleMapNote(): ReactElement {
+	return (
+		<Message
+			kind="success"
+			icon="shield-checkmark"
+			title="All quiet."
+			text="During an alert, each room takes the colour of its reply."
+		/>
+	)
+}

@@ -1,0 +1,17 @@
+import { can } from "@musterbell/core/rules/permissions"
+import type { ReactElement } from "react"
+import { useUser } from "../../hooks/useUser"
+import { EmptyState } from "../ui/EmptyState"
+
+export function NoPlan(): ReactElement {
+	const next = can(useUser().role, "manageSchool")
+		? "Add one under More, in Setup."
+		: "The school's office can add one."
+	return (
+		<EmptyState
+			icon="map-outline"
+			title="No floor plan yet"
+			message={`${next} Until then, an alert shows here as a list of rooms and people.`}
+		/>
+	)
+}

@@ -1,0 +1,54 @@
+import { needsHelp, type Place } from "@musterbell/core/live/places"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { roomLook } from "../../helpers/alertLook"
+import { placeWords } from "../../helpers/officeWords"
+import { theme } from "../../helpers/theme"
+import type { LiveMap } from "../../hooks/useLiveMap"
+import { Button } from "../ui/Button"
+import { ShortList } from "../ui/ShortList"
+import { Text } from "../ui/Text"
+
+/** Rooms that are not drawn and people who have no room. For a school with no plan, this is the map. */
+export function OffPlan({ map }: { map: LiveMap }): ReactElement | null {
+	if (!map.active || map.offPlan.length === 0) return null
+	const title = map.floor ? "Not on the plan" : "Rooms and people"
+
+	function renderTile(place: Place): ReactElement {
+		const look = roomLook[place.state]
+		return (
+			<Button
+				key={place.id}
+				compact
+				label={place.name}
+				accessibilityLabel={`${place.name}: ${placeWords(place)}`}
+				icon={look.icon}
+				trailingIcon={place.pinned ? "location" : undefined}
+				tone={look}
+				onPress={() => map.select(place.id)}
+				style={styles.tile}
+			/>
+		)
+	}
+
+	return (
+		<View role="group" aria-label={title} style={styles.group}>
+			<Text variant="small" bold muted>
+				{title}
+			</Text>
+			<View style={styles.tiles}>
+				<ShortList
+					items={map.offPlan}
+					first={Math.max(map.floor ? 5 : 60, map.offPlan.filter(needsHelp).length)}
+					renderItem={renderTile}
+				/>
+			</View>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	group: { gap: theme.spacing.xxs },
+	tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+	tile: { maxWidth: "100%", paddingHorizontal: theme.spacing.sm, borderRadius: theme.radius.sm },
+})

@@ -1,0 +1,65 @@
+import type { Point } from "@musterbell/core/model/room"
+import { memo, useMemo, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { labelLayout } from "../../helpers/labelLayout"
+import { labelBox } from "../../helpers/polygon"
+import { theme, type Tone } from "../../helpers/theme"
+import { toScreen, type Viewport } from "../../helpers/viewport"
+import { Icon, type IconName } from "../ui/Icon"
+import { IconDisc } from "../ui/IconDisc"
+import { Text } from "../ui/Text"
+
+type Props = {
+	name: string
+	polygon: Point[]
+	viewport: Viewport
+	look: Tone & { icon?: IconName; label?: string }
+	/** The room needs help, so it shows however far out the plan is zoomed. */
+	urgent?: boolean
+}
+
+const badge = 24
+
+export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look, urgent }: Props): ReactElement {
+	const box = useMemo(() => labelBox(polygon), [polygon])
+	const room = { width: box.width * viewport.scale, height: box.height * viewport.scale }
+	const badged = urgent && Math.min(room.width, room.height) < badge
+	const { width, height } = badged ? { width: badge, height: badge } : room
+	const { x, y } = toScreen(viewport, box.centre)
+	const { text, fontSize, iconSize, lines, inRow } = labelLayout(name, room, !!look.icon)
+
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={look.label ? `${name}: ${look.label}` : name}
+			style={[
+				styles.label,
+				inRow && styles.inRow,
+				badged && styles.onTop,
+				{ left: x - width / 2, top: y - height / 2, width, height },
+			]}
+		>
+			{look.icon && badged && <IconDisc icon={look.icon} tone={look} size={badge} />}
+			{look.icon && !badged && <Icon name={look.icon} size={iconSize} color={look.ink} />}
+			{text !== null && !badged && (
+				<Text
+					bold
+					center
+					color={look.ink}
+					numberOfLines={lines}
+					allowFontScaling={false}
+					style={{ fontSize, lineHeight: fontSize * 1.25 }}
+				>
+					{text}
+				</Text>
+			)}
+		</View>
+	)
+})
+
+const styles = StyleSheet.create({
+	label: { position: "absolute", alignItems: "center", justifyContent: "center" },
+	inRow: { flexDirection: "row", gap: theme.spacing.xxs / 2 },
+	onTop: { zIndex: 1 },
+})

@@ -1,0 +1,96 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import { announce } from "@musterbell/core/rules/announcement"
+import { can } from "@musterbell/core/rules/permissions"
+import { useNavigation } from "@react-navigation/native"
+import { memo, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { alertLook } from "../../helpers/alertLook"
+import { dotted } from "../../helpers/officeWords"
+import { theme } from "../../helpers/theme"
+import { recentTime } from "../../helpers/time"
+import { useSchool } from "../../hooks/useSchool"
+import { useTimeZone } from "../../hooks/useTimeZone"
+import { useUser } from "../../hooks/useUser"
+import { DrillPill } from "../alerts/DrillPill"
+import { DialButton } from "../live/DialButton"
+import { Elapsed } from "../live/Elapsed"
+import { LivePill } from "../live/LivePill"
+import { Button } from "../ui/Button"
+import { IconButton } from "../ui/IconButton"
+import { IconDisc } from "../ui/IconDisc"
+import { Text } from "../ui/Text"
+import { EndAlertButton } from "./EndAlertButton"
+
+type Props = { alert: Alert; onBack?: () => void }
+
+/** The desk's header while an alert is in force. */
+export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactElement {
+	const navigation = useNavigation()
+	const insets = useSafeAreaInsets()
+	const atSchool = can(useUser().role, "respond")
+	const schoolName = useSchool()?.name
+	const startedAt = recentTime(alert.startedAt, useTimeZone())
+	const { fill, ink, icon } = alertLook[alert.type]
+	const { name, place, details } = announce(alert)
+	const outlined = { fill, ink, border: ink }
+
+	function handleSend(realEmergency: boolean): void {
+		navigation.navigate("SendAlert", { schoolId: alert.schoolId, seenAlertId: alert.id, realEmergency })
+	}
+
+	return (
+		<View style={[styles.bar, { backgroundColor: fill, paddingTop: insets.top + theme.spacing.sm }]}>
+			<View style={styles.what}>
+				{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
+				<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={48} />
+				<View style={styles.words}>
+					<Text variant="title" role="heading" aria-level={1} color={ink}>
+						{dotted(name, schoolName)}
+					</Text>
+					<Text color={ink}>{dotted(alert.originRoomName ? `From ${place}` : place, alert.senderName, startedAt)}</Text>
+					{details.length > 0 && (
+						<Text bold color={ink}>
+							{dotted(...details)}
+						</Text>
+					)}
+				</View>
+			</View>
+			<View style={styles.controls}>
+				{alert.isDrill && <DrillPill />}
+				<LivePill />
+				<Text variant="display" color={ink} style={styles.timer}>
+					<Elapsed since={alert.startedAt} />
+				</Text>
+				{!alert.isDrill && <DialButton compact to="emergency" tone={outlined} />}
+				{atSchool && alert.isDrill && (
+					<Button compact label="Real emergency" icon="warning" tone={outlined} onPress={() => handleSend(true)} />
+				)}
+				{atSchool && <Button compact label="Change alert" tone={outlined} onPress={() => handleSend(false)} />}
+				<EndAlertButton compact alert={alert} variant="secondary" />
+			</View>
+		</View>
+	)
+})
+
+const styles = StyleSheet.create({
+	bar: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: theme.spacing.sm,
+		paddingHorizontal: theme.spacing.lg,
+		paddingBottom: theme.spacing.sm,
+	},
+	what: {
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: 360,
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.sm,
+	},
+	words: { flex: 1 },
+	controls: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.sm },
+	timer: { paddingHorizontal: theme.spacing.sm },
+})

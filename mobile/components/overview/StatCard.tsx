@@ -1,0 +1,49 @@
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import { Card } from "../ui/Card"
+import { Icon } from "../ui/Icon"
+import { ProgressBar } from "../ui/ProgressBar"
+import { Text } from "../ui/Text"
+import { Touchable } from "../ui/Touchable"
+
+type Props = {
+	label: string
+	value: number
+	total: number
+	/** What the rest are: "not reached". */
+	restLabel: string
+	onPress: () => void
+}
+
+export function StatCard({ label, value, total, restLabel, onPress }: Props): ReactElement {
+	const rest = `${total - value} ${restLabel}`
+
+	return (
+		<Touchable aria-label={`${label}: ${value} of ${total}, ${rest}`} onPress={onPress} style={styles.stat}>
+			<Card style={styles.card}>
+				<View style={styles.head}>
+					<Text variant="small" muted style={styles.label}>
+						{label}
+					</Text>
+					<Icon name="chevron-forward" size={14} color={theme.colors.muted} />
+				</View>
+				<Text variant="display">
+					{value}
+					<Text variant="small" muted>{` of ${total}`}</Text>
+				</Text>
+				<ProgressBar label={label} value={value} total={total} />
+				<Text variant="small" muted>
+					{rest}
+				</Text>
+			</Card>
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	stat: { flex: 1 },
+	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm },
+	head: { flexDirection: "row", alignItems: "center", marginRight: -theme.spacing.xs },
+	label: { flex: 1 },
+})

@@ -1,0 +1,53 @@
+import type { Tally } from "@musterbell/core/live/headcount"
+import type { Person, Place } from "@musterbell/core/live/places"
+import type { AttendanceEntry, Mark } from "@musterbell/core/model/attendance"
+import type { Delivery } from "@musterbell/core/model/delivery"
+import { replyNames } from "@musterbell/core/model/reply"
+import { roomLook } from "./alertLook"
+import { recentTime } from "./time"
+
+/** "Medical · Room 103", leaving out what is not known. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+	return parts.filter(Boolean).join(" · ")
+}
+
+export function deliveryWords({ deliveredAt, openedAt, emailedAt, hasDevice }: Delivery, timeZone: string): string {
+	const reachedAt = deliveredAt ?? openedAt
+	if (reachedAt) return `Reached at ${recentTime(reachedAt, timeZone)}`
+	return dotted(hasDevice ? "Not reached" : "No device", emailedAt && `e-mailed at ${recentTime(emailedAt, timeZone)}`)
+}
+
+export function personWords({ reply, delivery }: Person, timeZone: string): string {
+	if (!reply?.kinds.length) return dotted("No reply", delivery && deliveryWords(delivery, timeZone))
+	const names = { ...replyNames, needAssistance: `Needs ${reply.assistanceType} help` }
+	return dotted(...reply.kinds.map((kind) => names[kind]))
+}
+
+function claimOf(mark: Mark, deciding: boolean): string | null {
+	switch (mark.status) {
+		case "missing":
+			return mark.roomName && `From ${mark.roomName}`
+		case "present":
+			return mark.roomName ? `Seen in ${mark.roomName}` : "Seen"
+		case "elsewhere":
+			return deciding ? mark.location : `Elsewhere: ${mark.location}`
+		case "absent":
+			return deciding ? null : "Marked absent"
+	}
+}
+
+/** What each person said of a student, and when: a line for every mark that stands. */
+export function markLines(entry: AttendanceEntry, timeZone: string): string[] {
+	return [entry, ...entry.others].map((mark) =>
+		dotted(claimOf(mark, mark === entry), mark.markedByName, recentTime(mark.markedAt, timeZone)),
+	)
+}
+
+export function tallyWords({ present, missing, elsewhere, absent, unmarked }: Tally): string {
+	const counts = { missing, "not yet marked": unmarked, present, elsewhere, absent }
+	return dotted(...Object.entries(counts).map(([word, count]) => count > 0 && `${count} ${word}`))
+}
+
+export function placeWords({ state, pinned, isRoom }: Place): string {
+	return dotted(roomLook[state].label, pinned && "Origin", !isRoom && "No room")
+}

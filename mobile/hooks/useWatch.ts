@@ -1,0 +1,40 @@
+import type { LiveState } from "@musterbell/core/live/liveState"
+import type { Directory } from "@musterbell/core/model/directory"
+import { useIsFocused } from "@react-navigation/native"
+import debounce from "lodash.debounce"
+import { useCallback, useSyncExternalStore } from "react"
+import { useSchoolId } from "../contexts/SchoolContext"
+import { useStores } from "../contexts/StoresContext"
+import { useDirectory } from "./useDirectory"
+
+/** Everything that the office's screens draw. */
+export type Watch = { live: LiveState; directory: Directory }
+
+/** The first event is drawn at once, and a flood of them this often, which leaves time to answer taps. */
+const redrawMs = 100
+
+/** Null until the server has spoken: the device keeps only a person's own part, which would read as "all is well". */
+export function useWatch(): Watch | null {
+	const store = useStores().live
+	const schoolId = useSchoolId()
+	const directory = useDirectory()
+	const onScreen = useIsFocused()
+
+	const subscribe = useCallback(
+		(redraw: () => void) => {
+			const paced = debounce(redraw, redrawMs, { leading: true, maxWait: redrawMs })
+			const unsubscribe = store.subscribe(() => onScreen && paced())
+			return () => {
+				unsubscribe()
+				paced.cancel()
+			}
+		},
+		[store, onScreen],
+	)
+	const live = useSyncExternalStore(subscribe, () => {
+		const { schools, confirmed } = store.getState()
+		return confirmed[schoolId] ? schools[schoolId] : undefined
+	})
+
+	return live && directory ? { live, directory } : null
+}
