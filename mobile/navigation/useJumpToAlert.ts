@@ -1,15 +1,30 @@
-import { useEffect } from "react"
+import { useEffect, useRef } from "react"
+import { Keyboard } from "react-native"
+import { useStore } from "zustand"
 import { useCloseAllSheets } from "../components/ui/OpenSheets"
-import { useLive } from "../hooks/useLive"
-import { openTab } from "./navigationRef"
+import { useStores } from "../contexts/StoresContext"
+import { alertsDemandingAttention } from "../helpers/alertsInForce"
+import { sendComesFirst } from "../stores/sending"
+import { navigationRef, openTab } from "./navigationRef"
 
+/** Shows each new alert once, from wherever the person is. It waits for a send that is held or awaits Retry. */
 export function useJumpToAlert(): void {
-	const alertId = useLive((live) => live.alert?.id)
+	const { live, sending, user } = useStores()
 	const closeAllSheets = useCloseAllSheets()
+	const alertId = useStore(live, ({ schools }) => alertsDemandingAttention(schools, user)[0]?.id)
+	const waiting = useStore(sending, (state) => !!alertId && sendComesFirst(state, alertId))
+	const shown = useRef(new Set<string>())
 
 	useEffect(() => {
-		if (!alertId) return
+		if (!alertId || shown.current.has(alertId)) return
+		// A district administrator may be warning one school after another, and is never pulled out of that.
+		const onRound = !user.schoolId && (sending.getState().kept || navigationRef.getCurrentRoute()?.name === "SendAlert")
+		if (waiting && !onRound) return
+		shown.current.add(alertId)
+		if (onRound) return
+
+		Keyboard.dismiss()
 		closeAllSheets()
 		openTab("Alert")
-	}, [alertId, closeAllSheets])
+	}, [alertId, waiting, user, sending, closeAllSheets])
 }

@@ -9,6 +9,7 @@ import { type District, startDistrict } from "./district"
 import { createListeners } from "./listeners"
 import { type Live, startLive } from "./live"
 import { createRefetch, type Refetch } from "./refetch"
+import { type Sending, startSending } from "./sending"
 import type { Session } from "./session"
 
 export interface StoreParts {
@@ -37,6 +38,7 @@ export interface BaseStores extends Connected {
 	deliveries: Deliveries
 	directory: Directories
 	district: District
+	sending: Sending
 	stop(): void
 }
 
@@ -59,6 +61,7 @@ export function startBaseStores({ realtime, ...parts }: StoreParts): BaseStores 
 		deliveries: startDeliveries(connected, live),
 		directory: startDirectory(connected, live),
 		district: startDistrict(connected, live),
+		sending: startSending(connected, live),
 		stop: stopping.tell,
 	}
 }

@@ -1,0 +1,60 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import { announce } from "@musterbell/core/rules/announcement"
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { alertLook } from "../../helpers/alertLook"
+import { theme } from "../../helpers/theme"
+import { recentTime } from "../../helpers/time"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { useTimeZone } from "../../hooks/useTimeZone"
+import { Elapsed } from "../live/Elapsed"
+import { Icon, type IconName } from "../ui/Icon"
+import { Text } from "../ui/Text"
+
+/** What to do, and where, from whom and when. It sits on the alert's own colour. */
+export function AlertFacts({ alert, schoolName }: { alert: Alert; schoolName?: string }): ReactElement {
+	const timeZone = useTimeZone()
+	const { ink } = alertLook[alert.type]
+	const { headline, instruction, details, place, text } = announce(alert, schoolName)
+	const otherPlaces = [...new Set(alert.joins.map((join) => join.roomName ?? join.userName))].filter((other) => other !== place)
+	useAnnouncement(text)
+
+	const fact = (icon: IconName, words: ReactNode): ReactElement => (
+		<View style={styles.fact}>
+			<Icon name={icon} size={16} color={ink} />
+			<Text color={ink} style={styles.words}>
+				{words}
+			</Text>
+		</View>
+	)
+
+	// The timer stays outside the alert role, or a screen reader would start again every second.
+	return (
+		<View style={styles.lines}>
+			<View role="alert" aria-label={headline} style={styles.lines}>
+				<Text variant="heading" color={ink}>
+					{instruction}
+				</Text>
+				{details.map((detail) => (
+					<Text key={detail} variant="heading" color={ink}>
+						{detail}
+					</Text>
+				))}
+				{fact("location", `${place} · ${alert.senderName}`)}
+			</View>
+			{otherPlaces.length > 0 && fact("add-circle", `Also from ${otherPlaces.join(", ")}`)}
+			{fact(
+				"time",
+				<>
+					{recentTime(alert.startedAt, timeZone)} · <Elapsed since={alert.startedAt} />
+				</>,
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	lines: { gap: theme.spacing.xxs },
+	fact: { flexDirection: "row", alignItems: "center", gap: 6 },
+	words: { flexShrink: 1 },
+})

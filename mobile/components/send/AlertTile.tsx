@@ -1,0 +1,82 @@
+import type { AlertType } from "@musterbell/core/model/alert"
+import { alertNames } from "@musterbell/core/rules/announcement"
+import type { ReactElement } from "react"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { alertLook } from "../../helpers/alertLook"
+import { theme } from "../../helpers/theme"
+import { useSendWords } from "../../hooks/useSendWords"
+import { DrillPill } from "../alerts/DrillPill"
+import { Icon } from "../ui/Icon"
+import { Text } from "../ui/Text"
+import { Touchable } from "../ui/Touchable"
+import { HoldToSend } from "./HoldToSend"
+
+type Props = { type: AlertType; isDrill: boolean; onAsk: () => void; onSend: () => void }
+
+const tiles: Record<AlertType, { caption: string; asks?: true }> = {
+	lockdown: { caption: "Danger inside" },
+	hold: { caption: "Keep the halls empty" },
+	secure: { caption: "Danger outside" },
+	shelter: { caption: "Choose the hazard", asks: true },
+	evacuate: { caption: "Say where to go", asks: true },
+	codeBlue: { caption: "Medical emergency", asks: true },
+	codeYellow: { caption: "I need help" },
+}
+
+/** A type with questions is tapped, and one with none is held directly. */
+export function AlertTile({ type, isDrill, onAsk, onSend }: Props): ReactElement {
+	const { subject, where } = useSendWords({ type, isDrill })
+	const { fontScale } = useWindowDimensions()
+	const { fill, ink, icon } = alertLook[type]
+	const { caption, asks } = tiles[type]
+	const leads = type === "lockdown"
+	const style = [styles.tile, (leads || fontScale > 1.3) && styles.fullWidth, { backgroundColor: fill }]
+
+	const face = (line: string): ReactElement => (
+		<>
+			<View style={styles.top}>
+				<Icon name={icon} size={leads ? 34 : 28} color={ink} />
+				{isDrill && <DrillPill />}
+			</View>
+			<View>
+				<Text variant={leads ? "title" : "heading"} color={ink}>
+					{alertNames[type]}
+				</Text>
+				{!!where && (
+					<Text variant="small" bold color={ink}>
+						{where}
+					</Text>
+				)}
+				<Text variant="small" color={ink}>
+					{line}
+				</Text>
+			</View>
+		</>
+	)
+
+	return asks ? (
+		// Someone who holds it, as they would any other tile, must not be left waiting.
+		<Touchable aria-label={subject} accessibilityHint={caption} onPress={onAsk} onLongPress={onAsk} style={style}>
+			{face(`${caption}\u00a0›`)}
+		</Touchable>
+	) : (
+		<HoldToSend subject={subject} label={subject} onSend={onSend} style={style}>
+			{(coaching) => face(coaching ?? caption)}
+		</HoldToSend>
+	)
+}
+
+const styles = StyleSheet.create({
+	tile: {
+		flexGrow: 1,
+		flexBasis: "40%",
+		minHeight: 112,
+		justifyContent: "space-between",
+		gap: theme.spacing.xxs,
+		paddingHorizontal: 14,
+		paddingVertical: theme.spacing.sm,
+		borderRadius: theme.radius.lg,
+	},
+	fullWidth: { flexBasis: "100%", minHeight: 120 },
+	top: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+})

@@ -1,0 +1,63 @@
+import type { SendAlertBody } from "@musterbell/core/contract/alerts"
+import type { Alert } from "@musterbell/core/model/alert"
+import { announce } from "@musterbell/core/rules/announcement"
+import { can } from "@musterbell/core/rules/permissions"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { useStores } from "../../contexts/StoresContext"
+import { alertLook } from "../../helpers/alertLook"
+import { alertName } from "../../helpers/sendDraft"
+import { theme } from "../../helpers/theme"
+import { useAlert } from "../../hooks/useAlert"
+import { useSendWords } from "../../hooks/useSendWords"
+import { useUser } from "../../hooks/useUser"
+import type { Attempt } from "../../stores/sending"
+import { EndAlertButton } from "../alerts/EndAlertButton"
+import { Button } from "../ui/Button"
+import { HoldButton } from "./HoldButton"
+import { SendOutcome } from "./SendOutcome"
+
+type Props = { attempt: Attempt; inForce: Alert | null; subject: string }
+
+/** The school changed while the person was choosing, so they decide again with the facts in front of them. */
+export function CrossedSend({ attempt: { schoolId, body, error }, inForce, subject }: Props): ReactElement {
+	const { goBack } = useNavigation()
+	const { sending } = useStores()
+	const { role } = useUser()
+	const stillInForce = useAlert()?.id === inForce?.id
+	const real = useSendWords({ type: body.type })
+
+	const sendAgain = (as: string, changes: Partial<SendAlertBody>): ReactElement => (
+		<HoldButton key={as} type={body.type} subject={as} onSend={() => sending.send(schoolId, { ...body, ...changes })} />
+	)
+
+	if (!inForce || !stillInForce) {
+		const drillEnded = error?.code === "drillEnded"
+		const title = drillEnded ? "The drill has ended" : "The other alert has ended"
+		return (
+			<SendOutcome icon="flag" tone={theme.tones.amberSoft} title={title} message={`Your ${subject} was not sent.`}>
+				{drillEnded ? sendAgain(`a real ${real.subject}`, { realEmergency: true }) : sendAgain(subject, {})}
+				<Button label="Send nothing" variant="secondary" onPress={goBack} />
+			</SendOutcome>
+		)
+	}
+
+	const look = alertLook[inForce.type]
+	const name = alertName(inForce)
+	const { place, details } = announce(inForce)
+	const facts = [place, inForce.senderName, ...details].join(" · ")
+	const blocksDrill = error?.code === "realAlertInForce"
+
+	return (
+		<SendOutcome
+			icon={look.icon}
+			tone={look}
+			title={blocksDrill ? `A real ${name} is in force` : `${name} is already in force`}
+			message={`${facts}\nYour ${subject} was not sent.`}
+		>
+			<Button label={`Keep ${name}`} onPress={goBack} />
+			{!blocksDrill && sendAgain(`${subject} and end ${name}`, { seenAlertId: inForce.id })}
+			{blocksDrill && can(role, "endAlert") && <EndAlertButton alert={inForce} label={`End ${name} first`} />}
+		</SendOutcome>
+	)
+}
