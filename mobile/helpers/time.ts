@@ -1,19 +1,15 @@
 import { dayjs } from "@musterbell/core/lib/dayjs"
+import { timeOfDay, wallClock } from "@musterbell/core/rules/schoolTime"
 
-/** "10:42 AM" */
-export function clockTime(at: string, timeZone: string): string {
-	return dayjs(at).tz(timeZone).format("h:mm A")
-}
-
-/** "9 Dec" */
-export function shortDate(at: string, timeZone: string): string {
-	return dayjs(at).tz(timeZone).format("D MMM")
+/** "9 Dec", with the year once that could be in doubt. */
+export function shortDate(at: string | Date, timeZone: string): string {
+	return wallClock(at, timeZone).format(dayjs().diff(at, "month") < 10 ? "D MMM" : "D MMM YYYY")
 }
 
 /** "10:42 AM" today, and "9 Dec, 10:42 AM" on any other day. */
 export function recentTime(at: string, timeZone: string): string {
-	const [day, time] = [shortDate(at, timeZone), clockTime(at, timeZone)]
-	return day === shortDate(new Date().toISOString(), timeZone) ? time : `${day}, ${time}`
+	const [day, time] = [shortDate(at, timeZone), timeOfDay(at, timeZone)]
+	return day === shortDate(new Date(), timeZone) ? time : `${day}, ${time}`
 }
 
 /** "03:12", and "1:03:12" after an hour. Never below zero, since a device's clock may be slow. */

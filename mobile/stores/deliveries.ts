@@ -1,3 +1,4 @@
+import { type Delivery, isReached } from "@musterbell/core/model/delivery"
 import type { Connected } from "./base"
 import type { Live } from "./live"
 
@@ -6,28 +7,40 @@ export interface Deliveries {
 	markOpened(alertId: string): void
 }
 
-/** Tells the server that the alert has reached this device, which is what makes its owner "reached". */
+interface Standing {
+	alertId?: string
+	/** What the server last said that it knows. */
+	delivery?: Delivery
+}
+
+/** Tells the server that the alert has reached this device, which is what makes the person "reached". */
 export function startDeliveries({ user, connection }: Connected, live: Live): Deliveries {
-	let acknowledgedId: string | undefined
+	let last: Standing = {}
 	let openedId: string | undefined
 
-	function alertInForce(): string | undefined {
+	function readStanding(): Standing {
 		const { schools, confirmed } = live.getState()
-		return user.schoolId && confirmed[user.schoolId] ? schools[user.schoolId]?.alert?.id : undefined
+		const school = user.schoolId && confirmed[user.schoolId] ? schools[user.schoolId] : undefined
+		return { alertId: school?.alert?.id, delivery: school?.deliveries.find(({ userId }) => userId === user.id) }
 	}
 
 	function acknowledge(): void {
-		const alertId = (acknowledgedId = alertInForce())
-		if (alertId) connection.acknowledge({ alertId, opened: alertId === openedId })
+		const { alertId, delivery } = last
+		const opened = alertId === openedId
+		const known = delivery && (opened ? delivery.openedAt : isReached(delivery))
+		if (alertId && !known) connection.acknowledge({ alertId, opened })
 	}
 
-	live.subscribe(() => alertInForce() !== acknowledgedId && acknowledge())
-	// An acknowledgement can be lost with the link that carried it.
-	connection.onCatchUp(acknowledge)
+	// Each snapshot brings the delivery afresh, so an acknowledgement that was lost with its link is sent again.
+	live.subscribe(() => {
+		const standing = readStanding()
+		if (standing.alertId === last.alertId && standing.delivery === last.delivery) return
+		last = standing
+		acknowledge()
+	})
 
 	return {
 		markOpened(alertId) {
-			if (alertId === openedId) return
 			openedId = alertId
 			acknowledge()
 		},

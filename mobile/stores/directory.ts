@@ -34,7 +34,7 @@ export function startDirectory({ user, storage, connection, refetch }: Connected
 		const { schools, confirmed } = live.getState()
 		for (const schoolId of user.schoolId ? [user.schoolId] : Object.keys(held)) {
 			const version = confirmed[schoolId] ? schools[schoolId]?.directoryVersion : undefined
-			if (version === undefined || [held[schoolId]?.version, versionAskedFor.get(schoolId)].includes(version)) continue
+			if (!version || [held[schoolId]?.version, versionAskedFor.get(schoolId)].includes(version)) continue
 			versionAskedFor.set(schoolId, version)
 			void refresh(schoolId)
 		}

@@ -21,6 +21,11 @@ export interface Live extends StoreApi<LiveSchools> {
 	refresh(schoolId: string): Promise<boolean>
 }
 
+/** A greeting may well skip ahead, but it comes with a connect, which refetches anyway. */
+function revealsGap(event: LiveEvent, before: LiveState): boolean {
+	return "seq" in event && event.name !== "alert:current" && event.seq > before.seq + 1
+}
+
 export function startLive({ user, storage, connection, refetch, onStop }: Connected): Live {
 	const cache = cacheIn(storage)
 	const store = createStore<LiveSchools>(() => ({ schools: {}, confirmed: {} }))
@@ -48,10 +53,10 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 		const after = applyEvent(before, event)
 
 		duringRefetch.get(schoolId)?.push(event)
-		put(schoolId, after, after.seq > before.seq)
+		put(schoolId, after, "seq" in event && event.seq === after.seq)
 		events.tell(event)
 		if (eventVisibleTo(self, event)) keep(schoolId, after)
-		if (after.seq > before.seq + 1) void refresh(schoolId)
+		if (revealsGap(event, before)) void refresh(schoolId)
 	}
 
 	function refresh(schoolId: string): Promise<boolean> {
@@ -72,7 +77,10 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 			if (cached && !store.getState().confirmed[ownSchoolId]) put(ownSchoolId, cached, false)
 		})
 	}
-	connection.onEvent(apply)
+	connection.onEvent((event) => {
+		if (event.name !== "live:stale") apply(event)
+		else if (event.schoolId === ownSchoolId || store.getState().confirmed[event.schoolId]) void refresh(event.schoolId)
+	})
 	onStop(() => (stopped = true))
 
 	return { ...store, onEvent: events.listen, apply, refresh }

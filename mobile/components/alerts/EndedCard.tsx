@@ -1,9 +1,9 @@
 import type { Alert } from "@musterbell/core/model/alert"
 import { announce } from "@musterbell/core/rules/announcement"
+import { timeOfDay } from "@musterbell/core/rules/schoolTime"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
-import { clockTime } from "../../helpers/time"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import { Card } from "../ui/Card"
 import { Text } from "../ui/Text"
@@ -13,7 +13,7 @@ const { fill, ink } = theme.tones.brand
 export function EndedCard({ alert }: { alert: Alert }): ReactElement {
 	const timeZone = useTimeZone()
 	const { headline, instruction, details } = announce(alert)
-	const facts = alert.endedAt ? [`Ended at ${clockTime(alert.endedAt, timeZone)}`, ...details] : details
+	const facts = alert.endedAt ? [`Ended at ${timeOfDay(alert.endedAt, timeZone)}`, ...details] : details
 
 	return (
 		<Card style={styles.card}>

@@ -17,6 +17,7 @@ import { Text } from "../../components/ui/Text"
 import { SchoolContext } from "../../contexts/SchoolContext"
 import { useStores } from "../../contexts/StoresContext"
 import { alertName, firstDraft } from "../../helpers/sendDraft"
+import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
 import { useSchool } from "../../hooks/useSchool"
@@ -63,7 +64,13 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 	)
 
 	function handleSend(type: AlertType): void {
-		const circumstances = { originRoomId: room?.id, isDrill: draft.isDrill, drillId: drill?.id, seenAlertId, realEmergency }
+		const circumstances = {
+			originRoomId: room?.id,
+			isDrill: draft.isDrill,
+			drillId: drill?.id,
+			seenAlertId,
+			realEmergency,
+		}
 		void sending.send(schoolId, { type, ...detailsOf({ ...draft, type }), ...circumstances })
 	}
 
@@ -88,7 +95,13 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 			{seen && <ChangeNote seen={seen} realEmergency={realEmergency} />}
 			<View style={styles.grid}>
 				{gridOrder.map((type) => (
-					<AlertTile key={type} type={type} isDrill={isDrill} onAsk={() => setDraft({ ...draft, asking: type })} onSend={() => handleSend(type)} />
+					<AlertTile
+						key={type}
+						type={type}
+						isDrill={isDrill}
+						onAsk={() => setDraft({ ...draft, asking: type })}
+						onSend={() => handleSend(type)}
+					/>
 				))}
 			</View>
 			<Text variant="small" muted center style={styles.hint}>
@@ -106,7 +119,14 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 				</Card>
 			)}
 			{asking && (
-				<QuestionSheet type={asking} isDrill={isDrill} draft={draft} onChange={setDraft} onSend={() => handleSend(asking)} onClose={() => setDraft({ ...draft, asking: null })} />
+				<QuestionSheet
+					type={asking}
+					isDrill={isDrill}
+					draft={draft}
+					onChange={setDraft}
+					onSend={() => handleSend(asking)}
+					onClose={() => setDraft({ ...draft, asking: null })}
+				/>
 			)}
 		</Screen>
 	)
