@@ -51,7 +51,7 @@ function alertBanners(schools: LiveState[], reader: Reader): Banner[] {
 	return schools
 		.flatMap(({ alert }) => (alert && alert.senderId !== reader.id ? alert : []))
 		.sort((a, b) => Number(a.isDrill) - Number(b.isDrill) || alertTypes.indexOf(a.type) - alertTypes.indexOf(b.type))
-		.map((alert) => toBanner(alertNotice(alert, reader.role, alert.schoolName), alertLook[alert.type]))
+		.map((alert) => toBanner(alertNotice(alert, reader.role), alertLook[alert.type]))
 }
 
 function helpBanners(school: LiveState, reader: Reader, kind: HelpKind): Banner[] {

@@ -6,6 +6,7 @@ import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
 import type { AlarmStore } from "./alarm"
 import type { BaseStores } from "./base"
+import { confirmedSchools } from "./confirmedSchools"
 
 // Past this, sounding twice is better than sounding late.
 const MEMORY_TIMEOUT_MS = 500
@@ -25,12 +26,8 @@ export function startAlarmTrigger(
 	const { live, user } = base
 	const sounded = rememberedKeys(base.storage, "musterbell.sounded")
 
-	/** An alert that only the cache knows of may have ended long ago. */
 	function unsounded(): Alert[] {
-		const { schools, confirmed } = live.getState()
-		return Object.values(schools).flatMap(({ alert }) =>
-			alert && confirmed[alert.schoolId] && !sounded.has(alertKey(alert)) ? alert : [],
-		)
+		return confirmedSchools(live).flatMap(({ alert }) => (alert && !sounded.has(alertKey(alert)) ? alert : []))
 	}
 
 	function soundOnce(notice: Notice): boolean {
@@ -47,7 +44,7 @@ export function startAlarmTrigger(
 
 		for (const alert of unsounded()) {
 			if (user.role === "districtAdmin" && alert.senderId === user.id) sounded.add(alertKey(alert))
-			else soundOnce(alertNotice(alert, user.role, alert.schoolName))
+			else soundOnce(alertNotice(alert, user.role))
 		}
 	}
 

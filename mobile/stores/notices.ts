@@ -7,6 +7,7 @@ import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
 import type { AlarmStore } from "./alarm"
 import type { BaseStores } from "./base"
+import { confirmedSchools } from "./confirmedSchools"
 
 type Tapped = Pick<Banner, "key" | "kind" | "schoolId">
 
@@ -32,7 +33,7 @@ const isListedTogether = ({ kind }: Tapped): boolean => kind === "help" || kind 
 const wordsOf = (banners: Banner[]): string => banners.map(({ key, title, body }) => key + title + body).join()
 
 export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld">, alarm: AlarmStore): NoticesStore {
-	const { live, connection, user } = base
+	const { live, user } = base
 	const store = createStore<NoticesState>(() => ({ banners: [], toOpen: null }))
 	const dismissed = rememberedKeys(base.storage, `musterbell.dismissed.${user.id}`)
 	const shown = new Set<string>()
@@ -47,7 +48,7 @@ export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld"
 		const alert = alertInForce()
 		if (alert && !alert.isDrill) raised = raised.filter(({ kind }) => kind !== "drillReminder")
 
-		const all = [...standingBanners(Object.values(live.getState().schools), user), ...raised]
+		const all = [...standingBanners(confirmedSchools(live), user), ...raised]
 		const distinct = new Map(all.map((banner) => [banner.key, banner]))
 		const banners = [...distinct.values()].filter(({ key }) => !dismissed.has(key))
 		if (wordsOf(banners) === wordsOf(store.getState().banners)) return
@@ -73,9 +74,8 @@ export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld"
 		void redraw()
 	}
 
-	base.onStop(live.subscribe(() => void redraw()))
 	// Once the server answers again, the live state says which of the pushed notices still stand.
-	base.onStop(connection.onCatchUp(() => keepRaised(({ kind }) => kind === "drillReminder" || kind === "trouble")))
+	base.onStop(live.subscribe(() => keepRaised(({ kind }) => kind === "drillReminder" || kind === "trouble")))
 	base.onStop(
 		live.onEvent((event) => {
 			if (event.name === "drill:changed") keepRaised(({ key }) => !key.includes(event.drillId))

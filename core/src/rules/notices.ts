@@ -19,8 +19,8 @@ export function alertKey(alert: Alert): string {
 }
 
 /** The start of an alert in force, or the end of one that is over. */
-export function alertNotice(alert: Alert, role: Role, schoolName: string): Notice {
-	const { headline, text } = announce(alert, role === "districtAdmin" ? schoolName : undefined)
+export function alertNotice(alert: Alert, role: Role): Notice {
+	const { headline, text } = announce(alert, role === "districtAdmin" ? alert.schoolName : undefined)
 	const kind = kindOf(alert)
 	const tone = kind === "alert" ? toneFor(alert, role) : null
 	return { key: alertKey(alert), kind, schoolId: alert.schoolId, title: headline, body: text, tone }

@@ -29,7 +29,13 @@ export function PasswordSheet({ title, onSaved, onClose }: Props): ReactElement 
 
 	const footer = <Button label="Save password" busy={save.busy} onPress={handleSave} />
 	return (
-		<Sheet title={title} dirty={current !== "" || password !== ""} onClose={onClose} footer={footer}>
+		<Sheet
+			title={title}
+			subtitle={user.hasPassword ? "Your other devices will be signed out." : undefined}
+			dirty={current !== "" || password !== ""}
+			onClose={onClose}
+			footer={footer}
+		>
 			{user.hasPassword && (
 				<TextField
 					password
