@@ -1,0 +1,8 @@
+export type Files = Record<string, string | Uint8Array>
+
+export function formWith(field: string, files: Files, parts: Record<string, string> = {}) {
+	const form = new FormData()
+	for (const [name, content] of Object.entries(files)) form.append(field, new Blob([Buffer.from(content)]), name)
+	for (const [name, value] of Object.entries(parts)) form.append(name, value)
+	return form
+}
