@@ -19,6 +19,8 @@ export interface Device {
 	haptic(moment: "press" | "success"): void
 	/** Calls back when the app returns to the front, and when the network returns. */
 	onForeground(listener: () => void): Unsubscribe
+	/** Calls back with the address that opened the app, and with each that arrives later. */
+	onLink(listener: (url: string) => void): Unsubscribe
 }
 
 export interface KeyValueStorage {

@@ -3,6 +3,7 @@ import type { Device } from "../device"
 import { systemSpeech } from "../speech"
 import { browserFiles } from "./browserFiles"
 import { onBrowserForeground } from "./browserForeground"
+import { onBrowserLink } from "./browserLinks"
 import { browserPushGateway } from "./browserPushGateway"
 import { browserSounds } from "./browserSounds"
 import { browserTokenStore } from "./browserTokenStore"
@@ -19,5 +20,6 @@ export function browserDevice(): Device {
 		isHandheld: () => matchMedia("(pointer: coarse), (max-width: 480px)").matches,
 		haptic: () => {},
 		onForeground: onBrowserForeground,
+		onLink: onBrowserLink,
 	}
 }

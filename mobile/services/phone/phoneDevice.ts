@@ -4,6 +4,7 @@ import { systemSpeech } from "../speech"
 import { phoneFiles } from "./phoneFiles"
 import { onPhoneForeground } from "./phoneForeground"
 import { phoneHaptic } from "./phoneHaptic"
+import { onPhoneLink } from "./phoneLinks"
 import { phonePushGateway } from "./phonePushGateway"
 import { phoneSounds } from "./phoneSounds"
 import { phoneTokenStore } from "./phoneTokenStore"
@@ -21,5 +22,6 @@ export function phoneDevice(): Device {
 		isHandheld: () => true,
 		haptic: phoneHaptic,
 		onForeground: onPhoneForeground,
+		onLink: onPhoneLink,
 	}
 }
