@@ -1,6 +1,6 @@
 import type { Alert } from "@musterbell/core/model/alert"
 import type { Notice } from "@musterbell/core/model/notice"
-import { alertKey, alertNotice } from "@musterbell/core/rules/notices"
+import { alertKey, alertNotice, soundsFor } from "@musterbell/core/rules/notices"
 import { within } from "../helpers/within"
 import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
@@ -43,8 +43,8 @@ export function startAlarmTrigger(
 		await within<unknown>(MEMORY_TIMEOUT_MS, Promise.allSettled([sounded.loaded, bySystem]), null)
 
 		for (const alert of unsounded()) {
-			if (user.role === "districtAdmin" && alert.senderId === user.id) sounded.add(alertKey(alert))
-			else soundOnce(alertNotice(alert, user.role))
+			if (soundsFor(alert, user)) soundOnce(alertNotice(alert, user.role))
+			else sounded.add(alertKey(alert))
 		}
 	}
 

@@ -5,8 +5,13 @@ import type { Notice, Tone } from "../model/notice"
 import type { Role } from "../model/user"
 import { announce } from "./announcement"
 
+/** Every alert sounds at its own school. For the district, drills, Codes and their own sends arrive quietly. */
+export function soundsFor(alert: Alert, person: { id?: string; role: Role }): boolean {
+	return person.role !== "districtAdmin" || !(alert.isDrill || isCode(alert.type) || alert.senderId === person.id)
+}
+
 function toneFor(alert: Alert, role: Role): Tone | null {
-	if (role === "districtAdmin" && (alert.isDrill || isCode(alert.type))) return null
+	if (!soundsFor(alert, { role })) return null
 	return alert.type === "lockdown" ? "lockdown" : "alarm"
 }
 
