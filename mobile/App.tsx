@@ -7,11 +7,9 @@ import { type ComponentType, type ReactElement, useMemo } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { useStore } from "zustand"
-import { LoadingState } from "./components/ui/LoadingState"
 import { ServicesContext } from "./contexts/ServicesContext"
 import { newId } from "./lib/newId"
-import { SignedInApp } from "./navigation/SignedInApp"
-import { SignInScreen } from "./screens/SignInScreen"
+import { Entrance } from "./navigation/Entrance"
 import type { Device } from "./services/device"
 import type { Realtime } from "./services/realtime"
 import { createSession } from "./stores/session"
@@ -30,13 +28,6 @@ export function createApp({ serverUrl, realtime, device }: AppParts): ComponentT
 	const signedIn = followSession({ session, realtime, storage, newId }, device)
 	void session.restore()
 
-	function Content(): ReactElement {
-		const restoring = useStore(session, (state) => state.restoring)
-		const { key, stores } = useStore(signedIn)
-		if (restoring) return <LoadingState />
-		return stores ? <SignedInApp key={key} stores={stores} /> : <SignInScreen />
-	}
-
 	return function App(): ReactElement {
 		const [fontsLoaded, fontsFailed] = useFonts({ Nunito_400Regular, Nunito_700Bold, ...Ionicons.font })
 		const api = useStore(session, (state) => state.api)
@@ -46,7 +37,7 @@ export function createApp({ serverUrl, realtime, device }: AppParts): ComponentT
 			<GestureHandlerRootView>
 				<SafeAreaProvider>
 					<StatusBar style="dark" />
-					<ServicesContext value={services}>{(fontsLoaded || !!fontsFailed) && <Content />}</ServicesContext>
+					<ServicesContext value={services}>{(fontsLoaded || !!fontsFailed) && <Entrance signedIn={signedIn} />}</ServicesContext>
 				</SafeAreaProvider>
 			</GestureHandlerRootView>
 		)

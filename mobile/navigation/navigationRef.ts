@@ -11,3 +11,7 @@ export function openTab(screen: TabName): void {
 export function opensAlertTab({ payload }: NavigationAction): boolean {
 	return (payload as { params?: StackParams["Tabs"] } | undefined)?.params?.screen === "Alert"
 }
+
+export function isOnSendScreen(): boolean {
+	return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === "SendAlert"
+}

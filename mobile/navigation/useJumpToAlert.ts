@@ -5,7 +5,7 @@ import { useCloseAllSheets } from "../components/ui/OpenSheets"
 import { useStores } from "../contexts/StoresContext"
 import { alertsDemandingAttention } from "../helpers/alertsInForce"
 import { sendComesFirst } from "../stores/sending"
-import { navigationRef, openTab } from "./navigationRef"
+import { isOnSendScreen, openTab } from "./navigationRef"
 
 /** Shows each new alert once, from wherever the person is. It waits for a send that is held or awaits Retry. */
 export function useJumpToAlert(): void {
@@ -18,7 +18,7 @@ export function useJumpToAlert(): void {
 	useEffect(() => {
 		if (!alertId || shown.current.has(alertId)) return
 		// A district administrator may be warning one school after another, and is never pulled out of that.
-		const onRound = !user.schoolId && (sending.getState().kept || navigationRef.getCurrentRoute()?.name === "SendAlert")
+		const onRound = !user.schoolId && (sending.getState().kept || isOnSendScreen())
 		if (waiting && !onRound) return
 		shown.current.add(alertId)
 		if (onRound) return

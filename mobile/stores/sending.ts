@@ -20,7 +20,7 @@ export interface SendingState {
 	holding: boolean
 	attempt: Attempt | null
 	/** A district administrator's answers, kept for the next school. */
-	kept: SendDraft | null
+	kept: { draft: SendDraft; schoolName: string } | null
 }
 
 export interface Sending extends StoreApi<SendingState> {
@@ -30,7 +30,7 @@ export interface Sending extends StoreApi<SendingState> {
 	send(schoolId: string, send: Omit<SendAlertBody, "id">): Promise<void>
 	retry(): Promise<void>
 	giveUp(): void
-	keep(draft: SendDraft | null): void
+	keep(kept: SendingState["kept"]): void
 }
 
 /** A failed send is never queued: an alarm that goes off by itself an hour later is a false one. */

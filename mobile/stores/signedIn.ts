@@ -13,6 +13,8 @@ interface SignedInState {
 	stores: Stores | null
 }
 
+export type SignedInStores = StoreApi<SignedInState>
+
 function startStores(parts: StoreParts, device: Device): Stores {
 	const base = startBaseStores(parts)
 	const warned = { ...base, ...startWarnings(base, device) }
@@ -22,7 +24,7 @@ function startStores(parts: StoreParts, device: Device): Stores {
 }
 
 /** Starts the stores at each sign-in, and stops them at its sign-out. */
-export function followSession(parts: StoreParts, device: Device): StoreApi<SignedInState> {
+export function followSession(parts: StoreParts, device: Device): SignedInStores {
 	const signedIn = createStore<SignedInState>(() => ({ key: null, stores: null }))
 
 	parts.session.subscribe(({ user }) => {

@@ -1,7 +1,10 @@
+import type { Progress } from "../live/progress"
 import type { Alert } from "../model/alert"
 import type { School } from "../model/school"
 
 /** One line of `GET /district`. */
-export interface DistrictSchool extends School {
+export interface DistrictSchool extends School, Progress {
+	seq: number
 	alert: Alert | null
+	lastDrillAt: string | null
 }

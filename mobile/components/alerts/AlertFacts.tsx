@@ -5,19 +5,17 @@ import { StyleSheet, View } from "react-native"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { recentTime } from "../../helpers/time"
-import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import { Elapsed } from "../live/Elapsed"
 import { Icon, type IconName } from "../ui/Icon"
 import { Text } from "../ui/Text"
 
 /** What to do, and where, from whom and when. It sits on the alert's own colour. */
-export function AlertFacts({ alert, schoolName }: { alert: Alert; schoolName?: string }): ReactElement {
+export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
 	const timeZone = useTimeZone()
 	const { ink } = alertLook[alert.type]
-	const { headline, instruction, details, place, text } = announce(alert, schoolName)
+	const { headline, instruction, details, place } = announce(alert)
 	const otherPlaces = [...new Set(alert.joins.map((join) => join.roomName ?? join.userName))].filter((other) => other !== place)
-	useAnnouncement(text)
 
 	const fact = (icon: IconName, words: ReactNode): ReactElement => (
 		<View style={styles.fact}>

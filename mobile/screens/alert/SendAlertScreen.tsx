@@ -44,7 +44,7 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 	const room = useCurrentRoom()
 	const inForce = useAlert()
 	const [seen] = useState(inForce?.id === seenAlertId ? inForce : null)
-	const [draft, setDraft] = useState((!seenAlertId && kept) || firstDraft(realEmergency ? null : seen, drill?.type))
+	const [draft, setDraft] = useState((!seenAlertId && kept?.draft) || firstDraft(realEmergency ? null : seen, drill?.type))
 
 	const isDrill = draft.isDrill || (!!seen?.isDrill && !realEmergency)
 	const choosesDrill = can(user.role, "startDrill") && !seenAlertId && !drill
@@ -57,10 +57,10 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 				if (outcome === "helpRequested") {
 					notices.tell({ title: "Your call for help was sent", body: `${alertName(alert)} stays in force.` })
 				}
-				if (!user.schoolId) sending.keep({ ...draft, isDrill })
+				if (!user.schoolId) sending.keep({ draft: { ...draft, isDrill: alert.isDrill }, schoolName: alert.schoolName })
 				openTab(user.schoolId ? "Alert" : "Schools")
 			}),
-		[sending, notices, user.schoolId, draft, isDrill],
+		[sending, notices, user.schoolId, draft],
 	)
 
 	function handleSend(type: AlertType): void {

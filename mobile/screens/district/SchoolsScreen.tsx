@@ -1,6 +1,64 @@
-import type { ReactElement } from "react"
-import { Screen } from "../../components/ui/Screen"
+import { useFocusEffect } from "@react-navigation/native"
+import { type ReactElement, useCallback, useState } from "react"
+import { FlatList } from "react-native"
+import { useStore } from "zustand"
+import { KeptAnswers } from "../../components/district/KeptAnswers"
+import { SchoolCard } from "../../components/district/SchoolCard"
+import { LivePill } from "../../components/live/LivePill"
+import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { EmptyState } from "../../components/ui/EmptyState"
+import { ErrorState } from "../../components/ui/ErrorState"
+import { LoadingState } from "../../components/ui/LoadingState"
+import { Screen, screenStyles } from "../../components/ui/Screen"
+import { SearchField } from "../../components/ui/SearchField"
+import { useStores } from "../../contexts/StoresContext"
+import { districtRows } from "../../helpers/districtRows"
+import { search } from "../../helpers/search"
+import { useAction } from "../../hooks/useAction"
+import { useUser } from "../../hooks/useUser"
+
+const SEARCH_FROM = 8
 
 export function SchoolsScreen(): ReactElement {
-	return <Screen title="Schools" />
+	const { district, live } = useStores()
+	const { districtName } = useUser()
+	const { schools, failed } = useStore(district)
+	const news = useStore(live, (state) => state.schools)
+	const [query, setQuery] = useState("")
+	const refresh = useAction(district.refresh)
+	useFocusEffect(useCallback(() => void district.refresh(), [district]))
+
+	const rows = districtRows(schools ?? [], news)
+	const inAlert = rows.filter(({ alert }) => alert).length
+
+	function renderEmpty(): ReactElement {
+		if (schools) return <EmptyState icon="search" title="No school matches" message="Check the spelling, or type fewer letters." />
+		return failed && !refresh.busy ? <ErrorState title="The schools did not load" onRetry={refresh.run} /> : <LoadingState />
+	}
+
+	return (
+		<Screen
+			title="Schools"
+			subtitle={inAlert > 0 ? `${districtName} · ${inAlert} of ${rows.length} in alert` : districtName}
+			right={<LivePill />}
+			strips={
+				<>
+					<OfflineStrip />
+					<KeptAnswers />
+				</>
+			}
+			scroll={false}
+		>
+			<FlatList
+				data={search(rows, query, ({ name }) => name)}
+				renderItem={({ item }) => <SchoolCard school={item} />}
+				ListHeaderComponent={rows.length >= SEARCH_FROM ? <SearchField label="Search schools" value={query} onChangeText={setQuery} /> : null}
+				ListEmptyComponent={renderEmpty()}
+				refreshing={refresh.busy}
+				onRefresh={refresh.run}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={screenStyles.content}
+			/>
+		</Screen>
+	)
 }

@@ -1,3 +1,4 @@
-import type { Route } from "../../http/route"
+import { route, type Route } from "../../http/route"
+import { readDistrict } from "./readDistrict"
 
-export const districtRoutes: Route[] = []
+export const districtRoutes: Route[] = [route("GET /district", ({ deps, actor }) => readDistrict(deps, actor))]

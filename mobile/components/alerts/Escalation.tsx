@@ -1,10 +1,19 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { DialButton } from "../live/DialButton"
+import { Button } from "../ui/Button"
 import { Text } from "../ui/Text"
 
-export function EmergencyCall(): ReactElement {
+/** The next step up: out of a drill into a real alert, or from a real alert to emergency services. */
+export function Escalation({ alert: { id, schoolId, isDrill } }: { alert: Alert }): ReactElement {
+	const { navigate } = useNavigation()
+
+	if (isDrill) {
+		return <Button label="Real emergency" icon="warning" variant="danger" onPress={() => navigate("SendAlert", { schoolId, seenAlertId: id, realEmergency: true })} />
+	}
 	return (
 		<View style={styles.row}>
 			<Text variant="small" muted style={styles.words}>

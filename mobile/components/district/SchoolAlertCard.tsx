@@ -1,0 +1,51 @@
+import type { Alert } from "@musterbell/core/model/alert"
+import { alertNames } from "@musterbell/core/rules/announcement"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { SchoolContext } from "../../contexts/SchoolContext"
+import { alertLook } from "../../helpers/alertLook"
+import { theme } from "../../helpers/theme"
+import { AlertFacts } from "../alerts/AlertFacts"
+import { ChangeAlertButton } from "../alerts/ChangeAlertButton"
+import { DrillPill } from "../alerts/DrillPill"
+import { Escalation } from "../alerts/Escalation"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { IconDisc } from "../ui/IconDisc"
+import { Text } from "../ui/Text"
+
+export function SchoolAlertCard({ alert }: { alert: Alert }): ReactElement {
+	const { navigate } = useNavigation()
+	const { schoolId } = alert
+	const { fill, ink, icon } = alertLook[alert.type]
+
+	return (
+		<SchoolContext value={schoolId}>
+			<Card style={styles.card}>
+				<View style={[styles.part, { backgroundColor: fill }]}>
+					<View style={styles.row}>
+						<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={48} />
+						<Text variant="title" role="heading" aria-level={2} color={ink} style={styles.name}>
+							{alertNames[alert.type]} at {alert.schoolName}
+						</Text>
+						{alert.isDrill && <DrillPill />}
+					</View>
+					<AlertFacts alert={alert} />
+				</View>
+				<View style={styles.part}>
+					<Button label="Map and overview" icon="map" onPress={() => navigate("School", { schoolId })} />
+					<ChangeAlertButton alert={alert} />
+					<Escalation alert={alert} />
+				</View>
+			</Card>
+		</SchoolContext>
+	)
+}
+
+const styles = StyleSheet.create({
+	card: { gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
+	part: { gap: theme.spacing.xs, padding: theme.spacing.md },
+	row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
+	name: { flex: 1 },
+})

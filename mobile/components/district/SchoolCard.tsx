@@ -1,0 +1,57 @@
+import type { DistrictSchool } from "@musterbell/core/contract/district"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { isServed } from "../../helpers/districtRows"
+import { theme } from "../../helpers/theme"
+import { Card } from "../ui/Card"
+import { Icon } from "../ui/Icon"
+import { IconDisc } from "../ui/IconDisc"
+import { Text } from "../ui/Text"
+import { Touchable } from "../ui/Touchable"
+import { SchoolStatus } from "./SchoolStatus"
+
+export function SchoolCard({ school }: { school: DistrictSchool }): ReactElement {
+	const { navigate } = useNavigation()
+	const { id: schoolId, name } = school
+	const served = isServed(school)
+
+	return (
+		<View role="group" aria-label={name}>
+			<Card style={styles.card}>
+				<Touchable disabled={!served} accessibilityHint="Opens its map and overview" onPress={() => navigate("School", { schoolId })} style={styles.summary}>
+					<View style={styles.head}>
+						<Text variant="heading" style={styles.name}>
+							{name}
+						</Text>
+						{served && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
+					</View>
+					<SchoolStatus school={school} />
+				</Touchable>
+				{served && (
+					<Touchable aria-label={`Send alert to ${name}`} onPress={() => navigate("SendAlert", { schoolId })} style={styles.send}>
+						<IconDisc icon="megaphone" tone={theme.tones.redSoft} />
+						<Text variant="caption" bold color={theme.tones.redSoft.ink}>
+							Send
+						</Text>
+					</Touchable>
+				)}
+			</Card>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	card: { flexDirection: "row", gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
+	summary: { flex: 1, gap: theme.spacing.xs, padding: theme.spacing.md, paddingRight: theme.spacing.sm },
+	head: { flexDirection: "row", alignItems: "center" },
+	name: { flex: 1 },
+	send: {
+		alignItems: "center",
+		justifyContent: "center",
+		gap: 2,
+		paddingHorizontal: theme.spacing.sm,
+		borderLeftWidth: 1,
+		borderLeftColor: theme.colors.sunken,
+	},
+})

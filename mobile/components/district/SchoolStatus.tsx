@@ -1,0 +1,67 @@
+import type { DistrictSchool } from "@musterbell/core/contract/district"
+import { alertNames } from "@musterbell/core/rules/announcement"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { alertLook } from "../../helpers/alertLook"
+import { theme } from "../../helpers/theme"
+import { recentTime, shortDate } from "../../helpers/time"
+import { DrillPill } from "../alerts/DrillPill"
+import { Pill } from "../ui/Pill"
+import { ProgressBar } from "../ui/ProgressBar"
+import { Text } from "../ui/Text"
+
+type Props = { school: DistrictSchool }
+
+export function SchoolStatus({ school }: Props): ReactElement {
+	const { alert, replyPercent, missingCount, timeZone } = school
+	if (!alert) return <IdleStatus school={school} />
+	const look = alertLook[alert.type]
+
+	return (
+		<>
+			<View style={styles.line}>
+				<Pill label={alertNames[alert.type]} icon={look.icon} tone={look} />
+				{alert.isDrill && <DrillPill />}
+				<Text variant="small" muted>
+					since {recentTime(alert.startedAt, timeZone)}
+				</Text>
+			</View>
+			<ProgressBar label="Staff who have replied" value={replyPercent} total={100} />
+			<View style={[styles.line, styles.apart]}>
+				<Text variant="small" muted>
+					{replyPercent}% replied
+				</Text>
+				<Text variant="small" bold color={missingCount > 0 ? theme.colors.purple : theme.colors.muted}>
+					{missingCount} missing
+				</Text>
+			</View>
+		</>
+	)
+}
+
+function IdleStatus({ school }: Props): ReactElement {
+	const { subscriptionActive, lastDrillAt, timeZone } = school
+	if (!subscriptionActive) {
+		return (
+			<View style={styles.line}>
+				<Pill label="Subscription lapsed" icon="warning" tone={theme.tones.amberSoft} />
+				<Text variant="small" muted>
+					It cannot send or get alerts
+				</Text>
+			</View>
+		)
+	}
+	return (
+		<View style={styles.line}>
+			<Pill label="No alert" icon="shield-checkmark" tone={theme.tones.greenSoft} />
+			<Text variant="small" muted>
+				{lastDrillAt ? `Last drill ${shortDate(lastDrillAt, timeZone)}` : "No drill yet"}
+			</Text>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
+	apart: { justifyContent: "space-between" },
+})
