@@ -1,9 +1,10 @@
+import { soundsFor } from "@musterbell/core/rules/notices"
 import { useEffect, useRef } from "react"
 import { Keyboard } from "react-native"
 import { useStore } from "zustand"
 import { useCloseAllSheets } from "../components/ui/OpenSheets"
 import { useStores } from "../contexts/StoresContext"
-import { alertsDemandingAttention } from "../helpers/alertsInForce"
+import { alertsInForce } from "../helpers/alertsInForce"
 import { sendComesFirst } from "../stores/sending"
 import { isOnSendScreen, openTab } from "./navigationRef"
 
@@ -11,7 +12,7 @@ import { isOnSendScreen, openTab } from "./navigationRef"
 export function useJumpToAlert(): void {
 	const { live, sending, user } = useStores()
 	const closeAllSheets = useCloseAllSheets()
-	const alertId = useStore(live, ({ schools }) => alertsDemandingAttention(schools, user)[0]?.id)
+	const alertId = useStore(live, ({ schools }) => alertsInForce(schools).find((alert) => soundsFor(alert, user))?.id)
 	const waiting = useStore(sending, (state) => !!alertId && sendComesFirst(state, alertId))
 	const shown = useRef(new Set<string>())
 
