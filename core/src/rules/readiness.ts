@@ -1,0 +1,66 @@
+import { dayjs } from "../lib/dayjs"
+import {
+	type Gap,
+	type HearingGap,
+	type Readiness,
+	type ReadinessLine,
+	type StaffGap,
+	staffGaps,
+} from "../model/readiness"
+import type { Room } from "../model/room"
+import type { School } from "../model/school"
+import type { StaffMember } from "../model/staffMember"
+
+export const latelyDays = 7
+const namesInLine = 5
+
+/** Each person has one reason at most: the one to mend first. */
+export function hearingGap(member: StaffMember, now: string): HearingGap | null {
+	if (member.lastSeenAt === null) return "neverSignedIn"
+	if (member.notificationsDenied) return "notificationsDenied"
+	if (!member.hasDevice) return "noDevice"
+	return dayjs.utc(now).diff(dayjs.utc(member.lastSeenAt), "day") >= latelyDays ? "notSeenLately" : null
+}
+
+export function hasGap(member: StaffMember, gap: StaffGap, now: string): boolean {
+	if (member.hasEnded) return false
+	return gap === "noRoom" ? member.homeRoomId === null : hearingGap(member, now) === gap
+}
+
+export function isDrawn(room: Pick<Room, "polygon">): boolean {
+	return room.polygon.length > 0
+}
+
+/** A new school has no office phone, and gets one only together with its time zone and emergency number. */
+export function hasConfirmedDetails(school: Pick<School, "officePhone">): boolean {
+	return school.officePhone !== null
+}
+
+interface Facts {
+	school: Pick<School, "officePhone">
+	staff: StaffMember[]
+	rooms: Pick<Room, "name" | "polygon">[]
+	studentsInNoClass: number
+}
+
+function naming(gap: Gap, records: { name: string }[]): ReadinessLine {
+	return { gap, count: records.length, names: records.slice(0, namesInLine).map(({ name }) => name) }
+}
+
+export function readinessOf({ school, staff, rooms, studentsInNoClass }: Facts, now: string): Readiness {
+	const current = staff.filter((member) => !member.hasEnded)
+	const having = (gap: StaffGap): StaffMember[] => current.filter((member) => hasGap(member, gap, now))
+	const undrawn = rooms.filter((room) => !isDrawn(room))
+	const lines: ReadinessLine[] = [
+		...staffGaps.map((gap) => naming(gap, having(gap))),
+		{ gap: "noNurse", count: current.some(({ role }) => role === "nurse") ? 0 : 1, names: [] },
+		naming("roomsNotDrawn", undrawn),
+		{ gap: "studentsInNoClass", count: studentsInNoClass, names: [] },
+		{ gap: "detailsNotConfirmed", count: hasConfirmedDetails(school) ? 0 : 1, names: [] },
+	]
+	return {
+		staffCount: current.length,
+		wouldHearCount: current.filter((member) => hearingGap(member, now) === null).length,
+		lines: lines.filter(({ count }) => count > 0),
+	}
+}

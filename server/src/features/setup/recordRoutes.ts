@@ -1,0 +1,61 @@
+import { z } from "zod"
+import type { Db } from "../../db/database"
+import type { Deps } from "../../deps"
+import { route, type Route } from "../../http/route"
+import type { Actor } from "../auth/authenticate"
+import { authorise } from "../auth/authorise"
+import { raiseDirectoryVersion } from "../directory/queries"
+import { type Change, changeSetup } from "./changeSetup"
+
+/** What differs between floors, rooms, users, classes and students. */
+export interface RecordKind<Item> {
+	/** Every device keeps a copy, so everyone may list them. The others are for administrators. */
+	inDirectory: boolean
+	list(db: Db, schoolId: string, now: string): Promise<Item[]>
+	read(change: Change, id: string): Promise<Item>
+	/** Lays what was sent over the record as it was, if there was one, then checks and stores the whole. Returns its id. */
+	save(change: Change, sent: object, before?: Item): Promise<string>
+	/** Past alerts refer to these records, so none is ever deleted. */
+	archive(tx: Db, schoolId: string, ids: string[], at: string): Promise<void>
+	afterChange?(deps: Deps, id: string): Promise<void>
+}
+
+const anyFields = z.looseObject({}, "Send the record's fields as an object.")
+
+export function recordRoutes<Item>(
+	noun: "floors" | "rooms" | "users" | "classes" | "students",
+	kind: RecordKind<Item>,
+): Route[] {
+	async function list({ db, clock }: Deps, actor: Actor, schoolId: string): Promise<Item[]> {
+		authorise(actor, kind.inDirectory ? "viewSchool" : "monitor", schoolId)
+		return kind.list(db, schoolId, clock.now().toISOString())
+	}
+
+	async function save(deps: Deps, actor: Actor, schoolId: string, body: unknown, id?: string): Promise<Item> {
+		const saved = await changeSetup(deps, actor, schoolId, async (change) => {
+			const before = id ? await kind.read(change, id) : undefined
+			const after = await kind.read(change, await kind.save(change, anyFields.parse(body), before))
+			if (kind.inDirectory) await raiseDirectoryVersion(change.tx, schoolId)
+			return after
+		})
+		if (id) await kind.afterChange?.(deps, id)
+		return saved
+	}
+
+	async function remove(deps: Deps, actor: Actor, schoolId: string, id: string): Promise<void> {
+		await changeSetup(deps, actor, schoolId, async (change) => {
+			await kind.read(change, id)
+			await kind.archive(change.tx, schoolId, [id], change.at)
+			await raiseDirectoryVersion(change.tx, schoolId)
+		})
+		await kind.afterChange?.(deps, id)
+	}
+
+	const path = `/schools/:schoolId/${noun}` as const
+	return [
+		route(`GET ${path}`, ({ deps, actor, params }) => list(deps, actor, params.schoolId)),
+		route(`POST ${path}`, ({ deps, actor, params, body }) => save(deps, actor, params.schoolId, body), { status: 201 }),
+		route(`PATCH ${path}/:id`, ({ deps, actor, params, body }) => save(deps, actor, params.schoolId, body, params.id)),
+		route(`DELETE ${path}/:id`, ({ deps, actor, params }) => remove(deps, actor, params.schoolId, params.id)),
+	]
+}

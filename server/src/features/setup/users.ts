@@ -1,0 +1,77 @@
+import { staffBody } from "@musterbell/core/contract/setup"
+import type { StaffMember } from "@musterbell/core/model/staffMember"
+import { accessEndOf } from "@musterbell/core/rules/endDate"
+import { and, eq, inArray, isNull, type SQL } from "drizzle-orm"
+import { isAnyOf } from "../../db/anyOf"
+import type { Db } from "../../db/database"
+import { duplicateIn } from "../../db/failures"
+import { rooms } from "../../db/schema/places"
+import { classes } from "../../db/schema/roster"
+import { sessions } from "../../db/schema/sessions"
+import { users } from "../../db/schema/users"
+import { found, Refusal } from "../../http/refusal"
+import { keptBy, readSchool } from "../directory/queries"
+import type { Change } from "./changeSetup"
+import { listStaff } from "./listStaff"
+import { checkKept, dropFromClasses, inUse, keptAmong, store } from "./queries"
+import type { RecordKind } from "./recordRoutes"
+
+async function readUser({ tx, schoolId, at }: Change, id: string): Promise<StaffMember> {
+	return found(await listStaff(tx, keptAmong(users, schoolId, [id]), at))
+}
+
+export function refuseTakenEmail(error: unknown): never {
+	if (duplicateIn(error) !== "users_email") throw error
+	throw inUse("email", "This e-mail address already has an account.")
+}
+
+/** Only an administrator can end an alert, so one whose account will end does not count. */
+async function checkAdministratorStays(tx: Db, schoolId: string): Promise<void> {
+	const lasting = and(keptBy(users, schoolId), eq(users.role, "schoolAdmin"), isNull(users.accessEndsAt))
+	if ((await tx.$count(users, lasting)) > 0) return
+	const message = "A school needs an administrator with no end date. Make someone else an administrator first."
+	throw new Refusal(409, "lastAdministrator", message)
+}
+
+/** Leaves these accounts as if nobody had ever signed in to them. */
+export async function forgetSignIns(tx: Db, which: SQL | undefined): Promise<void> {
+	await tx.update(users).set({ passwordHash: null, lastSeenAt: null, invitedAt: null }).where(which)
+	await tx.delete(sessions).where(inArray(sessions.userId, tx.select({ id: users.id }).from(users).where(which)))
+}
+
+async function saveUser(change: Change, sent: object, before?: StaffMember): Promise<string> {
+	const { tx, schoolId, actor } = change
+	const { endDate, ...person } = staffBody.parse({ ...before, ...sent })
+	await checkKept(change, "homeRoomId", rooms, person.homeRoomId)
+
+	const { districtId, timeZone } = await readSchool(tx, schoolId)
+	const user = { ...person, districtId, accessEndsAt: endDate && accessEndOf(endDate, timeZone) }
+	const id = await store(change, users, user, before).catch(refuseTakenEmail)
+	await checkAdministratorStays(tx, schoolId)
+
+	// The old address may have been a stranger's, who used the invitation.
+	if (before && before.email !== user.email && id !== actor.id) await forgetSignIns(tx, eq(users.id, id))
+	return id
+}
+
+/** Their classes stay, without them. Call `live.recheckAccess` after the commit. */
+export async function archiveUsers(tx: Db, schoolId: string, ids: string[], at: string): Promise<void> {
+	const leaving = keptAmong(users, schoolId, ids)
+	await forgetSignIns(tx, leaving)
+	await tx.update(users).set({ archivedAt: at }).where(leaving)
+	await checkAdministratorStays(tx, schoolId)
+	await tx
+		.update(classes)
+		.set({ teacherId: null })
+		.where(and(keptBy(classes, schoolId), isAnyOf(classes.teacherId, ids)))
+	await dropFromClasses(tx, schoolId, "coTeacherIds", ids)
+}
+
+export const userRecords: RecordKind<StaffMember> = {
+	inDirectory: false,
+	list: (db, schoolId, now) => listStaff(db, keptBy(users, schoolId), now),
+	read: readUser,
+	save: saveUser,
+	archive: archiveUsers,
+	afterChange: ({ live }, id) => live.recheckAccess([id]),
+}
