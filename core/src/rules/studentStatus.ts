@@ -52,9 +52,12 @@ export function standingMarks(entry: AttendanceEntry): Mark[] {
 	return [entry, ...entry.others]
 }
 
+/** The reports that nobody has answered yet. */
+export function missingMarks(entry: AttendanceEntry): Mark[] {
+	return standingMarks(entry).filter(isMissing)
+}
+
 /** What a mark must name in `resolves` to say that this student is found. */
 export function missingMarkIds(entry: AttendanceEntry): string[] {
-	return standingMarks(entry)
-		.filter(isMissing)
-		.map((mark) => mark.id)
+	return missingMarks(entry).map((mark) => mark.id)
 }

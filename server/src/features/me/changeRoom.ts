@@ -1,21 +1,33 @@
 import { instantAt, wallClock } from "@musterbell/core/rules/schoolTime"
 import { eq } from "drizzle-orm"
 import { users } from "../../db/schema/users"
+import { transaction } from "../../db/transaction"
 import type { Deps } from "../../deps"
-import { notFound } from "../../http/refusal"
+import { found, notFound } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { forbidden } from "../auth/authorise"
 import { findPlace, readSchool } from "../directory/queries"
+import { followPerson } from "../replies/followPerson"
 
 /** The choice lasts until midnight at the school. Null goes back to the home room now. */
-export async function changeRoom({ db, clock }: Deps, actor: Actor, roomId: string | null): Promise<void> {
-	if (!actor.schoolId) throw forbidden()
-	if (roomId && !(await findPlace(db, actor.schoolId, roomId))) throw notFound()
+export async function changeRoom({ db, live, clock }: Deps, actor: Actor, roomId: string | null): Promise<void> {
+	const { schoolId } = actor
+	if (!schoolId) throw forbidden()
+	const chosen = roomId ? await findPlace(db, schoolId, roomId) : undefined
+	if (roomId && !chosen) throw notFound()
 
-	const { timeZone } = await readSchool(db, actor.schoolId)
-	const midnight = instantAt(wallClock(clock.now(), timeZone).startOf("day").add(1, "day"), timeZone)
-	await db
-		.update(users)
-		.set({ chosenRoomId: roomId, chosenRoomUntil: roomId && midnight })
-		.where(eq(users.id, actor.id))
+	const now = clock.now()
+	const { timeZone } = await readSchool(db, schoolId)
+	const today = wallClock(now, timeZone).startOf("day")
+	const choice = { chosenRoomId: roomId, chosenRoomUntil: roomId && instantAt(today.add(1, "day"), timeZone) }
+
+	const events = await transaction(db, async (tx) => {
+		const { homeRoomId } = found(
+			await tx.update(users).set(choice).where(eq(users.id, actor.id)).returning({ homeRoomId: users.homeRoomId }),
+		)
+		const place = chosen ?? (homeRoomId ? await findPlace(tx, schoolId, homeRoomId) : undefined)
+		const moved = { ...actor, roomId: null, roomName: null, ...place }
+		return followPerson(tx, { schoolId, actor: moved, at: now.toISOString(), dayBegan: instantAt(today, timeZone) })
+	})
+	events.forEach(live.publish)
 }

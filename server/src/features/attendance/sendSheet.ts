@@ -1,0 +1,35 @@
+import type { SheetAnswer, SheetBody } from "@musterbell/core/contract/attendance"
+import type { LiveEvent } from "@musterbell/core/contract/events"
+import { eventVisibleTo } from "@musterbell/core/live/visibleTo"
+import type { Deps } from "../../deps"
+import { Refusal } from "../../http/refusal"
+import { readAlert } from "../alerts/queries"
+import type { Actor } from "../auth/authenticate"
+import { authorise } from "../auth/authorise"
+import { readStudents } from "./queries"
+import { storeSheet } from "./storeSheet"
+
+export async function sendSheet(deps: Deps, actor: Actor, alertId: string, sheet: SheetBody): Promise<SheetAnswer> {
+	const { db, live, receipts, clock } = deps
+	const alert = await readAlert(db, alertId)
+	const { schoolId } = alert
+	authorise(actor, "respond", schoolId)
+
+	await storeSheet(db, { alert, actor, sheet, at: clock.now().toISOString() })
+	// Read after the commit: of two sheets at once, the later then sees both, and its entries have the higher version.
+	const studentIds = [...new Set(sheet.marks.map((mark) => mark.studentId))]
+	const entries = await readStudents(db, alert.incidentId, studentIds)
+	if (entries.length === 0) throw new Refusal(404, "notFound", "None of these students is on the school's roster.")
+
+	// A replay is published too, since the server that stored it may have died before it could tell anyone.
+	const event: LiveEvent = { name: "attendance:marked", schoolId, markedBy: actor.id, entries }
+	live.publish(event)
+	receipts.add({ schoolId, alertId, userId: actor.id, opened: true })
+
+	const visible = eventVisibleTo(actor, event)
+	const known = new Set(entries.map((entry) => entry.studentId))
+	return {
+		attendance: visible?.name === event.name ? visible.entries : [],
+		unknownStudentIds: studentIds.filter((id) => !known.has(id)),
+	}
+}

@@ -1,0 +1,45 @@
+import type { HelpRequest } from "@musterbell/core/model/helpRequest"
+import type { Reply } from "@musterbell/core/model/reply"
+import { applyTap, isHelpChip } from "@musterbell/core/rules/chips"
+import type { Db } from "../../db/database"
+import { transaction } from "../../db/transaction"
+import type { Deps } from "../../deps"
+import { found } from "../../http/refusal"
+import type { Actor } from "../auth/authenticate"
+import { authorise } from "../auth/authorise"
+import { appendToLog } from "../incidents/appendToLog"
+import { listOwnReplies, lockPerson, readNewestAlert, saveReply } from "../replies/queries"
+import { replyEvent } from "../replies/replyEvent"
+import { readRequest, updateRequests } from "./queries"
+import { requestEvent } from "./requestEvent"
+
+export async function clearHelpRequest(deps: Deps, actor: Actor, id: string): Promise<HelpRequest> {
+	const { schoolId, incidentId, userId, alertId } = await readRequest(deps.db, id)
+	authorise(actor, "clearHelp", schoolId)
+
+	const { request, reply } = await transaction(deps.db, async (tx) => {
+		await lockPerson(tx, { schoolId, userId })
+		const request = await readRequest(tx, id)
+		const [reply] = await listOwnReplies(tx, { incidentId, userId })
+		// Someone else was first. The chip may be on again by now, for a new request.
+		if (request.status !== "open") return { request, reply }
+
+		const at = deps.clock.now().toISOString()
+		const event = { kind: "helpCleared", help: request.kind, forName: request.userName } as const
+		await appendToLog(tx, { alert: await readNewestAlert(tx, incidentId), actor, at, event })
+		return {
+			request: found(await updateRequests(tx, [request], { status: "cleared", clearedBy: actor.id, clearedAt: at })),
+			reply: reply && (await turnChipOff(tx, reply, request, at)),
+		}
+	})
+
+	deps.live.publish(requestEvent(request))
+	if (reply) deps.live.publish(replyEvent(schoolId, reply))
+	deps.receipts.add({ schoolId, alertId, userId: actor.id, opened: true })
+	return request
+}
+
+async function turnChipOff(tx: Db, reply: Reply, { source }: HelpRequest, at: string): Promise<Reply> {
+	if (!isHelpChip(source)) return reply
+	return saveReply(tx, { ...reply, ...applyTap(reply, { kind: source, selected: false }), updatedAt: at })
+}
