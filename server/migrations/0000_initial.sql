@@ -43,6 +43,7 @@ CREATE TABLE "drills" (
 	"scheduled_at" timestamp with time zone NOT NULL,
 	"reminder_minutes" integer NOT NULL,
 	"created_by" uuid NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
 	"alert_id" uuid,
 	"archived_at" timestamp with time zone
 );
@@ -170,6 +171,17 @@ CREATE TABLE "students" (
 	"archived_at" timestamp with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "rounds" (
+	"kind" text NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"attempt" integer NOT NULL,
+	"lease_id" uuid,
+	"free_at" timestamp with time zone,
+	"served" uuid[] NOT NULL,
+	CONSTRAINT "rounds_kind_subject_id_version_pk" PRIMARY KEY("kind","subject_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "districts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL
@@ -273,6 +285,7 @@ CREATE UNIQUE INDEX "alerts_one_in_force" ON "alerts" USING btree ("school_id") 
 CREATE INDEX "alerts_incident" ON "alerts" USING btree ("incident_id");--> statement-breakpoint
 CREATE INDEX "deliveries_user" ON "deliveries" USING btree ("user_id","delivered_at");--> statement-breakpoint
 CREATE INDEX "drills_school" ON "drills" USING btree ("school_id","scheduled_at");--> statement-breakpoint
+CREATE INDEX "drills_scheduled" ON "drills" USING btree ("scheduled_at");--> statement-breakpoint
 CREATE INDEX "incident_log_incident" ON "incident_log" USING btree ("incident_id","position");--> statement-breakpoint
 CREATE INDEX "incident_log_actor" ON "incident_log" USING btree ("actor_id","at");--> statement-breakpoint
 CREATE INDEX "incidents_school" ON "incidents" USING btree ("school_id","started_at");--> statement-breakpoint

@@ -7,6 +7,10 @@ export interface Drill {
 	scheduledAt: string
 	reminderMinutes: number
 	createdBy: string
-	/** The alert that ran it. */
+	/** Rises with every edit, and each version is reminded of once. */
+	version: number
+	/** The alert that ran it, with that alert's incident and time. */
 	alertId: string | null
+	incidentId: string | null
+	startedAt: string | null
 }

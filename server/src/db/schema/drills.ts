@@ -17,9 +17,13 @@ export const drills = pgTable(
 		createdBy: uuid()
 			.notNull()
 			.references(() => users.id),
+		version: integer().notNull().default(1),
 		/** The alert that ran it. */
 		alertId: uuid(),
 		archivedAt: instant(),
 	},
-	(table) => [index("drills_school").on(table.schoolId, table.scheduledAt)],
+	(table) => [
+		index("drills_school").on(table.schoolId, table.scheduledAt),
+		index("drills_scheduled").on(table.scheduledAt),
+	],
 )
