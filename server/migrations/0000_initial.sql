@@ -67,7 +67,8 @@ CREATE TABLE "incidents" (
 	"is_drill" boolean NOT NULL,
 	"started_at" timestamp with time zone NOT NULL,
 	"ended_at" timestamp with time zone,
-	"outcome" text
+	"outcome" text,
+	"student_ids" uuid[]
 );
 --> statement-breakpoint
 CREATE TABLE "floor_plans" (

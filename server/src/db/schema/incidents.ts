@@ -16,6 +16,8 @@ export const incidents = pgTable(
 		endedAt: instant(),
 		/** Stays null for a drill that a real alert broke. */
 		outcome: text({ enum: endOutcomes }),
+		/** The roster at the end, so that no later import changes the report. */
+		studentIds: uuid().array(),
 	},
 	(table) => [index("incidents_school").on(table.schoolId, table.startedAt)],
 )
