@@ -29,7 +29,8 @@ export interface Mark {
 
 /** Where a student stands: the mark that decides, with the others that still stand. */
 export interface AttendanceEntry extends Mark {
-	syncState: "sent"
+	/** Pending only on the device whose queue still holds the mark. */
+	syncState: "pending" | "sent"
 	others: Mark[]
 	/** Someone reported the student missing in this incident, whether or not they have been found. */
 	wasMissing: boolean

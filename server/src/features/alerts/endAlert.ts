@@ -6,6 +6,7 @@ import { Refusal } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { appendToLog } from "../incidents/appendToLog"
+import { shutGate } from "../incidents/gates"
 import { endIncident, lockSchool, raiseSeq, readAlert } from "./queries"
 
 export async function endAlert(
@@ -25,6 +26,7 @@ export async function endAlert(
 		if (current.status === "ended")
 			throw new Refusal(409, "alertReplaced", "Another alert has replaced this one, so nothing was ended.")
 
+		await shutGate(tx, "end", schoolId)
 		const at = clock.now().toISOString()
 		const alert = await endIncident(tx, current, outcome, at)
 		await appendToLog(tx, { alert, actor, at, event: { kind: "alertEnded", outcome } })

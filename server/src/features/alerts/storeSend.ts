@@ -13,6 +13,8 @@ import type { Actor } from "../auth/authenticate"
 import { linkDrill } from "../drills/linkDrill"
 import { openHelpRequest } from "../help/openHelpRequest"
 import { appendToLog } from "../incidents/appendToLog"
+import { shutGate } from "../incidents/gates"
+import { carryChips } from "../replies/carryChips"
 import { endIncident, type LockedSchool, raiseSeq, updateAlert } from "./queries"
 
 interface DecidedSend {
@@ -52,29 +54,32 @@ export async function storeSend(tx: Db, decided: DecidedSend): Promise<{ answer:
 }
 
 async function changeAlert(tx: Db, decided: DecidedSend): Promise<Change> {
-	const { decision, school, inForce, at } = decided
-	if (!inForce || decision.outcome === "brokeDrill") {
-		if (inForce) await endIncident(tx, inForce, null, at)
-		return startAlert(tx, decided, await startIncident(tx, decided))
+	const { decision, sender, school, inForce, at } = decided
+	if (!inForce) return startIncident(tx, decided)
+
+	if (decision.outcome === "brokeDrill") {
+		await shutGate(tx, "end", school.id)
+		await endIncident(tx, inForce, null, at)
+		return startIncident(tx, decided)
 	}
 	if (decision.outcome === "superseded") {
 		await updateAlert(tx, inForce, { status: "ended", endedAt: at })
-		return startAlert(tx, decided, inForce.incidentId)
+		const change = await startAlert(tx, decided, inForce.incidentId)
+		return { ...change, events: [...change.events, ...(await carryChips(tx, inForce, change.alert))] }
 	}
-	const unchanged = { alert: inForce, seq: school.seq, events: [] }
-	return decision.outcome === "joined" && !isPinned(inForce, decided.sender)
-		? addPin(tx, inForce, decided.sender)
-		: unchanged
+	if (decision.outcome === "joined" && !isPinned(inForce, sender)) return addPin(tx, inForce, sender)
+	return { alert: inForce, seq: school.seq, events: [] }
 }
 
 const insertIncident = prepared((db) =>
 	db.insert(incidents).values(placeholders("id", "schoolId", "isDrill", "startedAt")),
 )
 
-async function startIncident(tx: Db, { school, decision, at }: DecidedSend): Promise<string> {
+async function startIncident(tx: Db, decided: DecidedSend): Promise<Change> {
+	const { school, decision, at } = decided
 	const id = randomUUID()
 	await insertIncident(tx).execute({ id, schoolId: school.id, isDrill: decision.isDrill, startedAt: at })
-	return id
+	return startAlert(tx, decided, id)
 }
 
 const alertColumns = Object.keys(getTableColumns(alerts)) as (keyof Alert)[]
