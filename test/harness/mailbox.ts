@@ -17,7 +17,7 @@ export async function startMailbox() {
 		onConnect: (_session, done) => done(faults.isDown ? new Error("Not now") : null),
 		onRcptTo: ({ address }, _session, done) => done(faults.refuses.has(address) ? new Error("No such mailbox") : null),
 		async onData(stream, { envelope }, done) {
-			const { subject = "", text = "", html } = await simpleParser(stream)
+			const { subject = "", text = "", html = false } = await simpleParser(stream)
 			messages.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, html })))
 			done()
 		},
