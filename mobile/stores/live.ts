@@ -12,6 +12,8 @@ interface LiveSchools {
 	schools: Record<string, LiveState>
 	/** The schools whose alert the server has vouched for. Until then it comes from the cache, and may be over. */
 	confirmed: Record<string, boolean>
+	/** The schools whose lists are complete too, so that an empty one means "nobody" and not "not loaded". */
+	whole: Record<string, boolean>
 }
 
 export interface Live extends StoreApi<LiveSchools> {
@@ -21,24 +23,25 @@ export interface Live extends StoreApi<LiveSchools> {
 	refresh(schoolId: string): Promise<boolean>
 }
 
-/** A greeting may well skip ahead, but it comes with a connect, which refetches anyway. */
-function revealsGap(event: LiveEvent, before: LiveState): boolean {
-	return "seq" in event && event.name !== "alert:current" && event.seq > before.seq + 1
+/** An event that does not follow on from the state: something was missed in between. */
+function skipsAhead(event: LiveEvent, { seq }: LiveState): boolean {
+	return "seq" in event && event.seq > (event.name === "alert:current" ? seq : seq + 1)
 }
 
 export function startLive({ user, storage, connection, refetch, onStop }: Connected): Live {
 	const cache = cacheIn(storage)
-	const store = createStore<LiveSchools>(() => ({ schools: {}, confirmed: {} }))
+	const store = createStore<LiveSchools>(() => ({ schools: {}, confirmed: {}, whole: {} }))
 	const events = createListeners<LiveEvent>()
 	const duringRefetch = new Map<string, LiveEvent[]>()
 	// Only a person's own part is kept on the device: the office's view is large, and changes by the second.
 	const self: Viewer = { id: user.id, role: "staff" }
 	let stopped = false
 
-	function put(schoolId: string, state: LiveState, confirms: boolean): void {
-		store.setState(({ schools, confirmed }) => ({
-			schools: { ...schools, [schoolId]: state },
-			confirmed: confirms ? { ...confirmed, [schoolId]: true } : confirmed,
+	function put(schoolId: string, state: LiveState, { confirms = false, whole = false } = {}): void {
+		store.setState((all) => ({
+			schools: { ...all.schools, [schoolId]: state },
+			confirmed: confirms ? { ...all.confirmed, [schoolId]: true } : all.confirmed,
+			whole: { ...all.whole, [schoolId]: whole },
 		}))
 	}
 
@@ -49,14 +52,17 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 	function apply(event: LiveEvent): void {
 		if (stopped) return
 		const { schoolId } = event
-		const before = store.getState().schools[schoolId] ?? emptyLiveState
+		const { schools, whole } = store.getState()
+		const before = schools[schoolId] ?? emptyLiveState
 		const after = applyEvent(before, event)
+		const skipped = skipsAhead(event, before)
 
 		duringRefetch.get(schoolId)?.push(event)
-		put(schoolId, after, "seq" in event && event.seq === after.seq)
+		put(schoolId, after, { confirms: "seq" in event && event.seq === after.seq, whole: whole[schoolId] && !skipped })
 		events.tell(event)
 		if (eventVisibleTo(self, event)) keep(schoolId, after)
-		if (revealsGap(event, before)) void refresh(schoolId)
+		// A greeting comes with a connect, which refetches anyway.
+		if (skipped && event.name !== "alert:current") void refresh(schoolId)
 	}
 
 	function refresh(schoolId: string): Promise<boolean> {
@@ -65,7 +71,7 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 		return refetch<LiveState>(`/schools/${schoolId}/live`, (snapshot) => {
 			const state = crossed.reduce(applyEvent, snapshot)
 			duringRefetch.delete(schoolId)
-			put(schoolId, state, true)
+			put(schoolId, state, { confirms: true, whole: true })
 			keep(schoolId, state)
 		})
 	}
@@ -74,7 +80,7 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 	if (ownSchoolId) {
 		connection.onCatchUp(() => void refresh(ownSchoolId))
 		void cache.read("live").then((cached) => {
-			if (cached && !store.getState().confirmed[ownSchoolId]) put(ownSchoolId, cached, false)
+			if (cached && !store.getState().confirmed[ownSchoolId]) put(ownSchoolId, cached)
 		})
 	}
 	connection.onEvent((event) => {

@@ -62,7 +62,7 @@ export function startSending({ api, newId }: Connected, live: Live): Sending {
 
 	// The alert itself is proof enough when the answer is lost on its way back.
 	live.onEvent((event) => {
-		if (event.name === "alert:started") succeed(event.alert.id, { outcome: "started", alert: event.alert })
+		if ("alert" in event) succeed(event.alert.id, { outcome: "started", alert: event.alert })
 	})
 
 	return {

@@ -1,13 +1,15 @@
 import type { Alert } from "@musterbell/core/model/alert"
-import { type ReactElement, useState } from "react"
+import { type ComponentProps, type ReactElement, useState } from "react"
 import { Button } from "../ui/Button"
 import { EndAlertSheet } from "./EndAlertSheet"
 
-export function EndAlertButton({ alert, label = "End alert" }: { alert: Alert; label?: string }): ReactElement {
+type Props = { alert: Alert } & Partial<Pick<ComponentProps<typeof Button>, "label" | "variant" | "icon" | "compact">>
+
+export function EndAlertButton({ alert, ...look }: Props): ReactElement {
 	const [asking, setAsking] = useState(false)
 	return (
 		<>
-			<Button label={label} icon="stop-circle" variant="dark" onPress={() => setAsking(true)} />
+			<Button label="End alert" icon="stop-circle" variant="dark" onPress={() => setAsking(true)} {...look} />
 			<EndAlertSheet alert={alert} visible={asking} onClose={() => setAsking(false)} />
 		</>
 	)
