@@ -1,5 +1,18 @@
 import type { BaseStores } from "./base"
+import { createCourier } from "./courier"
+import { createDrafts, type Drafts } from "./drafts"
+import type { NoticesStore } from "./notices"
+import { type Queue, startQueue } from "./queue"
+import { createResponder, type Responder } from "./responder"
 
-export function startCounting(_base: BaseStores): object {
-	return {}
+interface CountingStores {
+	queue: Queue
+	responder: Responder
+	drafts: Drafts
+}
+
+export function startCounting(base: BaseStores & { notices: Pick<NoticesStore, "tell"> }): CountingStores {
+	const queue = startQueue(base, createCourier(base, base.notices))
+	base.connection.onCatchUp(queue.flush)
+	return { queue, responder: createResponder(queue, base.newId), drafts: createDrafts(base) }
 }

@@ -293,8 +293,10 @@ CREATE INDEX "incidents_school" ON "incidents" USING btree ("school_id","started
 CREATE INDEX "floors_school" ON "floors" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "rooms_school" ON "rooms" USING btree ("school_id","archived_at");--> statement-breakpoint
 CREATE INDEX "help_requests_incident" ON "help_requests" USING btree ("incident_id");--> statement-breakpoint
+CREATE INDEX "help_requests_open" ON "help_requests" USING btree ("opened_at") WHERE "help_requests"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "help_requests_late" ON "help_requests" USING btree ("school_id","opened_at") WHERE "help_requests"."late";--> statement-breakpoint
 CREATE INDEX "marks_incident" ON "marks" USING btree ("incident_id","student_id");--> statement-breakpoint
+CREATE INDEX "marks_missing" ON "marks" USING btree ("marked_at") WHERE "marks"."status" = 'missing';--> statement-breakpoint
 CREATE INDEX "marks_late" ON "marks" USING btree ("school_id","marked_at") WHERE "marks"."late";--> statement-breakpoint
 CREATE UNIQUE INDEX "replies_one_each" ON "replies" USING btree ("alert_id","user_id");--> statement-breakpoint
 CREATE INDEX "classes_school" ON "classes" USING btree ("school_id","archived_at");--> statement-breakpoint

@@ -55,6 +55,9 @@ export const helpRequests = pgTable(
 	},
 	(table) => [
 		index("help_requests_incident").on(table.incidentId),
+		index("help_requests_open")
+			.on(table.openedAt)
+			.where(sql`${table.status} = 'open'`),
 		index("help_requests_late")
 			.on(table.schoolId, table.openedAt)
 			.where(sql`${table.late}`),
@@ -90,6 +93,9 @@ export const marks = pgTable(
 	},
 	(table) => [
 		index("marks_incident").on(table.incidentId, table.studentId),
+		index("marks_missing")
+			.on(table.markedAt)
+			.where(sql`${table.status} = 'missing'`),
 		index("marks_late")
 			.on(table.schoolId, table.markedAt)
 			.where(sql`${table.late}`),

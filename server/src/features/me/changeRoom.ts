@@ -1,4 +1,4 @@
-import { instantAt, wallClock } from "@musterbell/core/rules/schoolTime"
+import { schoolDay } from "@musterbell/core/rules/schoolDay"
 import { eq } from "drizzle-orm"
 import { users } from "../../db/schema/users"
 import { transaction } from "../../db/transaction"
@@ -18,8 +18,8 @@ export async function changeRoom({ db, live, clock }: Deps, actor: Actor, roomId
 
 	const now = clock.now()
 	const { timeZone } = await readSchool(db, schoolId)
-	const today = wallClock(now, timeZone).startOf("day")
-	const choice = { chosenRoomId: roomId, chosenRoomUntil: roomId && instantAt(today.add(1, "day"), timeZone) }
+	const today = schoolDay(now, timeZone)
+	const choice = { chosenRoomId: roomId, chosenRoomUntil: roomId && today.ends }
 
 	const events = await transaction(db, async (tx) => {
 		const { homeRoomId } = found(
@@ -27,7 +27,7 @@ export async function changeRoom({ db, live, clock }: Deps, actor: Actor, roomId
 		)
 		const place = chosen ?? (homeRoomId ? await findPlace(tx, schoolId, homeRoomId) : undefined)
 		const moved = { ...actor, roomId: null, roomName: null, ...place }
-		return followPerson(tx, { schoolId, actor: moved, at: now.toISOString(), dayBegan: instantAt(today, timeZone) })
+		return followPerson(tx, { schoolId, actor: moved, at: now.toISOString(), dayBegan: today.began })
 	})
 	events.forEach(live.publish)
 }
