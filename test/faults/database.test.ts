@@ -50,5 +50,9 @@ test("a process whose LISTEN connection is cut has its devices catch up", async 
 	await ok(nurse.post("/auth/logout"))
 	await expect.poll(() => office.shows().helpRequests, recovery).toMatchObject([{ kind: "medical" }])
 	await expect.poll(() => signedOut.socket.connected, recovery).toBe(false)
+
+	const elsewhere = await admin.connect()
+	await throughFrail(colleague).reply(alert, "roomSecured")
+	expect((await elsewhere.next("reply:updated")).reply.kinds).toEqual(["roomSecured"])
 	expect(frail.child.exitCode).toBeNull()
 })
