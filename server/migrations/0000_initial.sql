@@ -283,6 +283,7 @@ ALTER TABLE "users" ADD CONSTRAINT "users_school_id_schools_id_fk" FOREIGN KEY (
 ALTER TABLE "users" ADD CONSTRAINT "users_home_room_id_rooms_id_fk" FOREIGN KEY ("home_room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_chosen_room_id_rooms_id_fk" FOREIGN KEY ("chosen_room_id") REFERENCES "public"."rooms"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_one_in_force" ON "alerts" USING btree ("school_id") WHERE "alerts"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "alerts_ended" ON "alerts" USING btree ("ended_at");--> statement-breakpoint
 CREATE INDEX "alerts_incident" ON "alerts" USING btree ("incident_id");--> statement-breakpoint
 CREATE INDEX "deliveries_user" ON "deliveries" USING btree ("user_id","delivered_at");--> statement-breakpoint
 CREATE INDEX "drills_school" ON "drills" USING btree ("school_id","scheduled_at");--> statement-breakpoint

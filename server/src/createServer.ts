@@ -5,6 +5,7 @@ import type { RequestHandler } from "express"
 import type { Database } from "./db/database"
 import type { Deps } from "./deps"
 import { collectReceipts } from "./features/deliveries/receipts"
+import { startTimedWork } from "./features/notices/startTimedWork"
 import { createApi } from "./http/createApi"
 import { drain } from "./http/drain"
 import type { Log } from "./log"
@@ -49,7 +50,7 @@ export interface RunningServer {
 const keepAliveTimeout = 75_000
 
 export async function createServer(parts: ServerParts): Promise<RunningServer> {
-	const { database, mailer, clock, log, serveConsole, settings } = parts
+	const { database, mailer, pushSender, clock, log, serveConsole, settings } = parts
 	const { db, alertDb, bulkDb, eventPool } = database
 
 	const http = createHttpServer({ keepAliveTimeout }).listen({
@@ -70,6 +71,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
 	io.attach(http.on("request", createApi(deps, trustProxy, serveConsole)))
 
 	const background = [
+		startTimedWork(deps, pushSender),
 		repeat(1000, watchForGaps(io, eventPool, deps), log),
 		// Sessions expire, substitutes' accounts end and subscriptions lapse with no call to say so.
 		repeat(15_000, () => dropRevoked(io, deps), log),

@@ -1,4 +1,5 @@
 import { once } from "node:events"
+import { relayPushSender } from "./adapters/relayPushSender"
 import { smtpMailer } from "./adapters/smtpMailer"
 import { createServer } from "./createServer"
 import { openDatabase } from "./db/database"
@@ -18,7 +19,7 @@ async function main(): Promise<void> {
 	const server = await createServer({
 		database,
 		mailer: smtpMailer(settings.SMTP_URL, settings.MAIL_FROM),
-		pushSender: null,
+		pushSender: settings.PUSH_RELAY_URL ? relayPushSender(settings.PUSH_RELAY_URL) : null,
 		clock: systemClock,
 		log,
 		serveConsole: builtConsole(consoleFolder),

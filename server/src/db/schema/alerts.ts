@@ -46,6 +46,7 @@ export const alerts = pgTable(
 		uniqueIndex("alerts_one_in_force")
 			.on(table.schoolId)
 			.where(sql`${table.status} = 'active'`),
+		index("alerts_ended").on(table.endedAt),
 		index("alerts_incident").on(table.incidentId),
 	],
 )
