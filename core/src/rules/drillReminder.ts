@@ -13,10 +13,14 @@ export function reminderTime(drill: Drill): Date {
 	return dayjs(drill.scheduledAt).subtract(drill.reminderMinutes, "minute").toDate()
 }
 
+export function reminderKey(drill: Drill): string {
+	return `drillReminder:${drill.id}:${drill.version}`
+}
+
 /** It names the time, not the minutes left, so it is still true when it is read late. */
 export function reminderNotice(drill: Drill, timeZone: string): Notice {
 	return {
-		key: `drillReminder:${drill.id}:${drill.version}`,
+		key: reminderKey(drill),
 		kind: "drillReminder",
 		schoolId: drill.schoolId,
 		title: `Drill reminder: ${alertNames[drill.type]}`,
