@@ -1,6 +1,6 @@
 import type { Tally } from "@musterbell/core/live/headcount"
 import type { Person, Place } from "@musterbell/core/live/places"
-import type { AttendanceEntry, Mark } from "@musterbell/core/model/attendance"
+import type { AttendanceStatus, Mark } from "@musterbell/core/model/attendance"
 import type { Delivery } from "@musterbell/core/model/delivery"
 import { replyNames } from "@musterbell/core/model/reply"
 import { roomLook } from "./alertLook"
@@ -23,24 +23,19 @@ export function personWords({ reply, delivery }: Person, timeZone: string): stri
 	return dotted(...reply.kinds.map((kind) => names[kind]))
 }
 
-function claimOf(mark: Mark, deciding: boolean): string | null {
+/** What one mark says of a student, beyond the status that their row already shows. */
+export function markWords(mark: Mark, shown: AttendanceStatus): string | null {
+	const agrees = mark.status === shown
 	switch (mark.status) {
 		case "missing":
 			return mark.roomName && `From ${mark.roomName}`
 		case "present":
 			return mark.roomName ? `Seen in ${mark.roomName}` : "Seen"
 		case "elsewhere":
-			return deciding ? mark.location : `Elsewhere: ${mark.location}`
+			return agrees ? mark.location : `Elsewhere: ${mark.location}`
 		case "absent":
-			return deciding ? null : "Marked absent"
+			return agrees ? null : "Marked absent"
 	}
-}
-
-/** What each person said of a student, and when: a line for every mark that stands. */
-export function markLines(entry: AttendanceEntry, timeZone: string): string[] {
-	return [entry, ...entry.others].map((mark) =>
-		dotted(claimOf(mark, mark === entry), mark.markedByName, recentTime(mark.markedAt, timeZone)),
-	)
 }
 
 export function tallyWords({ present, missing, elsewhere, absent, unmarked }: Tally): string {

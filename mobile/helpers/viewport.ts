@@ -2,6 +2,9 @@ import type { Point } from "@musterbell/core/model/room"
 
 export type Size = { width: number; height: number }
 
+/** The window on the plan. Buttons cover a band at its foot, which a plan that fits keeps clear of. */
+export type Frame = Size & { covered: number }
+
 /** What the viewer chose to look at. It outlives a change in the frame's size. Zoom 1 fits the whole plan. */
 export type Camera = { zoom: number; centre: Point }
 
@@ -11,24 +14,31 @@ export type Viewport = Point & { scale: number }
 export const wholePlan: Camera = { zoom: 1, centre: { x: 0, y: 0 } }
 
 const maxZoom = 16
-/** Leaves room for a pin above a room at the plan's edge. */
-const margin = { x: 8, y: 32 }
+const margin = 10
+/** For a pin above a room at the plan's top edge. */
+const pinRoom = 32
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value))
 
-/** Centres a plan that fits. A zoomed one may come as far as the frame's middle, and so out from under any button. */
-function offset(frame: number, drawn: number, centre: number, zoom: number): number {
-	const slack = (drawn / 2) * Math.min(1, zoom - 1)
-	return frame / 2 - clamp(centre, drawn / 2 - slack, drawn / 2 + slack)
+function middleOf({ width, height, covered }: Frame): Point {
+	return { x: width / 2, y: (pinRoom + height - covered - margin) / 2 }
 }
 
-export function viewportOf({ zoom, centre }: Camera, plan: Size, frame: Size): Viewport {
-	const fit = Math.min((frame.width - 2 * margin.x) / plan.width, (frame.height - 2 * margin.y) / plan.height)
+/** Centres a plan that fits. A zoomed one may come as far as the frame's middle, and so out from under any button. */
+function keptInSight(drawn: number, centre: number, zoom: number): number {
+	const slack = (drawn / 2) * Math.min(1, zoom - 1)
+	return clamp(centre, drawn / 2 - slack, drawn / 2 + slack)
+}
+
+export function viewportOf({ zoom, centre }: Camera, plan: Size, frame: Frame): Viewport {
+	const clear = { width: frame.width - 2 * margin, height: frame.height - pinRoom - frame.covered - margin }
+	const fit = Math.min(clear.width / plan.width, clear.height / plan.height)
+	const middle = middleOf(frame)
 	const scale = Math.max(fit, 0.001) * zoom
 	return {
 		scale,
-		x: offset(frame.width, plan.width * scale, centre.x * scale, zoom),
-		y: offset(frame.height, plan.height * scale, centre.y * scale, zoom),
+		x: middle.x - keptInSight(plan.width * scale, centre.x * scale, zoom),
+		y: middle.y - keptInSight(plan.height * scale, centre.y * scale, zoom),
 	}
 }
 
@@ -43,8 +53,8 @@ export function toScreen({ scale, x, y }: Viewport, onPlan: Point): Point {
 /** Takes the plan point under `from` to `to`, and zooms about it. Both default to the middle of the frame. */
 export type Move = { from?: Point; to?: Point; factor?: number }
 
-export function moved(camera: Camera, move: Move, plan: Size, frame: Size): Camera {
-	const middle = { x: frame.width / 2, y: frame.height / 2 }
+export function moved(camera: Camera, move: Move, plan: Size, frame: Frame): Camera {
+	const middle = middleOf(frame)
 	const { from = middle, to = from, factor = 1 } = move
 	const before = viewportOf(camera, plan, frame)
 	const held = toPlan(before, from)

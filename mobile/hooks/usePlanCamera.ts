@@ -1,7 +1,16 @@
 import debounce from "lodash.debounce"
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
-import { moved, viewportOf, wholePlan, type Camera, type Move, type Size, type Viewport } from "../helpers/viewport"
+import {
+	moved,
+	viewportOf,
+	wholePlan,
+	type Camera,
+	type Frame,
+	type Move,
+	type Size,
+	type Viewport,
+} from "../helpers/viewport"
 
 export type PlanCamera = {
 	/** Follows the finger, without a render. */
@@ -13,7 +22,7 @@ export type PlanCamera = {
 	fit: () => void
 }
 
-export function usePlanCamera({ width, height }: Size, frame: Size): PlanCamera {
+export function usePlanCamera({ width, height }: Size, frame: Frame): PlanCamera {
 	const plan = useMemo(() => ({ width, height }), [width, height])
 	const camera = useRef(wholePlan)
 	const [settledCamera, setSettledCamera] = useState(wholePlan)

@@ -13,7 +13,7 @@ export type Watch = { live: LiveState; directory: Directory }
 /** The first event is drawn at once, and a flood of them this often, which leaves time to answer taps. */
 const redrawMs = 100
 
-/** Null until the server has spoken: the device keeps only a person's own part, which would read as "all is well". */
+/** Null until a snapshot has come, because a part of the state would read as "all is well". */
 export function useWatch(): Watch | null {
 	const store = useStores().live
 	const schoolId = useSchoolId()
@@ -32,8 +32,8 @@ export function useWatch(): Watch | null {
 		[store, onScreen],
 	)
 	const live = useSyncExternalStore(subscribe, () => {
-		const { schools, confirmed } = store.getState()
-		return confirmed[schoolId] ? schools[schoolId] : undefined
+		const { schools, whole } = store.getState()
+		return whole[schoolId] ? schools[schoolId] : undefined
 	})
 
 	return live && directory ? { live, directory } : null

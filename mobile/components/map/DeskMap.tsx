@@ -26,14 +26,7 @@ export function DeskMap({ watch, beside }: Props): ReactElement {
 	return (
 		<View style={styles.desk}>
 			<Card style={styles.map}>
-				{map.floor && (
-					<>
-						<View style={styles.tabs}>
-							<FloorTabs map={map} />
-						</View>
-						<FloorPlan map={map} floor={map.floor} buttonsAt={styles.besideTabs} />
-					</>
-				)}
+				{map.floor && <FloorPlan map={map} floor={map.floor} toolbar={<FloorTabs map={map} />} />}
 				{map.active && map.offPlan.length > 0 && (
 					<ScrollView style={map.floor && styles.underPlan}>
 						<OffPlan map={map} />
@@ -54,13 +47,11 @@ export function DeskMap({ watch, beside }: Props): ReactElement {
 	)
 }
 
-const { spacing, target } = theme
+const { spacing } = theme
 
 const styles = StyleSheet.create({
 	desk: { flex: 1, flexDirection: "row" },
 	map: { flex: 1, marginVertical: spacing.md, marginLeft: spacing.md },
-	tabs: { paddingRight: 3 * target + spacing.md },
-	besideTabs: { top: -(target + spacing.sm), right: 0 },
 	underPlan: { flexGrow: 0, maxHeight: 150 },
 	column: { flexGrow: 0, flexShrink: 0, width: "37%", minWidth: 400, maxWidth: 560 },
 	cards: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },

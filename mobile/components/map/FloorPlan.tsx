@@ -1,8 +1,7 @@
 import { isDrawn, needsHelp, type Place } from "@musterbell/core/live/places"
 import type { Floor } from "@musterbell/core/model/floor"
 import type { Point } from "@musterbell/core/model/room"
-import { memo, type ReactElement } from "react"
-import type { StyleProp, ViewStyle } from "react-native"
+import { memo, type ReactElement, type ReactNode } from "react"
 import { G, Polygon, Rect } from "react-native-svg"
 import { roomLook } from "../../helpers/alertLook"
 import { largestFirst, roomAt, svgPoints } from "../../helpers/polygon"
@@ -15,13 +14,13 @@ import { Message } from "../ui/Message"
 import { OriginPin } from "./OriginPin"
 import { RoomLabel } from "./RoomLabel"
 
-type Props = { map: LiveMap; floor: Floor; buttonsAt?: StyleProp<ViewStyle> }
+type Props = { map: LiveMap; floor: Floor; toolbar?: ReactNode }
 
 const RoomShape = memo(function RoomShape({ polygon, fill }: { polygon: Point[]; fill: string }): ReactElement {
 	return <Polygon points={svgPoints(polygon)} fill={fill} />
 })
 
-export function FloorPlan({ map, floor, buttonsAt }: Props): ReactElement {
+export function FloorPlan({ map, floor, toolbar }: Props): ReactElement {
 	const { image, failed, onError, retry } = usePlanImage(floor)
 	const rooms = largestFirst(map.places.filter((place) => place.floorId === floor.id && isDrawn(place)))
 	const selected = rooms.find((room) => room === map.selected)
@@ -77,7 +76,7 @@ export function FloorPlan({ map, floor, buttonsAt }: Props): ReactElement {
 				onImageError={onError}
 				onTap={handleTap}
 				overlay={renderLabels}
-				buttonsAt={buttonsAt}
+				toolbar={toolbar}
 			>
 				{renderShapes}
 			</PlanView>

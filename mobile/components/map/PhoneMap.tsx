@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement } from "react"
-import { ScrollView, StyleSheet } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native"
 import { useLiveMap } from "../../hooks/useLiveMap"
 import type { Watch } from "../../hooks/useWatch"
 import { Card } from "../ui/Card"
@@ -14,13 +14,14 @@ import { PlaceList } from "./PlaceList"
 import { SelectedPlace } from "./SelectedPlace"
 
 /** A drag on the plan pans it, so the plan leaves some of the screen to scroll by. */
-const planShare = 0.52
+const planShare = 0.4
 /** How much of a tapped room's card is brought into sight. */
-const glimpse = 200
+const glimpse = 150
 
 export function PhoneMap({ watch }: { watch: Watch }): ReactElement {
 	const map = useLiveMap(watch)
 	const scroller = useRef<ScrollView>(null)
+	const planHeight = Math.max(260, useWindowDimensions().height * planShare)
 	const [height, setHeight] = useState(0)
 
 	function handleShow(top: number): void {
@@ -37,7 +38,7 @@ export function PhoneMap({ watch }: { watch: Watch }): ReactElement {
 			{map.floor && (
 				<>
 					<FloorTabs map={map} />
-					<Card style={[styles.plan, { height: Math.max(240, height * planShare) }]}>
+					<Card style={[styles.plan, { height: planHeight }]}>
 						<FloorPlan map={map} floor={map.floor} />
 					</Card>
 					{!map.active && <IdleMapNote />}

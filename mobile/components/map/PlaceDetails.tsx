@@ -36,11 +36,11 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
 	return (
 		<>
 			<HelpRequestRows requests={requests} />
+			<AttentionRows entries={needingAttention(students)} />
 			<ShortList items={people} renderItem={renderPerson} />
 			{people.length === 0 && (
 				<ListRow divider icon="person-outline" tone={theme.tones.greySoft} title="No staff are listed in this room" />
 			)}
-			<AttentionRows entries={needingAttention(students)} />
 			{students.length > 0 && (
 				<ListRow
 					divider

@@ -13,6 +13,7 @@ import { useSchool } from "../../hooks/useSchool"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import { useUser } from "../../hooks/useUser"
 import { DrillPill } from "../alerts/DrillPill"
+import { EndAlertButton } from "../alerts/EndAlertButton"
 import { DialButton } from "../live/DialButton"
 import { Elapsed } from "../live/Elapsed"
 import { LivePill } from "../live/LivePill"
@@ -20,7 +21,6 @@ import { Button } from "../ui/Button"
 import { IconButton } from "../ui/IconButton"
 import { IconDisc } from "../ui/IconDisc"
 import { Text } from "../ui/Text"
-import { EndAlertButton } from "./EndAlertButton"
 
 type Props = { alert: Alert; onBack?: () => void }
 
@@ -28,7 +28,7 @@ type Props = { alert: Alert; onBack?: () => void }
 export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactElement {
 	const navigation = useNavigation()
 	const insets = useSafeAreaInsets()
-	const atSchool = can(useUser().role, "respond")
+	const inCharge = can(useUser().role, "endAlert")
 	const schoolName = useSchool()?.name
 	const startedAt = recentTime(alert.startedAt, useTimeZone())
 	const { fill, ink, icon } = alertLook[alert.type]
@@ -62,12 +62,19 @@ export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactE
 				<Text variant="display" color={ink} style={styles.timer}>
 					<Elapsed since={alert.startedAt} />
 				</Text>
-				{!alert.isDrill && <DialButton compact to="emergency" tone={outlined} />}
-				{atSchool && alert.isDrill && (
+				{!alert.isDrill && (
+					<>
+						<Text variant="caption" color={ink} style={styles.note}>
+							Musterbell does not call emergency services.
+						</Text>
+						<DialButton compact to="emergency" tone={outlined} />
+					</>
+				)}
+				{inCharge && alert.isDrill && (
 					<Button compact label="Real emergency" icon="warning" tone={outlined} onPress={() => handleSend(true)} />
 				)}
-				{atSchool && <Button compact label="Change alert" tone={outlined} onPress={() => handleSend(false)} />}
-				<EndAlertButton compact alert={alert} variant="secondary" />
+				{inCharge && <Button compact label="Change alert" tone={outlined} onPress={() => handleSend(false)} />}
+				{inCharge && <EndAlertButton compact alert={alert} variant="secondary" icon={undefined} />}
 			</View>
 		</View>
 	)
@@ -92,5 +99,6 @@ const styles = StyleSheet.create({
 	},
 	words: { flex: 1 },
 	controls: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.sm },
-	timer: { paddingHorizontal: theme.spacing.sm },
+	note: { maxWidth: 136, textAlign: "right" },
+	timer: { paddingHorizontal: theme.spacing.xxs },
 })

@@ -1,7 +1,10 @@
+import { can } from "@musterbell/core/rules/permissions"
 import type { ReactElement, ReactNode } from "react"
 import { useSchool } from "../../hooks/useSchool"
+import { useUser } from "../../hooks/useUser"
 import { useWatch, type Watch } from "../../hooks/useWatch"
 import { useWide } from "../../hooks/useWide"
+import { EndAlertButton } from "../alerts/EndAlertButton"
 import { AlertStrip } from "../live/AlertStrip"
 import { LivePill } from "../live/LivePill"
 import { OfflineStrip } from "../live/OfflineStrip"
@@ -10,7 +13,6 @@ import { PhoneMap } from "../map/PhoneMap"
 import { Overview } from "../overview/Overview"
 import { Screen } from "../ui/Screen"
 import { AlertBar } from "./AlertBar"
-import { EndAlertButton } from "./EndAlertButton"
 import { NotLoaded } from "./NotLoaded"
 
 export type ViewName = "Map" | "Overview"
@@ -48,6 +50,7 @@ export function OfficeView({ view, onBack, footer }: Props): ReactElement {
 
 function Body({ view, watch }: { view: ViewName; watch: Watch }): ReactElement {
 	const wide = useWide()
+	const mayEnd = can(useUser().role, "endAlert")
 	const { alert } = watch.live
 
 	if (wide) return <DeskMap watch={watch} beside={view === "Overview" ? <Overview watch={watch} /> : undefined} />
@@ -55,7 +58,7 @@ function Body({ view, watch }: { view: ViewName; watch: Watch }): ReactElement {
 	return (
 		<>
 			<Overview watch={watch} />
-			{alert && <EndAlertButton alert={alert} variant="dark" icon="stop-circle" />}
+			{alert && mayEnd && <EndAlertButton alert={alert} />}
 		</>
 	)
 }

@@ -22,7 +22,7 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 	return (
 		<Touchable aria-label={`${label}: ${value} of ${total}, ${rest}`} onPress={onPress} style={styles.stat}>
 			<Card style={styles.card}>
-				<View style={styles.head}>
+				<View style={[styles.line, styles.head]}>
 					<Text variant="small" muted style={styles.label}>
 						{label}
 					</Text>
@@ -30,10 +30,10 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 				</View>
 				<Text variant="display">
 					{value}
-					<Text variant="small" muted>{` of ${total}`}</Text>
+					<Text variant="small" muted>{` of\u00a0${total}`}</Text>
 				</Text>
 				<ProgressBar label={label} value={value} total={total} />
-				<Text variant="small" muted>
+				<Text variant="small" muted style={styles.line}>
 					{rest}
 				</Text>
 			</Card>
@@ -43,7 +43,8 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 
 const styles = StyleSheet.create({
 	stat: { flex: 1 },
-	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm },
-	head: { flexDirection: "row", alignItems: "center", marginRight: -theme.spacing.xs },
-	label: { flex: 1 },
+	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm, paddingHorizontal: 14 },
+	line: { marginRight: -theme.spacing.xs },
+	head: { flexDirection: "row", alignItems: "center" },
+	label: { flexShrink: 1 },
 })

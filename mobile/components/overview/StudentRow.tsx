@@ -1,9 +1,12 @@
 import type { AttendanceEntry } from "@musterbell/core/model/attendance"
 import { can } from "@musterbell/core/rules/permissions"
+import { standingMarks } from "@musterbell/core/rules/studentStatus"
 import { memo, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
 import { attendanceLook } from "../../helpers/alertLook"
-import { dotted, markLines } from "../../helpers/officeWords"
+import { dotted, markWords } from "../../helpers/officeWords"
 import { theme } from "../../helpers/theme"
+import { recentTime } from "../../helpers/time"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import { useUser } from "../../hooks/useUser"
 import { ListRow } from "../ui/ListRow"
@@ -19,6 +22,7 @@ const tones = {
 
 export const StudentRow = memo(function StudentRow({ entry }: { entry: AttendanceEntry }): ReactElement {
 	const mayMark = can(useUser().role, "respond")
+	const timeZone = useTimeZone()
 	const { icon, label } = attendanceLook[entry.status]
 
 	return (
@@ -27,8 +31,25 @@ export const StudentRow = memo(function StudentRow({ entry }: { entry: Attendanc
 			icon={icon}
 			tone={tones[entry.status]}
 			title={dotted(entry.studentName, label, entry.wasMissingLate && entry.isDrill && "Drill")}
-			subtitle={markLines(entry, useTimeZone()).join("\n")}
 			right={mayMark && entry.status === "missing" && <FoundButton entry={entry} />}
-		/>
+		>
+			{standingMarks(entry).map((mark) => (
+				<View key={mark.id} style={styles.mark}>
+					{!!markWords(mark, entry.status) && (
+						<Text variant="small" style={styles.words}>
+							{markWords(mark, entry.status)}
+						</Text>
+					)}
+					<Text variant="small" muted style={styles.words}>
+						{mark.markedByName}, {recentTime(mark.markedAt, timeZone)}
+					</Text>
+				</View>
+			))}
+		</ListRow>
 	)
+})
+
+const styles = StyleSheet.create({
+	mark: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+	words: { flexShrink: 1 },
 })

@@ -6,7 +6,7 @@ import { IconButton } from "../ui/IconButton"
 
 const step = 1.6
 
-export function ZoomButtons({ camera, style }: { camera: PlanCamera; style: StyleProp<ViewStyle> }): ReactElement {
+export function ZoomButtons({ camera, style }: { camera: PlanCamera; style?: StyleProp<ViewStyle> }): ReactElement {
 	return (
 		<View style={[styles.buttons, style]}>
 			<IconButton outlined icon="add" label="Zoom in" onPress={() => camera.move({ factor: step })} />
@@ -17,5 +17,5 @@ export function ZoomButtons({ camera, style }: { camera: PlanCamera; style: Styl
 }
 
 const styles = StyleSheet.create({
-	buttons: { position: "absolute", flexDirection: "row", gap: theme.spacing.xxs },
+	buttons: { flexDirection: "row", gap: theme.spacing.xxs },
 })

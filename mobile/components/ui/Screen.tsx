@@ -33,6 +33,8 @@ export function Screen(props: Props): ReactElement {
 					<ScrollView
 						tabIndex={0}
 						keyboardShouldPersistTaps="handled"
+						// On iOS a needless bounce would take a held button from a shaking finger.
+						alwaysBounceVertical={!!onRefresh}
 						contentContainerStyle={screenStyles.content}
 						refreshControl={onRefresh && <RefreshControl refreshing={!!props.refreshing} onRefresh={onRefresh} />}
 					>
