@@ -10,6 +10,7 @@ import { recentTime } from "../../helpers/time"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import { useUser } from "../../hooks/useUser"
 import { ListRow } from "../ui/ListRow"
+import { Text } from "../ui/Text"
 import { FoundButton } from "./FoundButton"
 
 /** Only a missing student gets a strong colour, so that the eye goes there first. */
