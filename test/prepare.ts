@@ -6,7 +6,7 @@ import { findChromium } from "./browser/harness/chromium"
 
 // Checks what the tests need, and builds what they run. `npm run bundles -w test -- web` builds just that.
 
-const exportWeb = "npx expo export --platform web"
+const exportWeb = "npx expo export --platform web --source-maps"
 const builds = {
 	server: { folder: "../server", command: "npm run build" },
 	web: { folder: "../mobile", command: exportWeb },
