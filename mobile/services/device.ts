@@ -1,5 +1,7 @@
 import type { Tone } from "@musterbell/core/model/notice"
+import type { ComponentType } from "react"
 import type { StoreApi } from "zustand/vanilla"
+import type { DateFieldProps } from "./dateField"
 import type { PushGateway } from "./pushGateway"
 
 export type Unsubscribe = () => void
@@ -13,6 +15,7 @@ export interface Device {
 	speech: Speech
 	push: PushGateway
 	files: Files
+	DateField: ComponentType<DateFieldProps>
 	/** Whether someone could be hiding with it, in the app or in its browser. False at a desk. */
 	isHandheld(): boolean
 	/** A nudge under the finger. A browser gives none. */

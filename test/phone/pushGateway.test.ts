@@ -96,7 +96,7 @@ test("Android gets a versioned channel of the highest importance for each sound,
 	])
 })
 
-test("a notice is scheduled by date with our own sound, and cancelled by its key", async () => {
+test("a notice is scheduled by date, silently in case a Lockdown has begun by then, and cancelled by its key", async () => {
 	const gateway = gatewayOn("android")
 	const date = new Date(Date.now() + 60_000)
 	await gateway.schedule(date, lockdown)
@@ -104,16 +104,17 @@ test("a notice is scheduled by date with our own sound, and cancelled by its key
 
 	expect(library.scheduleNotificationAsync.mock.calls[0]?.[0]).toMatchObject({
 		identifier: "alert:1",
-		content: { title: "Lockdown", sound: "lockdown.wav", data: lockdown },
-		trigger: { type: "date", date, channelId: "lockdown-v1" },
+		content: { title: "Lockdown", sound: false, data: lockdown },
+		trigger: { type: "date", date, channelId: "quiet-v1" },
 	})
 	expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith("alert:1")
 })
 
-test("a moment that has passed fires now, where a date would be dropped", async () => {
+test("a moment that has passed fires now with our own sound, where a date would be dropped", async () => {
 	await gatewayOn("android").schedule(new Date(Date.now() - 1000), lockdown)
 
-	expect(library.scheduleNotificationAsync.mock.calls[0]?.[0].trigger).toEqual({ channelId: "lockdown-v1" })
+	const { trigger, content } = library.scheduleNotificationAsync.mock.calls[0]![0]
+	expect([trigger, content.sound]).toEqual([{ channelId: "lockdown-v1" }, "lockdown.wav"])
 })
 
 test("a push to an open app is handed on, and the system neither shows nor sounds it", async () => {

@@ -61,7 +61,7 @@ export function PasswordSheet({ title, onSaved, onClose }: Props): ReactElement 
 				onSubmitEditing={handleSave}
 				error={save.fields.password}
 			/>
-			{!!save.error && <Message kind="error" text={save.error} />}
+			{!!save.error && Object.keys(save.fields).length === 0 && <Message kind="error" text={save.error} />}
 		</Sheet>
 	)
 }

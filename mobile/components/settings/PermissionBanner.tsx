@@ -29,6 +29,9 @@ export function PermissionBanner(): ReactElement | null {
 				text: "Allow them for Musterbell in your phone’s settings.",
 				action: { label: "Open settings", onPress: () => Linking.openSettings() },
 			}
-		: { text: "Click the icon to the left of this page’s address, and allow Notifications." }
+		: {
+				text: "Click the icon to the left of this page’s address, and allow Notifications.",
+				action: { label: "Check again", onPress: push.askPermission },
+			}
 	return <Message kind="error" icon="notifications-off" title="Notifications are off." {...fix} />
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { Device } from "../device"
 import { systemSpeech } from "../speech"
+import { BrowserDateField } from "./BrowserDateField"
 import { browserFiles } from "./browserFiles"
 import { onBrowserForeground } from "./browserForeground"
 import { onBrowserLink } from "./browserLinks"
@@ -17,6 +18,7 @@ export function browserDevice(): Device {
 		speech: systemSpeech(),
 		push: browserPushGateway(AsyncStorage),
 		files: browserFiles(),
+		DateField: BrowserDateField,
 		isHandheld: () => matchMedia("(pointer: coarse), (max-width: 480px)").matches,
 		haptic: () => {},
 		onForeground: onBrowserForeground,

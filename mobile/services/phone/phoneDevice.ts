@@ -1,6 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage"
 import type { Device } from "../device"
 import { systemSpeech } from "../speech"
+import { PhoneDateField } from "./PhoneDateField"
 import { phoneFiles } from "./phoneFiles"
 import { onPhoneForeground } from "./phoneForeground"
 import { phoneHaptic } from "./phoneHaptic"
@@ -19,6 +20,7 @@ export function phoneDevice(): Device {
 		// Loaded only here, because merely importing it logs a warning in a browser.
 		push: phonePushGateway(import("expo-notifications")),
 		files: phoneFiles(),
+		DateField: PhoneDateField,
 		isHandheld: () => true,
 		haptic: phoneHaptic,
 		onForeground: onPhoneForeground,

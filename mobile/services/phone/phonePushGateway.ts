@@ -27,15 +27,17 @@ export function phonePushGateway(loading: Promise<NotificationLibrary>): PushGat
 
 		async schedule(at, notice) {
 			const library = await ready
-			const channelId = channelFor(notice.tone)
 			const isLater = at.getTime() - Date.now() > NEAREST_DATE_MS
+			// A closed app cannot call this off when a Lockdown starts, so it must not sound beside someone hiding.
+			const tone = isLater ? null : notice.tone
+			const channelId = channelFor(tone)
 			await library.scheduleNotificationAsync({
 				identifier: notice.key,
 				content: {
 					title: notice.title,
 					body: notice.body,
 					data: notice,
-					sound: notice.tone ? `${notice.tone}.wav` : false,
+					sound: tone ? `${tone}.wav` : false,
 					// The highest level at which a local notification keeps a sound of its own.
 					interruptionLevel: "timeSensitive",
 				},
