@@ -18,6 +18,14 @@ export const incidents = pgTable(
 		outcome: text({ enum: endOutcomes }),
 		/** The roster at the end, so that no later import changes the report. */
 		studentIds: uuid().array(),
+		/** Who on the roster had no mark at the end. With the marks, it is all that a report needs of the roster. */
+		unmarkedStudents: jsonb().$type<NamedStudent[]>(),
+		/** Kept once worked out: nothing after the end changes them, and they outlast a purge. */
+		studentFigures: jsonb().$type<StudentFigures>(),
+		conditions: text(),
+		weather: text(),
+		problems: text(),
+		purgedAt: instant(),
 	},
 	(table) => [index("incidents_school").on(table.schoolId, table.startedAt)],
 )
