@@ -1,5 +1,6 @@
 import { endOutcomes } from "@musterbell/core/model/alert"
-import { boolean, index, pgTable, text, uuid } from "drizzle-orm/pg-core"
+import type { NamedStudent, StudentFigures } from "@musterbell/core/model/report"
+import { boolean, index, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core"
 import { instant } from "../columns"
 import { schools } from "./schools"
 
