@@ -10,7 +10,13 @@ import { users } from "../../db/schema/users"
 import { isCurrentUser } from "../../db/userFacts"
 import { schoolFields } from "../directory/fields"
 
-const { districtId, schoolIds, alertIds, incidentIds, now } = placeholders("districtId", "schoolIds", "alertIds", "incidentIds", "now")
+const { districtId, schoolIds, alertIds, incidentIds, now } = placeholders(
+	"districtId",
+	"schoolIds",
+	"alertIds",
+	"incidentIds",
+	"now",
+)
 
 export const districtSchools = prepared((db) => {
 	const lastDrill = db
@@ -37,7 +43,10 @@ export const staffOfSchools = prepared((db) =>
 )
 
 export const repliesToAlerts = prepared((db) =>
-	db.select(pick(replies, "alertId", "userId", "kinds")).from(replies).where(isAnyOf(replies.alertId, alertIds)),
+	db
+		.select(pick(replies, "alertId", "userId", "kinds"))
+		.from(replies)
+		.where(isAnyOf(replies.alertId, alertIds)),
 )
 
 /** Every mark of each student whom someone reported missing, in the order in which they were stored. */

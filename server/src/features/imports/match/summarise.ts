@@ -1,0 +1,38 @@
+import type { KindSummary, Listing } from "@musterbell/core/contract/imports"
+import type { Ledger } from "./ledger"
+
+const MOST_LISTED = 200
+
+const FIELD_NAMES: Record<string, string> = {
+	sourceId: "linked to its id",
+	homeRoomId: "home room",
+	roomId: "room",
+	floorId: "floor",
+	teacherId: "teacher",
+	coTeacherIds: "co-teachers",
+	studentIds: "students",
+}
+
+export function listing<Item, Shown>(items: Item[], show: (item: Item) => Shown): Listing<Shown> {
+	return { count: items.length, first: items.slice(0, MOST_LISTED).map(show) }
+}
+
+export function summarise<Item extends { id: string; name: string }>(
+	ledger: Ledger<Item>,
+	remove: boolean,
+): KindSummary {
+	return {
+		added: listing(ledger.added, ({ name }) => name),
+		changed: listing(ledger.changed, ({ before, patch }) => `${before.name}: ${differences(before, patch)}`),
+		unchanged: ledger.unchanged,
+		leftOut: ledger.leftOut,
+		absent: listing(ledger.absent, ({ name }) => name),
+		removed: remove ? ledger.absent.length : 0,
+	}
+}
+
+function differences<Item>(before: Item, patch: Partial<Item>): string {
+	return (Object.keys(patch) as (keyof Item & string)[])
+		.map((field) => FIELD_NAMES[field] ?? `${field} from ${before[field] || "blank"} to ${patch[field]}`)
+		.join(", ")
+}

@@ -1,0 +1,30 @@
+import { importLimits } from "@musterbell/core/contract/imports"
+import { UnreadableFiles } from "./sheet"
+
+type Spend = (amount: number) => void
+
+/** What the files of one import may use between them. Overspending refuses the import. */
+export interface Allowance {
+	zipEntries: Spend
+	unzippedBytes: Spend
+	rows: Spend
+}
+
+const MAX_ZIP_ENTRIES = 2000
+
+export function createAllowance(): Allowance {
+	const { unzippedMegabytes, rows } = importLimits
+	return {
+		zipEntries: upTo(MAX_ZIP_ENTRIES, `hold more than ${MAX_ZIP_ENTRIES.toLocaleString("en")} zipped files`),
+		unzippedBytes: upTo(unzippedMegabytes * 2 ** 20, `come to more than ${unzippedMegabytes} MB when unzipped`),
+		rows: upTo(rows, `have more than ${rows.toLocaleString("en")} rows`),
+	}
+}
+
+function upTo(limit: number, excess: string): Spend {
+	let spent = 0
+	return (amount) => {
+		spent += amount
+		if (spent > limit) throw new UnreadableFiles(`The files ${excess}. Export this school alone, and try again.`)
+	}
+}

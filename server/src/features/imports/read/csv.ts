@@ -1,0 +1,55 @@
+import { isUtf8 } from "node:buffer"
+import { CsvError, parse, type Options } from "csv-parse/sync"
+import type { Upload } from "../../../http/uploads"
+import type { Allowance } from "./allowance"
+import { findHeader } from "./header"
+import { TOP_ROWS, UnreadableFiles, type Sheet } from "./sheet"
+
+const DELIMITERS = [",", ";", "\t", "|"]
+const TOP_BYTES = 64 * 1024
+const AS_PEOPLE_SAVE_IT: Options = {
+	bom: true,
+	record_delimiter: ["\r\n", "\n", "\r"],
+	relax_column_count: true,
+	relax_quotes: true,
+	ltrim: true,
+}
+
+export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
+	const { delimiter, top } = DELIMITERS.map((candidate) => peek(bytes, candidate)).reduce((best, next) =>
+		next.fit > best.fit ? next : best,
+	)
+
+	function eachRow(visit: (cells: string[], row: number) => void): void {
+		if (!isUtf8(bytes)) {
+			throw new UnreadableFiles(
+				`${name} is not UTF-8 text, so names could be garbled. In your spreadsheet, choose Save As, then CSV UTF-8 or XLSX.`,
+			)
+		}
+		allowance.rows(Math.max(occurrences(bytes, "\n"), occurrences(bytes, "\r")))
+		let row = 0
+		try {
+			parse(bytes, { ...AS_PEOPLE_SAVE_IT, delimiter, on_record: (cells) => void visit(cells, ++row) })
+		} catch (error) {
+			if (!(error instanceof CsvError)) throw error
+			throw new UnreadableFiles(`${name}, row ${row + 1}: a quotation mark is never closed. Remove or close it.`)
+		}
+	}
+
+	return { name, top, eachRow }
+}
+
+/** The right delimiter is the one that splits out the most headings we know or, failing that, the most headings. */
+function peek(bytes: Buffer, delimiter: string): { delimiter: string; top: string[][]; fit: number } {
+	const options = { ...AS_PEOPLE_SAVE_IT, delimiter, to: TOP_ROWS, skip_records_with_error: true }
+	const top = parse(bytes.subarray(0, TOP_BYTES), options)
+	const { known, headings } = findHeader(top)
+	return { delimiter, top, fit: headings.length > 1 ? known * TOP_BYTES + headings.length : 0 }
+}
+
+function occurrences(bytes: Buffer, character: string): number {
+	const byte = character.charCodeAt(0)
+	let count = 0
+	for (let at = bytes.indexOf(byte); at !== -1; at = bytes.indexOf(byte, at + 1)) count++
+	return count
+}

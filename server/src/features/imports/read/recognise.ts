@@ -1,0 +1,97 @@
+import { basename } from "node:path"
+import { importKinds, missingColumn, type FileMapping, type ImportKind } from "@musterbell/core/contract/imports"
+import { findColumns, type Columns, type Header } from "./header"
+import { UnreadableFiles } from "./sheet"
+import type { Layout } from "./spellings"
+
+export interface Form {
+	layout: Layout
+	columns: Columns
+	standard?: "oneRoster" | "clever"
+}
+
+/** The files of the two standards, each known by headings that no other has together. */
+const STANDARD_FILES: { standard: Form["standard"]; layout: Layout; has: string[] }[] = [
+	{ standard: "oneRoster", layout: "users", has: ["sourcedid", "givenname", "familyname"] },
+	{ standard: "oneRoster", layout: "enrolments", has: ["classsourcedid", "usersourcedid", "role"] },
+	{ standard: "oneRoster", layout: "roles", has: ["usersourcedid", "role", "orgsourcedid"] },
+	{ standard: "oneRoster", layout: "classes", has: ["sourcedid", "title", "schoolsourcedid"] },
+	{ standard: "oneRoster", layout: "schools", has: ["sourcedid", "name", "type"] },
+	{ standard: "oneRoster", layout: "manifest", has: ["propertyname", "value"] },
+	{ standard: "clever", layout: "classes", has: ["schoolid", "sectionid", "teacherid"] },
+]
+
+/** What a sheet holds, by its headings and then its name. When two readings are as good, the person is asked. */
+export function recognise(name: string, header: Header): Form | "ignore" | "unknown" {
+	const has = (key: string): boolean => header.keys.includes(key)
+	const read = (layout: Layout, standard?: Form["standard"]): Form => ({
+		layout,
+		standard,
+		columns: findColumns(header, layout),
+	})
+
+	// OneRoster's gradebook files have a title and a school too, but they belong to a class.
+	const isGradebook = has("classsourcedid") && has("title")
+	const standardFile = STANDARD_FILES.find((file) => file.has.every(has))
+	if (standardFile && !isGradebook) return read(standardFile.layout, standardFile.standard)
+	if (has("sourcedid")) return "ignore"
+
+	const [best, second] = importKinds
+		.map((kind) => ({ kind, fit: fitOf(kind, header, basename(name).toLowerCase()) }))
+		.sort((one, other) => other.fit - one.fit)
+	if (best && second && best.fit > second.fit) return read(best.kind)
+
+	const enrolments = read("enrolments", "clever")
+	if (enrolments.columns.classId && enrolments.columns.personId) return enrolments
+	const listsSchools = has("schoolid") && has("schoolname") && !KIND_WORDS.students.test(header.keys.join())
+	return listsSchools ? read("schools", "clever") : "unknown"
+}
+
+const KIND_WORDS: Record<ImportKind, RegExp> = {
+	students: /student|pupil|learner/,
+	staff: /staff|teacher|employee|faculty/,
+	classes: /class(?!room)|section|course/,
+	rooms: /room/,
+}
+const FAMILY_WORDS = /guardian|parent|relationship|contacts/
+
+function fitOf(kind: ImportKind, header: Header, fileName: string): number {
+	const columns = findColumns(header, kind)
+	if (missingColumn(kind, columns)) return 0
+	const isNamedSo = KIND_WORDS[kind].test(fileName)
+	const isLikely = isNamedSo || looksLike(kind, columns, header)
+	return isLikely && !FAMILY_WORDS.test(fileName) ? Object.keys(columns).length + (isNamedSo ? 2 : 0) : 0
+}
+
+/** A name alone could be anyone's, and a guess must not give accounts to children or their parents. */
+function looksLike(kind: ImportKind, columns: Columns, header: Header): boolean {
+	const headings = header.keys.join()
+	const hasGrades = !!findColumns(header, "students").grade
+	const mentions = (other: ImportKind): boolean => KIND_WORDS[other].test(headings)
+	switch (kind) {
+		case "students":
+			return hasGrades || (mentions("students") && !mentions("classes"))
+		case "staff":
+			if (mentions("students") || FAMILY_WORDS.test(headings)) return false
+			return !hasGrades || !!columns.role || mentions("staff")
+		case "classes":
+			return mentions("classes") || !!columns.period
+		case "rooms":
+			return !!columns.floor || (mentions("rooms") && !/(^|,)(first|last)?name(,|$)/.test(headings))
+	}
+}
+
+/** The form that the person chose. Columns that only student systems write, such as a status, still count. */
+export function applyMapping(name: string, header: Header, { kind, columns: chosen }: FileMapping): Form | "ignore" {
+	if (kind === "ignore") return kind
+	const missing = missingColumn(kind, chosen)
+	if (missing) throw new UnreadableFiles(`${name}: ${missing}`)
+	const { status, enrollStatus, teacherId } = findColumns(header, kind)
+	const columns: Columns = { status, enrollStatus, teacherId }
+	for (const [field, heading] of Object.entries(chosen) as [keyof typeof chosen, string][]) {
+		const place = header.headings.indexOf(heading)
+		if (place === -1) throw new UnreadableFiles(`${name} has no column called “${heading}”.`)
+		columns[field] = [place]
+	}
+	return { layout: kind, columns }
+}

@@ -1,0 +1,15 @@
+import type { Row } from "./rows"
+
+/** What the files say, in one shape whatever their format. */
+export interface Roster {
+	students: Row[]
+	staff: Row[]
+	classes: Row[]
+	rooms: Row[]
+	enrolments: Row[]
+	/** People whose role the files leave unsaid, as a OneRoster 1.2 delta does when only a name has changed. */
+	users: Row[]
+}
+
+/** The parts that a delta only adds to and changes. */
+export type Deltas = Record<"people" | "classes" | "enrolments", boolean>

@@ -1,0 +1,64 @@
+import type { Header } from "./header"
+import type { Form } from "./recognise"
+import type { Sheet } from "./sheet"
+import type { Field } from "./spellings"
+import { tidyGrade, tidyName, tidyNumber, tidyText } from "./tidy"
+
+/** The cells that we need from one row. A field is undefined when the file has no such column. */
+export interface Row extends Partial<Record<Field, string>> {
+	file: string
+	row: number
+	/** Why the row cannot be trusted. */
+	fault?: string
+}
+
+const TOTAL = /^\s*(grand |sub-?)?totals?\b/i
+
+export function readRows(sheet: Sheet, header: Header, { columns }: Form): Row[] {
+	const fields = Object.entries(columns).filter(([, places]) => places) as [Field, number[]][]
+	const headerCells = sheet.top[header.row - 1] ?? []
+	const rows: Row[] = []
+	sheet.eachRow((cells, number) => {
+		// A report repeats its header on each page.
+		if (number <= header.row || cells.every((cell, place) => !cell.trim() || cell === headerCells[place])) return
+		const row: Row = { file: sheet.name, row: number, fault: faultOf(cells, headerCells.length) }
+		for (const [field, places] of fields) row[field] = textAt(places, cells)
+		if (TOTAL.test(cells[0] ?? "") && !row.email && !row.teacher) return
+		rows.push(tidied(row))
+	})
+	return rows
+}
+
+function textAt(places: number[], cells: string[]): string {
+	return places
+		.map((place) => tidyText(cells[place] ?? ""))
+		.reduce((all, text) => (all && text ? `${all};${text}` : all || text))
+}
+
+function faultOf(cells: string[], width: number): string | undefined {
+	if (cells.some((cell, place) => place >= width && cell.trim())) {
+		return "This row has more cells than the header. Put quotation marks around any cell that has a comma."
+	}
+	if (cells.some((cell) => cell.includes('"') && /^".*[\r\n]/.test(cell))) {
+		return "A stray quotation mark joins this row to those below it. Remove it."
+	}
+}
+
+function tidied(row: Row): Row {
+	if (row.firstName && row.lastName) row.name = `${row.firstName} ${row.lastName}`
+	else if (row.name) row.name = tidyName(row.name)
+	else if (row.firstName || row.lastName) row.name = row.firstName || row.lastName
+	if (row.grade) row.grade = tidyGrade(row.grade)
+	if (row.period) row.period = tidyNumber(row.period)
+	return row
+}
+
+/** OneRoster's word for a record that is gone. */
+export function isDeleted(row: Row): boolean {
+	return row.status?.toLowerCase() === "tobedeleted"
+}
+
+/** Whether the source says that this person is no longer here. PowerSchool counts those who left from 1 upwards. */
+export function hasLeft(row: Row): boolean {
+	return /^(inactive|withdrawn|graduated|transferred out)$/i.test(row.status ?? "") || Number(row.enrollStatus) > 0
+}

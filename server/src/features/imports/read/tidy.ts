@@ -1,0 +1,39 @@
+import { stripVTControlCharacters } from "node:util"
+
+const PLAIN = /^[\w@.-]*$/
+const NOTHING = /^(#[A-Z/0]+[!?]|#N\/A|[Nn]\/[Aa]|NULL|NaN|-+)$/
+const NUMBER = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i
+const NAME_SUFFIX = /^([JS][Rr]|II|III|IV|RN|LPN|Ph\.?D|Ed\.?D)\.?$/
+
+/** A cell as it looks: one line, no stray spaces or invisible characters, and blank where it says "nothing". */
+export function tidyText(cell: string): string {
+	const text = PLAIN.test(cell)
+		? cell
+		: stripVTControlCharacters(cell)
+				.normalize("NFC")
+				.replace(/[\s\p{Cc}\u200b]+/gu, " ")
+				.trim()
+				// Exports write ="007" to keep Excel from dropping the zeros.
+				.replace(/^="(.*)"$/, "$1")
+	return NOTHING.test(text) ? "" : text
+}
+
+/** "Ortiz, Maya" and "King, Jr., Martin" become "Maya Ortiz" and "Martin King Jr.". */
+export function tidyName(name: string): string {
+	const parts = name.split(/ ?, ?/).filter(Boolean)
+	const [last = "", ...rest] = parts
+	const suffixes = rest.filter((part) => NAME_SUFFIX.test(part))
+	return [...rest.filter((part) => !NAME_SUFFIX.test(part)), last, ...suffixes].join(" ")
+}
+
+/** "09" and "9.0" are "9". */
+export function tidyNumber(text: string): string {
+	const plain = text.normalize("NFKC")
+	return NUMBER.test(plain) ? String(Number(plain)) : text
+}
+
+/** "Grade 7", "7th" and "07" are all "7". Of OneRoster's list of grades, the first is taken. */
+export function tidyGrade(grade: string): string {
+	const [first = ""] = grade.split(",")
+	return tidyNumber(first.replace(/^grade | grade$/i, "").replace(/(?<=\d)(st|nd|rd|th)$/i, "")).replace(/^kg?$/i, "K")
+}

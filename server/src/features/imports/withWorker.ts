@@ -1,0 +1,63 @@
+import { fork } from "node:child_process"
+import { once } from "node:events"
+import { extname } from "node:path"
+import type { ImportOptions } from "@musterbell/core/contract/imports"
+import pLimit from "p-limit"
+import { Refusal } from "../../http/refusal"
+import type { Upload } from "../../http/uploads"
+import type { ReadAnswer, ReadRequest } from "./importWorker"
+import type { ImportPlan } from "./match/planImport"
+import type { SchoolRecords } from "./match/records"
+
+interface ImportWorker {
+	read(options: ImportOptions): Promise<ReadAnswer>
+	plan(school: SchoolRecords): Promise<ImportPlan>
+	stop(): void
+}
+
+/** It lies beside this code, as source and as a bundle. */
+const workerFile = new URL(`./importWorker${extname(import.meta.url)}`, import.meta.url)
+const PATIENCE_MS = 120_000
+const twoAtATime = pLimit(2)
+
+/**
+ * Files are read in a process of their own. Reading takes seconds, which no alert may wait for, and a tiny workbook
+ * can claim billions of cells: a thread that ran out of memory could take the server with it.
+ */
+export function withWorker<Result>(
+	uploads: Upload[],
+	work: (worker: ImportWorker) => Promise<Result>,
+): Promise<Result> {
+	return twoAtATime(() => {
+		const worker = startWorker(uploads)
+		return work(worker).finally(worker.stop)
+	})
+}
+
+function startWorker(uploads: Upload[]): ImportWorker {
+	const megabytes = uploads.reduce((total, { bytes }) => total + bytes.length, 0) / 2 ** 20
+	const heapMegabytes = Math.min(2048, Math.ceil(256 + 200 * megabytes))
+	const child = fork(workerFile, {
+		execArgv: [...process.execArgv, `--max-old-space-size=${heapMegabytes}`],
+		serialization: "advanced",
+		timeout: PATIENCE_MS,
+	})
+
+	const died = once(child, "exit").then(([code]) => {
+		// Node exits with 1 on an exception. Any other end is a lack of memory or time.
+		if (code === 1) throw new Error("The import's worker failed")
+		throw new Refusal(
+			413,
+			"tooLarge",
+			"These files hold too many cells to read. Export this school alone, as CSV UTF-8.",
+		)
+	})
+
+	async function ask<Answer>(message: ReadRequest | SchoolRecords): Promise<Answer> {
+		child.send(message)
+		const [answer] = await Promise.race([once(child, "message"), died])
+		return answer as Answer
+	}
+
+	return { read: (options) => ask({ uploads, options }), plan: ask, stop: () => void child.kill() }
+}
