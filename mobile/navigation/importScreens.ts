@@ -1,5 +1,10 @@
+import { ImportScreen } from "../screens/setup/ImportScreen"
+import { PlanEditorScreen } from "../screens/setup/PlanEditorScreen"
 import type { ScreenList } from "../types/navigation"
 
-export type ImportParams = Record<never, undefined>
+export type ImportParams = {
+	Import: undefined
+	PlanEditor: { floorId: string }
+}
 
-export const importScreens: ScreenList<ImportParams> = {}
+export const importScreens: ScreenList<ImportParams> = { Import: ImportScreen, PlanEditor: PlanEditorScreen }

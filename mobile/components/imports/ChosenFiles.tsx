@@ -1,0 +1,94 @@
+import type { FileMapping, ImportedFile } from "@musterbell/core/contract/imports"
+import { Fragment, useState, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { fileKindLook, isPartOf, shortFileName } from "../../helpers/importWords"
+import { theme } from "../../helpers/theme"
+import type { PickedFile } from "../../services/device"
+import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
+import { IconButton } from "../ui/IconButton"
+import { ListRow } from "../ui/ListRow"
+import { Message } from "../ui/Message"
+import { ColumnsSheet } from "./ColumnsSheet"
+
+type Props = {
+	uploads: PickedFile[]
+	/** What the server found in them. */
+	files: ImportedFile[]
+	disabled: boolean
+	onAdd: () => void
+	onRemove: (upload: PickedFile) => void
+	onMap: (name: string, mapping: FileMapping) => void
+}
+
+export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }: Props): ReactElement {
+	const [mapped, setMapped] = useState<ImportedFile | null>(null)
+	const unknown = files.find(({ kind }) => kind === "unknown")
+
+	function handleSave(name: string, mapping: FileMapping): void {
+		setMapped(null)
+		onMap(name, mapping)
+	}
+
+	function renderFile(file: ImportedFile, right?: ReactElement): ReactElement {
+		const { label, icon } = fileKindLook[file.kind]
+		const columns = Object.values(file.columns).join(", ")
+		return (
+			<ListRow
+				key={file.name}
+				divider
+				icon={icon}
+				tone={file.kind === "unknown" ? theme.tones.amberSoft : undefined}
+				title={shortFileName(file.name)}
+				subtitle={columns ? `${label}: ${columns}` : label}
+				onPress={file.headings.length > 0 && !disabled ? () => setMapped(file) : undefined}
+				right={right}
+			/>
+		)
+	}
+
+	function renderUpload(upload: PickedFile): ReactElement {
+		const { name } = upload
+		const remove = (
+			<IconButton icon="close" label={`Remove ${name}`} disabled={disabled} onPress={() => onRemove(upload)} />
+		)
+		const inside = files.filter((file) => isPartOf(file.name, upload))
+		if (inside[0]?.name === name) return renderFile(inside[0], remove)
+		const look = inside.some(({ kind }) => kind === "standard") ? fileKindLook.standard : undefined
+		return (
+			<Fragment key={name}>
+				<ListRow divider icon={look?.icon ?? "document"} title={name} subtitle={look?.label} right={remove} />
+				<View style={styles.inside}>
+					{inside.filter(({ headings }) => headings.length > 0).map((file) => renderFile(file))}
+				</View>
+			</Fragment>
+		)
+	}
+
+	return (
+		<>
+			<Card rows title="Files" count={uploads.length}>
+				{uploads.map(renderUpload)}
+				<Button label="Add more files" icon="add" variant="quiet" disabled={disabled} onPress={onAdd} />
+			</Card>
+			{unknown && (
+				<Message
+					kind="warning"
+					text={`We do not know the columns in ${shortFileName(unknown.name)}.`}
+					action={{ label: "Match columns", onPress: () => setMapped(unknown) }}
+				/>
+			)}
+			{mapped && (
+				<ColumnsSheet
+					file={mapped}
+					onSave={(mapping) => handleSave(mapped.name, mapping)}
+					onClose={() => setMapped(null)}
+				/>
+			)}
+		</>
+	)
+}
+
+const styles = StyleSheet.create({
+	inside: { paddingLeft: theme.spacing.lg },
+})

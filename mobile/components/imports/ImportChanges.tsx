@@ -1,0 +1,70 @@
+import { importKinds, type ImportKind, type ImportOutcome, type KindSummary } from "@musterbell/core/contract/imports"
+import { useState, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { countOf, fileKindLook, namesIn } from "../../helpers/importWords"
+import { theme, type Tone } from "../../helpers/theme"
+import { Card } from "../ui/Card"
+import { ListRow } from "../ui/ListRow"
+import { Pill } from "../ui/Pill"
+import { SwitchRow } from "../ui/SwitchRow"
+import { ChangesSheet } from "./ChangesSheet"
+
+type Props = { outcome: ImportOutcome; removing: ImportKind[]; onRemoving: (kinds: ImportKind[]) => void }
+
+export function ImportChanges({ outcome: { status, summary }, removing, onRemoving }: Props): ReactElement {
+	const [opened, setOpened] = useState<ImportKind | null>(null)
+	const withAbsent = status === "preview" ? importKinds.filter((kind) => summary[kind].absent.count > 0) : []
+
+	function renderKind(kind: ImportKind): ReactElement | null {
+		const { label, icon } = fileKindLook[kind]
+		const counts = countsOf(summary[kind])
+		if (counts.length === 0) return null
+		const spoken = `${label}: ${counts.map((count) => count.label).join(", ")}`
+		return (
+			<ListRow key={kind} divider icon={icon} title={label} accessibilityLabel={spoken} onPress={() => setOpened(kind)}>
+				<View style={styles.counts}>
+					{counts.map((count) => (
+						<Pill key={count.label} {...count} />
+					))}
+				</View>
+			</ListRow>
+		)
+	}
+
+	return (
+		<>
+			<Card rows title={status === "preview" ? "What will change" : "What changed"}>
+				{importKinds.map(renderKind)}
+			</Card>
+			{withAbsent.length > 0 && (
+				<Card rows title="Not in these files" count="Kept, unless you remove them">
+					{withAbsent.map((kind) => (
+						<SwitchRow
+							key={kind}
+							divider
+							label={`Remove ${countOf(summary[kind].absent.count, kind)}`}
+							description={namesIn(summary[kind].absent, 3).join(", ")}
+							value={removing.includes(kind)}
+							onChange={(remove) => onRemoving(remove ? [...removing, kind] : removing.filter((each) => each !== kind))}
+						/>
+					))}
+				</Card>
+			)}
+			{opened && <ChangesSheet kind={opened} summary={summary[opened]} onClose={() => setOpened(null)} />}
+		</>
+	)
+}
+
+function countsOf({ added, changed, unchanged, leftOut, removed }: KindSummary): { label: string; tone: Tone }[] {
+	return [
+		{ count: added.count, word: "new", tone: theme.tones.greenSoft },
+		{ count: changed.count, word: "changed", tone: theme.tones.blueSoft },
+		{ count: leftOut, word: "left out", tone: theme.tones.amberSoft },
+		{ count: removed, word: "removed", tone: theme.tones.redSoft },
+		{ count: unchanged, word: "unchanged", tone: theme.tones.greySoft },
+	].flatMap(({ count, word, tone }) => (count > 0 ? { label: `${count.toLocaleString("en")} ${word}`, tone } : []))
+}
+
+const styles = StyleSheet.create({
+	counts: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xxs, paddingTop: theme.spacing.xxs },
+})

@@ -1,0 +1,115 @@
+import type { Floor } from "@musterbell/core/model/floor"
+import type { Room } from "@musterbell/core/model/room"
+import { nextRoomName } from "@musterbell/core/rules/nextRoomName"
+import { useMemo, type ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import { usePlanImage } from "../../hooks/usePlanImage"
+import { useRoomEdits } from "../../hooks/useRoomEdits"
+import { useSketch } from "../../hooks/useSketch"
+import { useWide } from "../../hooks/useWide"
+import { DiscardGuard } from "../DiscardGuard"
+import { RoomLabel } from "../map/RoomLabel"
+import { PlanView } from "../plan/PlanView"
+import { Card } from "../ui/Card"
+import { IconButton } from "../ui/IconButton"
+import { Message } from "../ui/Message"
+import { FloorRooms } from "./FloorRooms"
+import { NameRoomSheet } from "./NameRoomSheet"
+import { ActiveOutline, DrawnOutlines } from "./Outlines"
+import { SketchBar } from "./SketchBar"
+import { ToolPicker } from "./ToolPicker"
+
+export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): ReactElement {
+	const wide = useWide()
+	const picture = usePlanImage(floor)
+	const drawn = useMemo(
+		() => rooms.filter((room) => room.floorId === floor.id && room.polygon.length > 0),
+		[rooms, floor.id],
+	)
+	const undrawn = rooms
+		.filter((room) => room.polygon.length === 0)
+		.sort((one, other) => Number(other.floorId === floor.id) - Number(one.floorId === floor.id))
+	const takenNames = rooms.flatMap((room) => (room.polygon.length > 0 ? room.name : []))
+	const edits = useRoomEdits(floor)
+	const sketch = useSketch(floor, drawn, edits)
+	const { selected, draft } = sketch
+	const others = useMemo(() => drawn.filter((room) => room !== selected), [drawn, selected])
+	const tappingCorners = sketch.tool === "shape" && !selected && draft.length > 0
+
+	return (
+		<View style={[styles.editor, wide && styles.wide]}>
+			<DiscardGuard when={draft.length > 0} />
+			<Card style={styles.card}>
+				<View style={styles.tools}>
+					<ToolPicker value={sketch.tool} onChange={sketch.pickTool} />
+					<IconButton
+						outlined
+						icon="arrow-undo"
+						label="Undo"
+						disabled={edits.busy || !(tappingCorners || edits.canUndo)}
+						onPress={tappingCorners ? sketch.removeLastCorner : edits.undo}
+					/>
+				</View>
+				{picture.failed && (
+					<Message
+						kind="error"
+						text="The picture did not load."
+						action={{ label: "Try again", onPress: picture.retry }}
+					/>
+				)}
+				{!!edits.error && !sketch.naming && (
+					<Message
+						kind="error"
+						title="Not saved."
+						text={edits.error}
+						action={selected && draft.length > 0 ? { label: "Try again", onPress: sketch.saveOutline } : undefined}
+					/>
+				)}
+				<View style={styles.plan}>
+					<PlanView
+						size={floor}
+						image={picture.image}
+						onImageError={picture.onError}
+						onTap={sketch.onTap}
+						drag={sketch.drag}
+						overlay={(viewport) =>
+							others.map(({ id, name, polygon }) => (
+								<RoomLabel key={id} name={name} polygon={polygon} viewport={viewport} look={theme.tones.brandSoft} />
+							))
+						}
+					>
+						{(scale) => (
+							<>
+								<DrawnOutlines rooms={others} scale={scale} />
+								<ActiveOutline
+									polygon={draft.length > 0 ? draft : (selected?.polygon ?? [])}
+									open={tappingCorners && !sketch.naming}
+									scale={scale}
+								/>
+							</>
+						)}
+					</PlanView>
+				</View>
+				<SketchBar sketch={sketch} edits={edits} />
+			</Card>
+			{wide && <FloorRooms drawn={drawn} undrawn={undrawn} selected={selected} onSelect={sketch.select} />}
+			{sketch.naming && (
+				<NameRoomSheet
+					sketch={sketch}
+					edits={edits}
+					undrawn={undrawn}
+					suggestion={nextRoomName(edits.justDrawn, takenNames)}
+				/>
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	editor: { flex: 1, padding: theme.spacing.xs },
+	wide: { flexDirection: "row", gap: theme.spacing.md, padding: theme.spacing.md },
+	card: { flex: 1, gap: theme.spacing.xs, paddingHorizontal: theme.spacing.xs, paddingVertical: theme.spacing.xs },
+	tools: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: theme.spacing.xs },
+	plan: { flex: 1, overflow: "hidden", borderRadius: theme.radius.md, backgroundColor: theme.colors.sunken },
+})

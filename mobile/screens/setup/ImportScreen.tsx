@@ -1,0 +1,101 @@
+import type { ReactElement } from "react"
+import { DiscardGuard } from "../../components/DiscardGuard"
+import { ApplyBar } from "../../components/imports/ApplyBar"
+import { ChosenFiles } from "../../components/imports/ChosenFiles"
+import { DropZone } from "../../components/imports/DropZone"
+import { ImportChanges } from "../../components/imports/ImportChanges"
+import { ImportProblems } from "../../components/imports/ImportProblems"
+import { SchoolQuestion } from "../../components/imports/SchoolQuestion"
+import { Templates } from "../../components/imports/Templates"
+import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { Button } from "../../components/ui/Button"
+import { LoadingState } from "../../components/ui/LoadingState"
+import { Message } from "../../components/ui/Message"
+import { Screen } from "../../components/ui/Screen"
+import { useServices } from "../../contexts/ServicesContext"
+import { useDroppedFiles } from "../../hooks/useDroppedFiles"
+import { useImport } from "../../hooks/useImport"
+import type { PickedFile } from "../../services/device"
+import type { ScreenProps } from "../../types/navigation"
+
+export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElement {
+	const { device } = useServices()
+	const { choices, report, removing, reading, applying, choose, setFiles, setRemoving, apply } = useImport()
+	const busy = reading.busy || applying.busy
+	const done = report?.status === "applied"
+	useDroppedFiles(handleFiles)
+
+	function handleFiles(added: PickedFile[]): void {
+		if (added.length === 0 || busy) return
+		// A corrected file takes the place of the one with its name.
+		const kept = done ? [] : choices.files.filter((file) => !added.some(({ name }) => name === file.name))
+		setFiles([...kept, ...added])
+	}
+
+	async function handlePick(): Promise<void> {
+		handleFiles(await device.files.pickDocuments())
+	}
+
+	const frame = { title: "Import", onBack: navigation.goBack, strips: <OfflineStrip /> }
+
+	if (choices.files.length === 0) {
+		return (
+			<Screen {...frame} subtitle="Students, staff, classes and rooms">
+				<DropZone onPick={handlePick} />
+				<Templates />
+			</Screen>
+		)
+	}
+
+	if (report?.status === "applied") {
+		return (
+			<Screen key="applied" {...frame} footer={<Button label="Done" onPress={navigation.goBack} />}>
+				<Message
+					kind="success"
+					title="Imported."
+					text="No e-mail was sent. Invite staff from Setup when you are ready."
+				/>
+				<ImportChanges outcome={report} removing={removing} onRemoving={setRemoving} />
+				<ImportProblems problems={report.problems} />
+				<Button label="Import more files" variant="secondary" onPress={() => setFiles([])} />
+			</Screen>
+		)
+	}
+
+	const preview = report?.status === "preview" ? report : null
+	return (
+		<Screen
+			key="preview"
+			{...frame}
+			subtitle="Nothing is saved until you import"
+			footer={preview && <ApplyBar summary={preview.summary} removing={removing} {...applying} onApply={apply} />}
+		>
+			<DiscardGuard when={Object.keys(choices.mapping).length > 0} />
+			<ChosenFiles
+				uploads={choices.files}
+				files={report?.files ?? []}
+				disabled={busy}
+				onAdd={handlePick}
+				onRemove={(removed) => setFiles(choices.files.filter((file) => file !== removed))}
+				onMap={(name, mapping) => choose({ mapping: { ...choices.mapping, [name]: mapping } })}
+			/>
+			{reading.busy && <LoadingState label="Reading the files…" />}
+			{!!reading.error && (
+				<Message kind="error" text={reading.error} action={{ label: "Try again", onPress: () => choose({}) }} />
+			)}
+			{report?.status === "needsSchool" && (
+				<SchoolQuestion schools={report.schools} onPick={(school) => choose({ school })} />
+			)}
+			{preview?.school && !!choices.school && (
+				<Message
+					kind="info"
+					title="School:"
+					text={preview.school.name}
+					action={{ label: "Change", onPress: () => choose({ school: undefined }) }}
+				/>
+			)}
+			{preview && <ImportChanges outcome={preview} removing={removing} onRemoving={setRemoving} />}
+			{preview && <ImportProblems problems={preview.problems} />}
+		</Screen>
+	)
+}

@@ -1,0 +1,93 @@
+import { planLimits } from "@musterbell/core/contract/plans"
+import { useState, type ReactElement } from "react"
+import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { PlanEditor } from "../../components/planEditor/PlanEditor"
+import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
+import { EmptyState } from "../../components/ui/EmptyState"
+import { IconButton } from "../../components/ui/IconButton"
+import { LoadingState } from "../../components/ui/LoadingState"
+import { Message } from "../../components/ui/Message"
+import { Screen } from "../../components/ui/Screen"
+import { useSchoolId } from "../../contexts/SchoolContext"
+import { useServices } from "../../contexts/ServicesContext"
+import { useStores } from "../../contexts/StoresContext"
+import { useAction } from "../../hooks/useAction"
+import { useDirectory } from "../../hooks/useDirectory"
+import { useDroppedFiles } from "../../hooks/useDroppedFiles"
+import type { PickedFile } from "../../services/device"
+import { formWith, UPLOAD_TIMEOUT } from "../../services/upload"
+import type { ScreenProps } from "../../types/navigation"
+
+export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor">): ReactElement {
+	const { floorId } = route.params
+	const { api, device } = useServices()
+	const stores = useStores()
+	const schoolId = useSchoolId()
+	const directory = useDirectory()
+	const floor = directory?.floors.find(({ id }) => id === floorId)
+	const [replacement, setReplacement] = useState<PickedFile | null>(null)
+	useDroppedFiles(([picture]) => handlePicture(picture))
+
+	const upload = useAction(async (picture: PickedFile) => {
+		setReplacement(null)
+		const form = formWith("plan", [picture], planLimits.uploadMegabytes)
+		await api.put(`/schools/${schoolId}/floors/${floorId}/plan`, form, { timeout: UPLOAD_TIMEOUT })
+		await stores.directory.refresh(schoolId)
+	})
+
+	function handlePicture(picture: PickedFile | null | undefined): void {
+		if (!picture || upload.busy) return
+		if (floor?.planImageUrl) setReplacement(picture)
+		else void upload.run(picture)
+	}
+
+	async function handlePick(): Promise<void> {
+		handlePicture(await device.files.pickImage())
+	}
+
+	function renderBody(): ReactElement {
+		if (upload.busy) return <LoadingState label="Uploading the picture…" />
+		if (!directory) return <LoadingState />
+		if (!floor) return <EmptyState icon="layers-outline" title="This floor has been deleted" />
+		if (floor.planImageUrl) return <PlanEditor key={floor.planImageUrl} floor={floor} rooms={directory.rooms} />
+		return (
+			<EmptyState
+				icon="map-outline"
+				title="Add a picture of this floor"
+				message="A scan or a photo of the fire-exit map will do, as JPEG, PNG or WebP. Then draw the rooms over it."
+				action={{ label: "Choose a picture", icon: "image-outline", onPress: handlePick }}
+			/>
+		)
+	}
+
+	return (
+		<Screen
+			title="Floor plan"
+			subtitle={floor?.label}
+			onBack={navigation.goBack}
+			scroll={!floor?.planImageUrl}
+			right={
+				!!floor?.planImageUrl && (
+					<IconButton outlined icon="image-outline" label="Replace the picture" onPress={handlePick} />
+				)
+			}
+			strips={
+				<>
+					<OfflineStrip />
+					{!!upload.error && <Message strip kind="error" text={upload.error} />}
+				</>
+			}
+		>
+			{renderBody()}
+			{replacement && (
+				<ConfirmSheet
+					title="Replace the picture?"
+					message={`${replacement.name} takes its place. The rooms that you have drawn are kept, so check that they still line up.`}
+					confirmLabel="Replace"
+					onConfirm={() => upload.run(replacement)}
+					onClose={() => setReplacement(null)}
+				/>
+			)}
+		</Screen>
+	)
+}
