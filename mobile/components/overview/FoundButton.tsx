@@ -1,22 +1,24 @@
 import type { AttendanceEntry } from "@musterbell/core/model/attendance"
-import { missingMarkIds } from "@musterbell/core/rules/studentStatus"
 import { useState, type ReactElement } from "react"
 import { useStores } from "../../contexts/StoresContext"
-import { useAction } from "../../hooks/useAction"
+import { theme } from "../../helpers/theme"
+import { usePendingStudentIds } from "../../hooks/usePendingStudentIds"
 import { Button } from "../ui/Button"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
+import { Pill } from "../ui/Pill"
 
 /** It asks first, because a missing child must never be made present by a stray tap. */
 export function FoundButton({ entry }: { entry: AttendanceEntry }): ReactElement {
-	const { api, newId } = useStores()
+	const { responder } = useStores()
+	const pending = usePendingStudentIds().has(entry.studentId)
 	const [asking, setAsking] = useState(false)
 
-	const find = useAction(async () => {
-		const mark = { id: newId(), studentId: entry.studentId, status: "present", resolves: missingMarkIds(entry) }
-		await api.post(`/alerts/${entry.alertId}/attendance`, { marks: [mark] })
+	function handleConfirm(): void {
+		responder.markFound(entry)
 		setAsking(false)
-	})
+	}
 
+	if (pending) return <Pill label="Pending" icon="time" tone={theme.tones.amberSoft} />
 	return (
 		<>
 			<Button
@@ -32,9 +34,7 @@ export function FoundButton({ entry }: { entry: AttendanceEntry }): ReactElement
 				message="Staff will stop looking, and the student will count as present."
 				confirmLabel="Yes, found"
 				cancelLabel="Still missing"
-				busy={find.busy}
-				error={find.error}
-				onConfirm={find.run}
+				onConfirm={handleConfirm}
 				onClose={() => setAsking(false)}
 			/>
 		</>

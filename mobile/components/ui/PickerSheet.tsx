@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ComponentProps, ReactElement } from "react"
 import { theme } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { ListRow } from "./ListRow"
@@ -6,24 +6,25 @@ import { SearchList } from "./SearchList"
 import { Sheet } from "./Sheet"
 import { Touchable } from "./Touchable"
 
-type Option<Value> = { value: Value; label: string; detail?: string | null; icon?: IconName }
+type Option<Value> = {
+value: Value; label: string; detail?: string | null; icon?: IconName
+/** Searched in place of the label and the detail. */
+searchText?: string }
 
-type Props<Value> = {
-	visible?: boolean
-	title: string
+type Props<Value> = Omit<ComponentProps<typeof Sheet>, "scroll" | "children"> & {
 	options: readonly Option<Value>[]
 	selected: readonly Value[]
 	/** Called with the row that was tapped. Closing, or toggling one of several, is the caller's to do. */
 	onPick: (value: Value) => void
-	onClose: () => void
 	multiple?: boolean
 	searchLabel?: string
 	emptyText?: string
-	footer?: ReactNode
 }
 
+const textOf = ({ label, detail, searchText }: Option<unknown>): string => searchText ?? `${label} ${detail ?? ""}`
+
 export function PickerSheet<Value>(props: Props<Value>): ReactElement {
-	const { options, selected, onPick, multiple, searchLabel = "Search", emptyText = "Nothing to choose yet." } = props
+	const { options, selected, onPick, multiple, searchLabel = "Search", emptyText = "Nothing to choose yet.", ...sheet } = props
 	const [on, off]: [IconName, IconName] = multiple
 		? ["checkbox", "square-outline"]
 		: ["checkmark-circle", "ellipse-outline"]
@@ -41,12 +42,12 @@ export function PickerSheet<Value>(props: Props<Value>): ReactElement {
 	}
 
 	return (
-		<Sheet visible={props.visible} title={props.title} onClose={props.onClose} footer={props.footer} scroll={false}>
+		<Sheet {...sheet} scroll={false}>
 			<SearchList
 				label={searchLabel}
 				items={options}
 				keyOf={(option) => String(option.value)}
-				textOf={(option) => `${option.label} ${option.detail ?? ""}`}
+				textOf={textOf}
 				renderItem={renderOption}
 				emptyText={emptyText}
 			/>

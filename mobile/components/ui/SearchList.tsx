@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from "react"
+import { useMemo, useState, type ReactElement } from "react"
 import { FlatList } from "react-native"
-import { search } from "../../helpers/search"
+import { search, searchDebounceMs } from "../../helpers/search"
+import { useDebounced } from "../../hooks/useDebounced"
 import { EmptyState } from "./EmptyState"
 import { SearchField } from "./SearchField"
 
@@ -16,13 +17,15 @@ type Props<Item> = {
 /** A search field over a list of any length, for a sheet or screen that does not scroll itself. */
 export function SearchList<Item>({ label, items, keyOf, textOf, renderItem, emptyText }: Props<Item>): ReactElement {
 	const [query, setQuery] = useState("")
+	const settled = useDebounced(query, searchDebounceMs)
+	const found = useMemo(() => search(items, settled, textOf), [items, settled, textOf])
 
 	return (
 		<>
 			<SearchField label={label} value={query} onChangeText={setQuery} />
 			<FlatList
 				tabIndex={0}
-				data={search(items, query, textOf)}
+				data={found}
 				keyExtractor={keyOf}
 				renderItem={({ item, index }) => renderItem(item, index)}
 				initialNumToRender={14}
