@@ -1,0 +1,5 @@
+import type { Page } from "@playwright/test"
+
+export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true })
+
+export const heading = (page: Page, name: string) => page.getByRole("heading", { name, exact: true })
