@@ -1,5 +1,6 @@
 import type { LiveState } from "@musterbell/core/live/liveState"
 import type { Directory } from "@musterbell/core/model/directory"
+import type { Drill } from "@musterbell/core/model/drill"
 import type { Me } from "@musterbell/core/model/user"
 import type { KeyValueStorage } from "../services/device"
 
@@ -7,6 +8,7 @@ interface Cached {
 	user: Me
 	live: LiveState
 	directory: Directory
+	drills: Drill[]
 	lastContact: string
 }
 
@@ -14,6 +16,7 @@ const keys: Record<keyof Cached, string> = {
 	user: "musterbell.user",
 	live: "musterbell.live",
 	directory: "musterbell.directory",
+	drills: "musterbell.drills",
 	lastContact: "musterbell.lastContact",
 }
 

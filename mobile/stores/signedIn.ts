@@ -5,7 +5,10 @@ import { startCounting } from "./counting"
 import { startDrillReminders } from "./drillReminders"
 import { startWarnings } from "./warnings"
 
-export type Stores = BaseStores & ReturnType<typeof startWarnings> & ReturnType<typeof startCounting>
+export type Stores = BaseStores &
+	ReturnType<typeof startWarnings> &
+	ReturnType<typeof startDrillReminders> &
+	ReturnType<typeof startCounting>
 
 interface SignedInState {
 	/** Changes with the session, the role or the school, and everything then starts afresh. */
@@ -18,9 +21,8 @@ export type SignedInStores = StoreApi<SignedInState>
 function startStores(parts: StoreParts, device: Device): Stores {
 	const base = startBaseStores(parts)
 	const warned = { ...base, ...startWarnings(base, device) }
-	startDrillReminders(warned, device)
 	base.onStop(device.onForeground(base.connection.wake))
-	return { ...warned, ...startCounting(warned) }
+	return { ...warned, ...startDrillReminders(warned, device), ...startCounting(warned) }
 }
 
 /** Starts the stores at each sign-in, and stops them at its sign-out. */
