@@ -52,6 +52,13 @@ export const schoolDetailsBody = z.object({
 })
 export type SchoolDetailsBody = z.infer<typeof schoolDetailsBody>
 
+export interface TimeZone {
+	/** America/Chicago */
+	id: string
+	/** Central Time */
+	name: string
+}
+
 export const floorBody = z.object({ label: name("Name the floor, such as Ground floor.") })
 
 const side = z.int("This needs a whole number.").min(1).max(20_000).optional()

@@ -14,8 +14,9 @@ import type { StaffMember } from "../model/staffMember"
 export const latelyDays = 7
 const namesInLine = 5
 
-/** Each person has one reason at most: the one to mend first. */
+/** Each person has one reason at most: the one to mend first. Someone whose account has ended need not hear. */
 export function hearingGap(member: StaffMember, now: string): HearingGap | null {
+	if (member.hasEnded) return null
 	if (member.lastSeenAt === null) return "neverSignedIn"
 	if (member.notificationsDenied) return "notificationsDenied"
 	if (!member.hasDevice) return "noDevice"
@@ -23,8 +24,11 @@ export function hearingGap(member: StaffMember, now: string): HearingGap | null 
 }
 
 export function hasGap(member: StaffMember, gap: StaffGap, now: string): boolean {
-	if (member.hasEnded) return false
-	return gap === "noRoom" ? member.homeRoomId === null : hearingGap(member, now) === gap
+	return gap === "noRoom" ? !member.hasEnded && !member.homeRoomId : hearingGap(member, now) === gap
+}
+
+export function hasNurse(staff: StaffMember[]): boolean {
+	return staff.some(({ role, hasEnded }) => role === "nurse" && !hasEnded)
 }
 
 export function isDrawn(room: Pick<Room, "polygon">): boolean {
@@ -53,7 +57,7 @@ export function readinessOf({ school, staff, rooms, studentsInNoClass }: Facts, 
 	const undrawn = rooms.filter((room) => !isDrawn(room))
 	const lines: ReadinessLine[] = [
 		...staffGaps.map((gap) => naming(gap, having(gap))),
-		{ gap: "noNurse", count: current.some(({ role }) => role === "nurse") ? 0 : 1, names: [] },
+		{ gap: "noNurse", count: hasNurse(staff) ? 0 : 1, names: [] },
 		naming("roomsNotDrawn", undrawn),
 		{ gap: "studentsInNoClass", count: studentsInNoClass, names: [] },
 		{ gap: "detailsNotConfirmed", count: hasConfirmedDetails(school) ? 0 : 1, names: [] },

@@ -7,9 +7,11 @@ import { recordRoutes } from "./recordRoutes"
 import { roomRecords } from "./rooms"
 import { saveDetails } from "./saveDetails"
 import { studentRecords } from "./students"
+import { listTimeZones } from "./timeZones"
 import { userRecords } from "./users"
 
 export const setupRoutes: Route[] = [
+	route("GET /time-zones", async () => listTimeZones()),
 	route("PUT /schools/:schoolId/details", ({ deps, actor, params, body }) =>
 		saveDetails(deps, actor, params.schoolId, schoolDetailsBody.parse(body)),
 	),

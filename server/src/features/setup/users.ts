@@ -51,6 +51,8 @@ async function saveUser(change: Change, sent: object, before?: StaffMember): Pro
 
 	// The old address may have been a stranger's, who used the invitation.
 	if (before && before.email !== user.email && id !== actor.id) await forgetSignIns(tx, eq(users.id, id))
+	// A substitute who returns was signed out meanwhile, so their old devices must not count as ready.
+	if (before?.hasEnded) await tx.delete(sessions).where(eq(sessions.userId, id))
 	return id
 }
 

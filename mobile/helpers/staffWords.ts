@@ -1,0 +1,35 @@
+import { dayjs } from "@musterbell/core/lib/dayjs"
+import type { StaffMember } from "@musterbell/core/model/staffMember"
+import { hearingGap } from "@musterbell/core/rules/readiness"
+import type { Look } from "./alertLook"
+import { gapLook } from "./gaps"
+import { countRecords } from "./recordNouns"
+import { theme } from "./theme"
+import { recentTime } from "./time"
+
+function inviteVerb(people: StaffMember[]): string {
+	return people.every(({ lastSeenAt }) => lastSeenAt) ? "Remind" : "Invite"
+}
+
+/** "Invite 12 people", "Remind Dana Reyes" */
+export function inviteLabel(people: StaffMember[]): string {
+	const [first, second] = people
+	return `${inviteVerb(people)} ${first && !second ? first.name : countRecords("users", people.length)}`
+}
+
+/** What the office should know about someone's account. Nothing, when all is well. */
+export function staffBadges(member: StaffMember, now: string, timeZone: string): (Look & { label: string })[] {
+	const { endDate, hasEnded, invitedAt } = member
+	const gap = hearingGap(member, now)
+	const grey = theme.tones.greySoft
+	const badges: (Look & { label: string })[] = gap ? [gapLook[gap]] : []
+	if (gap && invitedAt) badges.push({ ...grey, icon: "mail", label: `E-mailed ${recentTime(invitedAt, timeZone)}` })
+	if (endDate) {
+		badges.push({
+			...grey,
+			icon: "calendar",
+			label: `${hasEnded ? "Ended" : "Until"} ${dayjs(endDate).format("D MMM YYYY")}`,
+		})
+	}
+	return badges
+}
