@@ -2,7 +2,11 @@ import { build } from "esbuild"
 import manifest from "./package.json" with { type: "json" }
 
 await build({
-	entryPoints: { main: "src/main.ts", operator: "src/operator/main.ts" },
+	entryPoints: {
+		main: "src/main.ts",
+		operator: "src/operator/main.ts",
+		importWorker: "src/features/imports/importWorker.ts",
+	},
 	outdir: "dist",
 	bundle: true,
 	platform: "node",

@@ -7,7 +7,7 @@ import { alerts } from "../../db/schema/alerts"
 import { incidents } from "../../db/schema/incidents"
 import { schools } from "../../db/schema/schools"
 import { found } from "../../http/refusal"
-import { enrolledStudentIds } from "../incidents/enrolledStudentIds"
+import { rosterAtEnd } from "../incidents/rosterAtEnd"
 
 export interface LockedSchool {
 	id: string
@@ -58,7 +58,9 @@ export async function updateAlert(tx: Db, alert: Alert, changes: Partial<Alert>)
 
 /** With no outcome, it is a drill that a real alert broke. */
 export async function endIncident(tx: Db, inForce: Alert, outcome: EndOutcome | null, at: string): Promise<Alert> {
-	const studentIds = enrolledStudentIds(inForce.schoolId)
-	await tx.update(incidents).set({ endedAt: at, outcome, studentIds }).where(eq(incidents.id, inForce.incidentId))
+	await tx
+		.update(incidents)
+		.set({ endedAt: at, outcome, ...rosterAtEnd(inForce) })
+		.where(eq(incidents.id, inForce.incidentId))
 	return updateAlert(tx, inForce, { status: "ended", endedAt: at, outcome })
 }
