@@ -27,8 +27,10 @@ export async function startMailbox() {
 	await once(smtp.listen(0, "127.0.0.1"), "listening")
 
 	/** Waits for the next message to this address. */
-	async function next(to: string) {
-		const message = await until(`mail to ${to}`, () => messages.find((each) => each.to === to && !taken.has(each)))
+	async function next(to: string, subject = "") {
+		const isNext = (mail: (typeof messages)[number]) =>
+			mail.to === to && mail.subject.includes(subject) && !taken.has(mail)
+		const message = await until(`mail to ${to}`, () => messages.find(isNext))
 		taken.add(message)
 		const [link = "", token = ""] = message.text.match(/http\S+#token=(\S+)/) ?? []
 		return { ...message, link, token }
