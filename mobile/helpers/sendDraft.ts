@@ -1,4 +1,5 @@
 import type { Alert, AlertDetails, AlertType, Hazard } from "@musterbell/core/model/alert"
+import type { Drill } from "@musterbell/core/model/drill"
 import { alertNames } from "@musterbell/core/rules/announcement"
 
 /** What a sender has chosen so far. */
@@ -8,10 +9,23 @@ export interface SendDraft extends Partial<AlertDetails> {
 	asking: AlertType | null
 }
 
+/** How the Send screen was reached. */
+export type Opening = {
+	schoolId: string
+	/** The alert on screen when Change alert or Real emergency was chosen. */
+	seenAlertId?: string
+	realEmergency?: boolean
+	/** The Drill switch starts on. */
+	isDrill?: boolean
+	/** The scheduled drill that is being started. */
+	drill?: Pick<Drill, "id" | "type">
+}
+
 /** A change starts from the details in force, so that a new destination does not wipe the reason. */
-export function firstDraft(changing: Alert | null, drillType?: AlertType): SendDraft {
-	const { hazard, strategy, reason, destination } = changing ?? {}
-	return { hazard, strategy, reason, destination, isDrill: !!drillType, asking: drillType ?? null }
+export function firstDraft(seen: Alert | null, opening: Opening): SendDraft {
+	const { drill, isDrill = !!drill, realEmergency } = opening
+	const { hazard, strategy, reason, destination } = (realEmergency ? null : seen) ?? {}
+	return { hazard, strategy, reason, destination, isDrill, asking: drill?.type ?? null }
 }
 
 const usualStrategies: Record<Hazard, string> = {

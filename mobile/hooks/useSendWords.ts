@@ -1,5 +1,5 @@
 import type { AlertType } from "@musterbell/core/model/alert"
-import { alertName } from "../helpers/sendDraft"
+import { alertName } from "@musterbell/core/rules/alertName"
 import { useSchool } from "./useSchool"
 import { useUser } from "./useUser"
 

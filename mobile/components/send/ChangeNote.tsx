@@ -1,7 +1,7 @@
 import type { Alert } from "@musterbell/core/model/alert"
+import { alertName } from "@musterbell/core/rules/alertName"
 import { can } from "@musterbell/core/rules/permissions"
 import type { ReactElement } from "react"
-import { alertName } from "../../helpers/sendDraft"
 import { useUser } from "../../hooks/useUser"
 import { Message } from "../ui/Message"
 

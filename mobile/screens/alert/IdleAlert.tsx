@@ -10,13 +10,14 @@ import { LivePill } from "../../components/live/LivePill"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
 import { PendingItems } from "../../components/replies/PendingItems"
 import { CurrentRoomCard } from "../../components/rooms/CurrentRoomCard"
+import { FirstSteps } from "../../components/setup/FirstSteps"
 import { Screen } from "../../components/ui/Screen"
 import { useSchoolId } from "../../contexts/SchoolContext"
 import { useStores } from "../../contexts/StoresContext"
+import { endIsNews } from "../../helpers/endIsNews"
 import { useLive } from "../../hooks/useLive"
 import { useNow } from "../../hooks/useNow"
 import { useSchool } from "../../hooks/useSchool"
-import { endIsNews } from "../../helpers/endIsNews"
 
 export function IdleAlert(): ReactElement {
 	const navigation = useNavigation()
@@ -40,6 +41,7 @@ export function IdleAlert(): ReactElement {
 			<SendAlertDisc onPress={() => navigation.navigate("SendAlert", { schoolId })} />
 			<CurrentRoomCard />
 			<NextDrillCard />
+			<FirstSteps />
 		</Screen>
 	)
 }

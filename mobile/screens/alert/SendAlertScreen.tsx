@@ -1,5 +1,6 @@
 import type { AlertType } from "@musterbell/core/model/alert"
 import { detailsOf } from "@musterbell/core/rules/alertDetails"
+import { alertName } from "@musterbell/core/rules/alertName"
 import { can } from "@musterbell/core/rules/permissions"
 import { type ReactElement, useEffect, useState } from "react"
 import { StyleSheet, View } from "react-native"
@@ -16,7 +17,7 @@ import { SwitchRow } from "../../components/ui/SwitchRow"
 import { Text } from "../../components/ui/Text"
 import { SchoolContext } from "../../contexts/SchoolContext"
 import { useStores } from "../../contexts/StoresContext"
-import { alertName, firstDraft } from "../../helpers/sendDraft"
+import { firstDraft } from "../../helpers/sendDraft"
 import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
@@ -44,7 +45,7 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 	const room = useCurrentRoom()
 	const inForce = useAlert()
 	const [seen] = useState(inForce?.id === seenAlertId ? inForce : null)
-	const [draft, setDraft] = useState((!seenAlertId && kept?.draft) || firstDraft(realEmergency ? null : seen, drill?.type))
+	const [draft, setDraft] = useState((!seenAlertId && kept?.draft) || firstDraft(seen, route.params))
 
 	const isDrill = draft.isDrill || (!!seen?.isDrill && !realEmergency)
 	const choosesDrill = can(user.role, "startDrill") && !seenAlertId && !drill

@@ -8,6 +8,7 @@ import { SendAlertDisc } from "../../components/alerts/SendAlertDisc"
 import { SchoolAlertCard } from "../../components/district/SchoolAlertCard"
 import { LivePill } from "../../components/live/LivePill"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { FirstSteps } from "../../components/setup/FirstSteps"
 import { Button } from "../../components/ui/Button"
 import { PickerSheet } from "../../components/ui/PickerSheet"
 import { Screen, screenStyles } from "../../components/ui/Screen"
@@ -21,7 +22,10 @@ export function DistrictAlertScreen(): ReactElement {
 	const { district, live } = useStores()
 	const { districtName } = useUser()
 	const { schools } = useStore(district)
-	const alerts = useStore(live, useShallow((state) => alertsInForce(state.schools)))
+	const alerts = useStore(
+		live,
+		useShallow((state) => alertsInForce(state.schools)),
+	)
 	const confirmed = useStore(live, (state) => !!schools?.every(({ id, alert }) => !alert || state.confirmed[id]))
 	const [choosing, setChoosing] = useState(false)
 	const calm = alerts.length === 0
@@ -37,16 +41,23 @@ export function DistrictAlertScreen(): ReactElement {
 			subtitle={districtName}
 			right={<LivePill />}
 			strips={<OfflineStrip note="Alerts cannot reach this device." />}
-			footer={!calm && <Button label="Send alert" icon="megaphone" variant="danger" onPress={() => setChoosing(true)} />}
+			footer={
+				!calm && <Button label="Send alert" icon="megaphone" variant="danger" onPress={() => setChoosing(true)} />
+			}
 			scroll={calm}
 		>
 			{calm ? (
 				<>
 					<NoAlertCard confirmed={confirmed} />
 					<SendAlertDisc onPress={() => setChoosing(true)} />
+					<FirstSteps />
 				</>
 			) : (
-				<FlatList data={alerts} renderItem={({ item }) => <SchoolAlertCard alert={item} />} contentContainerStyle={screenStyles.content} />
+				<FlatList
+					data={alerts}
+					renderItem={({ item }) => <SchoolAlertCard alert={item} />}
+					contentContainerStyle={screenStyles.content}
+				/>
 			)}
 			<PickerSheet
 				visible={choosing}
