@@ -1,7 +1,9 @@
+import type { DrillBody } from "@musterbell/core/contract/drills"
 import type { Alert } from "@musterbell/core/model/alert"
 import type { Drill } from "@musterbell/core/model/drill"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { BaseStores } from "./base"
+import { cacheIn } from "./cache"
 
 interface DrillsState {
 	/** Earliest first. Null until loaded, and always for a district administrator. */
@@ -11,25 +13,39 @@ interface DrillsState {
 
 export interface Drills extends StoreApi<DrillsState> {
 	refresh(): Promise<void>
-	/** Takes in what a save was answered with, or with no drill a delete. */
-	put(id: string, saved?: Drill): void
+	/** With no id, schedules a new drill. */
+	save(body: DrillBody, id?: string): Promise<void>
+	remove(id: string): Promise<void>
 }
 
-/** The one copy of the school's drills, for the screens and for the reminders. */
-export function startDrills({ user, connection, live, refetch }: BaseStores): Drills {
+/** The one copy of the school's drills, kept offline, for the screens and for the reminders. */
+export function startDrills({ user, api, storage, connection, live, refetch }: BaseStores): Drills {
+	const path = `/schools/${user.schoolId}/drills`
+	const cache = cacheIn(storage)
 	const store = createStore<DrillsState>(() => ({ drills: null, failed: false }))
 
 	function keep(drills: Drill[]): void {
 		store.setState({ drills, failed: false })
+		cache.write("drills", drills)
 	}
 
 	async function refresh(): Promise<void> {
-		if (!(await refetch(`/schools/${user.schoolId}/drills`, keep))) store.setState({ failed: true })
+		if (!(await refetch(path, keep))) store.setState({ failed: true })
 	}
 
-	function put(id: string, saved?: Drill): void {
+	function put(id: string, saved: Drill | null): void {
 		const others = store.getState().drills?.filter((drill) => drill.id !== id)
 		if (others) keep(others.concat(saved ?? []).sort((a, b) => a.scheduledAt.localeCompare(b.scheduledAt)))
+	}
+
+	async function save(body: DrillBody, id?: string): Promise<void> {
+		const saved = await (id ? api.patch<Drill>(`${path}/${id}`, body) : api.post<Drill>(path, body))
+		put(saved.id, saved)
+	}
+
+	async function remove(id: string): Promise<void> {
+		await api.delete(`${path}/${id}`)
+		put(id, null)
 	}
 
 	/** Read from the event, since every device refetching at once would crowd the alert's first moment. */
@@ -39,11 +55,12 @@ export function startDrills({ user, connection, live, refetch }: BaseStores): Dr
 	}
 
 	if (user.schoolId) {
+		void cache.read("drills").then((cached) => store.setState(({ drills }) => ({ drills: drills ?? cached })))
 		connection.onCatchUp(() => void refresh())
 		live.onEvent((event) => {
 			if (event.name === "drill:changed" || event.name === "live:stale") void refresh()
 			if (event.name === "alert:started") markRun(event.alert)
 		})
 	}
-	return { ...store, refresh, put }
+	return { ...store, refresh, save, remove }
 }
