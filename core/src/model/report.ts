@@ -82,6 +82,7 @@ export interface LoggedDrill extends Incident {
 
 export interface DrillLog {
 	schoolName: string
+	timeZone: string
 	/** A school year goes by the calendar year in which it begins. */
 	year: number
 	/** Newest first, back to that of the school's first drill. */

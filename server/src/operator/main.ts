@@ -4,6 +4,7 @@ import { addDistrictAdmin, addSchoolAdmin, removeDistrictAdmin } from "./adminis
 import { inviteAgain } from "./invitations"
 import { listEverything } from "./list"
 import { emailOption, nameOption } from "./options"
+import { purge } from "./purge"
 import { addSchool, setSubscription } from "./schools"
 import { withParts } from "./withParts"
 
@@ -62,6 +63,13 @@ program
 	.addOption(nameOption("--district", "the school's district"))
 	.addOption(nameOption("--school", "the school"))
 	.action((state, options) => withParts((parts) => setSubscription(parts, options, state)))
+
+program
+	.command("purge")
+	.description("erase students' details from older incidents, and archived students with them")
+	.requiredOption("--before <date>", "incidents that ended before this day, as YYYY-MM-DD")
+	.option("--yes", "do not ask first")
+	.action((options) => withParts((parts) => purge(parts, options)))
 
 await program.parseAsync().catch((failure) => {
 	const error: NodeJS.ErrnoException = failure instanceof DrizzleQueryError ? failure.cause : failure

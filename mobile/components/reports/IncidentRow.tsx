@@ -1,0 +1,28 @@
+import { dotted } from "@musterbell/core/lib/words"
+import type { Incident } from "@musterbell/core/model/incident"
+import { timeBetween } from "@musterbell/core/reports/duration"
+import { incidentName, outcomeWords } from "@musterbell/core/reports/reportWords"
+import { dayAndTime } from "@musterbell/core/rules/schoolTime"
+import { useNavigation } from "@react-navigation/native"
+import type { ReactElement, ReactNode } from "react"
+import { alertLook } from "../../helpers/alertLook"
+import { ListRow } from "../ui/ListRow"
+
+export function IncidentRow({ incident, children }: { incident: Incident; children?: ReactNode }): ReactElement {
+	const { navigate } = useNavigation()
+	const { id, type, startedAt, endedAt, timeZone, outcome } = incident
+	const unusualEnd = outcome !== "resolved" && outcomeWords(incident)
+
+	return (
+		<ListRow
+			divider
+			icon={alertLook[type].icon}
+			tone={alertLook[type]}
+			title={incidentName(incident)}
+			subtitle={dotted(dayAndTime(startedAt, timeZone), timeBetween(startedAt, endedAt), unusualEnd)}
+			onPress={() => navigate("Report", { incidentId: id })}
+		>
+			{children}
+		</ListRow>
+	)
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from "react"
+import { theme } from "../../helpers/theme"
+import { Pill } from "../ui/Pill"
+
+export function LatePill(): ReactElement {
+	return <Pill label="Late" tone={theme.tones.amberSoft} />
+}
