@@ -3,14 +3,14 @@ import { alertTypes } from "@musterbell/core/model/alert"
 import type { HelpKind } from "@musterbell/core/model/helpRequest"
 import type { Notice } from "@musterbell/core/model/notice"
 import type { User } from "@musterbell/core/model/user"
-import { alertNotice, helpNotice, missingNotices, rolesToldOf } from "@musterbell/core/rules/notices"
+import { alertNotice, helpNotice, missingNotices, rolesToldOf, whereFrom } from "@musterbell/core/rules/notices"
 import { standingMarks } from "@musterbell/core/rules/studentStatus"
 import { alertLook, attendanceLook, helpLook, type Look } from "./alertLook"
 import { theme } from "./theme"
 
 export interface Banner extends Omit<Notice, "kind"> {
-	/** Trouble is the app's own news, such as a reply that the server refused. */
-	kind: Notice["kind"] | "trouble"
+	/** A message is the app's own news, such as a reply that the server refused. */
+	kind: Notice["kind"] | "message"
 	look: Look
 }
 
@@ -29,8 +29,15 @@ export function toBanner(notice: Notice, look: Look = looks[notice.kind]): Banne
 	return { ...notice, look }
 }
 
-export function troubleBanner(key: string, words: Pick<Notice, "title" | "body">): Banner {
-	return { key, kind: "trouble", schoolId: "", ...words, tone: null, look: { ...theme.tones.dark, icon: "alert" } }
+export function messageBanner(key: string, words: Pick<Notice, "title" | "body">): Banner {
+	return {
+		key,
+		kind: "message",
+		schoolId: "",
+		...words,
+		tone: null,
+		look: { ...theme.tones.dark, icon: "information" },
+	}
 }
 
 /**
@@ -51,7 +58,10 @@ function alertBanners(schools: LiveState[], reader: Reader): Banner[] {
 	return schools
 		.flatMap(({ alert }) => (alert && alert.senderId !== reader.id ? alert : []))
 		.sort((a, b) => Number(a.isDrill) - Number(b.isDrill) || alertTypes.indexOf(a.type) - alertTypes.indexOf(b.type))
-		.map((alert) => toBanner(alertNotice(alert, reader.role), alertLook[alert.type]))
+		.map((alert) => ({
+			...toBanner(alertNotice(alert, reader.role), alertLook[alert.type]),
+			body: whereFrom(alert.originRoomName, alert.senderName),
+		}))
 }
 
 function helpBanners(school: LiveState, reader: Reader, kind: HelpKind): Banner[] {

@@ -17,9 +17,8 @@ function onlyWhileOpen(advice: string): WakeStatus {
 
 /** Whether an alert can wake this device while the app is closed. It says yes only when every link is there. */
 export function wakeStatus({ kind, hasPushRelay, pushToken, permission }: Facts): WakeStatus {
-	if (kind === "browser")
-		return onlyWhileOpen("Keep this page open and the volume up. If you miss an alert, we e-mail you.")
-	if (!hasPushRelay) return onlyWhileOpen("Your district has not set up push. If you miss an alert, we e-mail you.")
+	if (kind === "browser") return onlyWhileOpen("A closed page cannot be woken. Keep this one open, with the volume up.")
+	if (!hasPushRelay) return onlyWhileOpen("Your district has not set up push, so an alert cannot wake a closed app.")
 	if (permission !== "granted") return onlyWhileOpen("Turn on notifications, so that an alert can wake this phone.")
 	if (!pushToken || isLocalToken(pushToken)) {
 		return onlyWhileOpen("This phone is not registered for push yet. If that lasts, tell your office.")

@@ -4,6 +4,7 @@ import { useStore } from "zustand"
 import { AlertStrip } from "../components/live/AlertStrip"
 import { LivePill } from "../components/live/LivePill"
 import { OfflineStrip } from "../components/live/OfflineStrip"
+import { RecordLinks } from "../components/reports/RecordLinks"
 import { Card } from "../components/ui/Card"
 import { ListRow } from "../components/ui/ListRow"
 import { Screen } from "../components/ui/Screen"
@@ -24,7 +25,22 @@ export function MoreScreen(): ReactElement {
 	)
 	return (
 		<Screen title="More" subtitle={school?.name} right={<LivePill />} strips={strips}>
+			<Card title="School" rows>
+				<ListRow
+					icon="construct"
+					title="Setup"
+					subtitle="Rooms, floor plans, staff, classes and students"
+					onPress={() => navigate("Setup")}
+				/>
+			</Card>
+			<RecordLinks />
 			<Card title="You" rows>
+				<ListRow
+					icon="time"
+					title="Activity"
+					subtitle="What you sent, replied to or took part in"
+					onPress={() => navigate("MyActivity")}
+				/>
 				<ListRow
 					divider
 					icon={denied ? "notifications-off" : "settings"}

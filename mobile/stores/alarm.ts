@@ -9,6 +9,7 @@ export interface AlarmStore extends StoreApi<{ sounding: "alert" | "test" | null
 	silence(): void
 	/** Someone is looking at the screen, so the alarm need not repeat. */
 	noteTouch(): void
+	/** Waits for the end of an alarm, unless that is cut off. */
 	chime(): void
 	test(): void
 }
@@ -33,6 +34,7 @@ export function createAlarm({ sounds, speech }: Pick<Device, "sounds" | "speech"
 	let waiting: Call[] = []
 	let current: { call: Call; stop: AbortController } | null = null
 	let chiming: AbortController | null = null
+	let chimeOwed = false
 	let touched = false
 
 	async function announce({ tone, words }: Call, stop: AbortSignal): Promise<void> {
@@ -52,7 +54,7 @@ export function createAlarm({ sounds, speech }: Pick<Device, "sounds" | "speech"
 		}
 		current = null
 		store.setState({ sounding: null })
-		await sounds.release()
+		await (chimeOwed ? chime() : sounds.release())
 	}
 
 	function add(call: Call): void {
@@ -61,11 +63,13 @@ export function createAlarm({ sounds, speech }: Pick<Device, "sounds" | "speech"
 	}
 
 	function drop(matches: (call: Call) => boolean): void {
+		chimeOwed = false
 		waiting = waiting.filter((call) => !matches(call))
 		if (current && matches(current.call)) current.stop.abort()
 	}
 
 	async function chime(): Promise<void> {
+		chimeOwed = current !== null
 		if (current || chiming) return
 		chiming = new AbortController()
 		await sounds.play("chime", chiming.signal)

@@ -2,7 +2,7 @@ import type { Alert } from "@musterbell/core/model/alert"
 import type { Notice } from "@musterbell/core/model/notice"
 import { phonesMustStayQuiet } from "@musterbell/core/rules/notices"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { type Banner, standingBanners, toBanner, troubleBanner } from "../helpers/banners"
+import { type Banner, standingBanners, toBanner, messageBanner } from "../helpers/banners"
 import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
 import type { AlarmStore } from "./alarm"
@@ -21,10 +21,10 @@ interface NoticesState {
 export interface NoticesStore extends StoreApi<NoticesState> {
 	/** Raises a notice that the live state does not hold. */
 	show(notice: Notice): void
-	/** Says, without a sound, that something went wrong. */
+	/** Raises a message of the app's own, without a sound. */
 	tell(words: Pick<Notice, "title" | "body">): void
 	hasShown(key: string): boolean
-	dismiss(key: string): void
+	dismiss(...keys: string[]): void
 	open(notice: Tapped): void
 	opened(): void
 }
@@ -75,7 +75,7 @@ export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld"
 	}
 
 	// Once the server answers again, the live state says which of the pushed notices still stand.
-	base.onStop(live.subscribe(() => keepRaised(({ kind }) => kind === "drillReminder" || kind === "trouble")))
+	base.onStop(live.subscribe(() => keepRaised(({ kind }) => kind === "drillReminder" || kind === "message")))
 	base.onStop(
 		live.onEvent((event) => {
 			if (event.name === "drill:changed") keepRaised(({ key }) => !key.includes(event.drillId))
@@ -85,7 +85,7 @@ export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld"
 	return {
 		...store,
 		show: (notice) => raise(toBanner(notice)),
-		tell: (words) => raise(troubleBanner(base.newId(), words)),
+		tell: (words) => raise(messageBanner(base.newId(), words)),
 		hasShown: (key) => shown.has(key) || dismissed.has(key),
 		dismiss,
 		open(notice) {

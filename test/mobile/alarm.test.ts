@@ -55,10 +55,11 @@ test("a touch from before the alert spares nothing", async () => {
 test.each([
 	["tone", 500, ["lockdown"]],
 	["words", 2500, ["lockdown", "Lockdown."]],
-])("Silence during the %s stops everything at once, waiting alerts too", async (_, afterMs, heardSoFar) => {
+])("Silence during the %s stops everything at once, and whatever was waiting", async (_, afterMs, heardSoFar) => {
 	const { alarm, heard, isAudible } = setUp()
 	alarm.sound(lockdown)
 	alarm.sound(elsewhere)
+	alarm.chime()
 	await vi.advanceTimersByTimeAsync(afterMs)
 	alarm.silence()
 	await vi.advanceTimersByTimeAsync(0)
@@ -96,7 +97,7 @@ test("alerts at two schools are both spoken, in turn", async () => {
 	expect(heard.slice(0, 4)).toEqual(["lockdown", "Lockdown.", "alarm", "Evacuate at Birchwood."])
 })
 
-test("an alert cuts off a test, and neither a test nor a chime cuts off an alert", async () => {
+test("an alert cuts off a test, and a chime waits for the end of an alert", async () => {
 	const { alarm, heard } = setUp()
 	alarm.test()
 	alarm.sound(lockdown)
@@ -105,7 +106,7 @@ test("an alert cuts off a test, and neither a test nor a chime cuts off an alert
 	alarm.chime()
 	await vi.runAllTimersAsync()
 
-	expect(heard).toEqual(["alarm", "lockdown", "Lockdown.", "lockdown", "Lockdown."])
+	expect(heard).toEqual(["alarm", "lockdown", "Lockdown.", "lockdown", "Lockdown.", "chime"])
 })
 
 test("a burst of notices is one chime", async () => {

@@ -44,13 +44,17 @@ const helpTitles: Record<HelpKind, string> = {
 	admin: "Admin help needed",
 }
 
+export function whereFrom(roomName: string | null, personName: string): string {
+	return `${roomName ?? "Location not given"}, from ${personName}.`
+}
+
 function worded(about: HelpRequest | Mark, title: string, from: string): Omit<Notice, "key" | "kind"> {
 	const lateness = about.late ? " It arrived after the alert ended." : ""
 	const drill = about.isDrill ? " This is a drill." : ""
 	return {
 		schoolId: about.schoolId,
 		title: about.isDrill ? `DRILL: ${title}` : title,
-		body: `${about.roomName ?? "Location not given"}, from ${from}.${lateness}${drill}`,
+		body: whereFrom(about.roomName, from) + lateness + drill,
 		tone: "chime",
 	}
 }

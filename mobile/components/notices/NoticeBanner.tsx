@@ -3,6 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from "react-native"
 import { useStores } from "../../contexts/StoresContext"
 import type { Banner } from "../../helpers/banners"
 import { theme } from "../../helpers/theme"
+import { useWide } from "../../hooks/useWide"
 import { DialButton } from "../live/DialButton"
 import { IconButton } from "../ui/IconButton"
 import { IconDisc } from "../ui/IconDisc"
@@ -14,6 +15,8 @@ type Props = { banner: Banner; more: number }
 export function NoticeBanner({ banner, more }: Props): ReactElement {
 	const { title, body, look } = banner
 	const { notices } = useStores()
+	const wide = useWide()
+	const dial = banner.kind === "emergencyCall" && <DialButton to="emergency" compact variant="dangerOutline" />
 
 	// A browser reads out the alert role by itself. A phone has to be asked.
 	useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body])
@@ -33,19 +36,16 @@ export function NoticeBanner({ banner, more }: Props): ReactElement {
 						</Text>
 					</View>
 				</Touchable>
+				{wide && dial}
 				<IconButton icon="close" label="Dismiss" color={look.ink} onPress={() => notices.dismiss(banner.key)} />
 			</View>
-			{banner.kind === "emergencyCall" && (
-				<View style={styles.dial}>
-					<DialButton to="emergency" />
-				</View>
-			)}
+			{dial && !wide && <View style={styles.dial}>{dial}</View>}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create({
-	banner: { flex: 1, justifyContent: "center", borderRadius: theme.radius.md },
+	banner: { flexGrow: 1, flexShrink: 1, justifyContent: "center", borderRadius: theme.radius.md },
 	row: { flexDirection: "row", alignItems: "center" },
 	main: {
 		flex: 1,

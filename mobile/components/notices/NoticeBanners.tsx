@@ -26,4 +26,4 @@ export function NoticeBanners(): ReactElement {
 	)
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: "row", gap: theme.spacing.xs } })
+const styles = StyleSheet.create({ row: { flexGrow: 1, flexShrink: 1, flexDirection: "row", gap: theme.spacing.xs } })

@@ -3,14 +3,16 @@ import { ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { useBottomInset } from "../../hooks/useBottomInset"
+import { useWide } from "../../hooks/useWide"
 
 export function NoticeDock({ children }: { children: ReactNode }): ReactElement {
 	const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets()
 	const paddingBottom = useBottomInset()
+	const wide = useWide()
 
 	return (
 		<View role="region" aria-label="Notices" style={[styles.dock, { paddingLeft, paddingRight, paddingBottom }]}>
-			<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+			<ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, wide && styles.row]}>
 				{children}
 			</ScrollView>
 		</View>
@@ -26,4 +28,5 @@ const styles = StyleSheet.create({
 		backgroundColor: theme.colors.surface,
 	},
 	content: { gap: theme.spacing.xs, padding: theme.spacing.xs },
+	row: { flexDirection: "row", justifyContent: "center" },
 })

@@ -7,6 +7,7 @@ import { useServices } from "../../contexts/ServicesContext"
 import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
+import { useDismissListedAlerts } from "../../hooks/useDismissListedAlerts"
 import { useOpenTappedNotice } from "../../hooks/useOpenTappedNotice"
 import { Button } from "../ui/Button"
 import { NoticeBanners } from "./NoticeBanners"
@@ -17,22 +18,22 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 	const { alarm, notices } = useStores()
 	const { sounds } = useServices().device
 	const focused = useIsFocused()
-	const route = useRoute()
+	const isAlertTab = useRoute().name === "Alert"
 	const insets = useSafeAreaInsets()
-	const hasOwnSilence = useAlert() !== null && route.name === "Alert"
+	const hasOwnSilence = useAlert() !== null && isAlertTab
 	const sounding = useStore(alarm, (state) => state.sounding === "alert") && !hasOwnSilence
 	const blocked = useStore(sounds.blocked)
 	const hasBanners = useStore(notices, (state) => state.banners.length > 0)
 	const docked = focused && (sounding || blocked || hasBanners)
 	const screenInsets = useMemo(() => (docked ? { ...insets, bottom: 0 } : insets), [docked, insets])
 	useOpenTappedNotice(focused)
+	useDismissListedAlerts(focused && isAlertTab)
 
 	return (
 		<View style={styles.fill}>
 			<SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
 			{docked && (
 				<NoticeDock>
-					{hasBanners && <NoticeBanners />}
 					{blocked && (
 						<Button
 							compact
@@ -42,7 +43,10 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 							onPress={sounds.unblock}
 						/>
 					)}
-					{sounding && <Button label="Silence" icon="volume-mute" variant="dark" onPress={alarm.silence} />}
+					{sounding && (
+						<Button compact label="Silence" icon="volume-mute" tone={theme.tones.brandSoft} onPress={alarm.silence} />
+					)}
+					{hasBanners && <NoticeBanners />}
 				</NoticeDock>
 			)}
 		</View>
