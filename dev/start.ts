@@ -59,6 +59,8 @@ async function main(): Promise<void> {
 	untilAppIsBuilt(`http://127.0.0.1:${port}`).then(greet, greet)
 
 	const wasAsked = await Promise.race([Promise.race(signals).then(() => true), Promise.race(exits).then(() => false)])
+	// Ctrl-C has reached them too, and tsx takes a second signal for impatience.
+	await Promise.race([Promise.all(exits), delay(1000)])
 	children.forEach((child) => child.kill())
 	await Promise.all(exits)
 	if (!wasAsked) throw new Error("The server or Expo has stopped, so the other was stopped too.")

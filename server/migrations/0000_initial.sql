@@ -68,7 +68,6 @@ CREATE TABLE "incidents" (
 	"started_at" timestamp with time zone NOT NULL,
 	"ended_at" timestamp with time zone,
 	"outcome" text,
-	"student_ids" uuid[],
 	"unmarked_students" jsonb,
 	"student_figures" jsonb,
 	"conditions" text,

@@ -32,6 +32,8 @@ async function watchDevice(context: BrowserContext) {
 		played: [] as string[],
 		spoken: [] as string[],
 		notified: [] as { title: string; body: string; tag: string }[],
+		/** The text of each page. */
+		printed: [] as string[],
 	}
 	await context.exposeFunction("tellTest", (kind: keyof typeof seen, value: never) => void seen[kind].push(value))
 	await context.addInitScript({ path: fileURLToPath(new URL("watchDevice.js", import.meta.url)) })

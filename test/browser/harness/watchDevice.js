@@ -18,3 +18,9 @@ window.Notification = class extends Notification {
 		window.tellTest("notified", { title, body: this.body, tag: this.tag })
 	}
 }
+
+const { print } = window
+window.print = () => {
+	window.top.tellTest("printed", document.body.textContent)
+	print.call(window)
+}

@@ -17,8 +17,6 @@ export const incidents = pgTable(
 		endedAt: instant(),
 		/** Stays null for a drill that a real alert broke. */
 		outcome: text({ enum: endOutcomes }),
-		/** The roster at the end, so that no later import changes the report. */
-		studentIds: uuid().array(),
 		/** Who on the roster had no mark at the end. With the marks, it is all that a report needs of the roster. */
 		unmarkedStudents: jsonb().$type<NamedStudent[]>(),
 		/** Kept once worked out: nothing after the end changes them, and they outlast a purge. */
