@@ -1,5 +1,8 @@
+import { type AttendanceEntry, attendanceNames } from "@musterbell/core/model/attendance"
 import { replyNames } from "@musterbell/core/model/reply"
+import type { SheetRow } from "@musterbell/core/rules/attendanceSheet"
 import type { Errand } from "../stores/queue"
+import { dotted } from "./officeWords"
 
 export function studentCount(count: number): string {
 	return count === 1 ? "1 student" : `${count} students`
@@ -7,9 +10,35 @@ export function studentCount(count: number): string {
 
 export function errandName(errand: Errand): string {
 	if (errand.type === "move") return "Your change of room"
-	if (errand.type === "tap") return replyNames[errand.tap.kind] + (errand.tap.selected ? "" : ", withdrawn")
+	if (errand.type === "tap") {
+		const { kind, selected, assistanceType } = errand.tap
+		return dotted(replyNames[kind], selected ? assistanceType : "withdrawn")
+	}
 	const { marks } = errand.sheet
 	const missing = marks.filter((mark) => mark.status === "missing").length
 	if (missing === marks.length) return `${studentCount(missing)} missing`
 	return `Attendance for ${studentCount(marks.length)}${missing > 0 ? `, ${missing} missing` : ""}`
+}
+
+/** "from Room 110 · seen in Library" */
+export function missingWords(entry: AttendanceEntry): string {
+	const sighting = entry.others.findLast((mark) => mark.status === "present")
+	return dotted(
+		entry.roomName && `from ${entry.roomName}`,
+		sighting && (sighting.roomName ? `seen in ${sighting.roomName}` : `seen by ${sighting.markedByName}`),
+		entry.late && entry.isDrill && "in a drill",
+		entry.syncState === "pending" && "pending",
+	)
+}
+
+/** "Present · Library · Dana Reyes" */
+export function foundWords({ status, location, roomName, markedByName }: AttendanceEntry): string {
+	return dotted(attendanceNames[status], status === "present" ? roomName : location, markedByName)
+}
+
+/** Whose word a row's status is and, if it is this person's, how far it has got. */
+export function progressOf({ status, edit, sent, entry }: SheetRow): string | undefined {
+	if (edit?.status === status) return undefined
+	if (sent?.status === status) return entry?.syncState === "pending" ? "Pending" : "Sent"
+	return status ? entry?.markedByName : undefined
 }

@@ -4,7 +4,7 @@ import type { AttendanceEntry, Mark } from "@musterbell/core/model/attendance"
 import type { Student } from "@musterbell/core/model/student"
 import type { User } from "@musterbell/core/model/user"
 import { tellsOfTrouble } from "@musterbell/core/rules/chips"
-import { attendanceFrom, standingMarks } from "@musterbell/core/rules/studentStatus"
+import { attendanceFrom, entryKey, standingMarks } from "@musterbell/core/rules/studentStatus"
 import type { QueueItem } from "../stores/queue"
 
 // What shows as pending is read from the queue itself, and laid over what the server has said.
@@ -31,15 +31,15 @@ export function pendingMarks(items: QueueItem[], me: Pick<User, "id" | "name">, 
 	)
 }
 
-/** Where the students of one incident will stand once these marks have arrived. */
+/** Where the students will stand once these marks have arrived. */
 export function withPendingMarks(entries: AttendanceEntry[], pending: Mark[]): AttendanceEntry[] {
-	const studentIds = new Set(pending.map((mark) => mark.studentId))
+	const touched = new Set(pending.map(entryKey))
 	const markIds = new Set(pending.map((mark) => mark.id))
-	const earlier = entries.filter((entry) => studentIds.has(entry.studentId)).flatMap(standingMarks)
+	const earlier = entries.filter((entry) => touched.has(entryKey(entry))).flatMap(standingMarks)
 	// The socket can bring a mark back a moment before it leaves the queue.
 	const foreseen = attendanceFrom([...earlier.filter((mark) => !markIds.has(mark.id)), ...pending])
 	return [
-		...entries.filter((entry) => !studentIds.has(entry.studentId)),
+		...entries.filter((entry) => !touched.has(entryKey(entry))),
 		...foreseen.map((entry): AttendanceEntry => ({ ...entry, syncState: "pending" })),
 	]
 }

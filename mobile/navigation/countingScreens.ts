@@ -1,5 +1,6 @@
+import { AttendanceScreen } from "../screens/alert/AttendanceScreen"
 import type { ScreenList } from "../types/navigation"
 
-export type CountingParams = Record<never, undefined>
+export type CountingParams = { Attendance: undefined }
 
-export const countingScreens: ScreenList<CountingParams> = {}
+export const countingScreens: ScreenList<CountingParams> = { Attendance: AttendanceScreen }

@@ -28,3 +28,7 @@ export function draftFor(incidentId: string, kept: Draft): Draft {
 export function createDrafts({ storage, user }: SignIn): Drafts {
 	return createDurable(storage, `musterbell.draft.${user.id}`, blank)
 }
+
+export function classesWithEdits({ editsByClass }: Draft): string[] {
+	return Object.entries(editsByClass).flatMap(([classId, edits]) => (Object.values(edits).some(Boolean) ? classId : []))
+}

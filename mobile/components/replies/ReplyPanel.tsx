@@ -1,6 +1,41 @@
 import type { Alert } from "@musterbell/core/model/alert"
-import type { ReactNode } from "react"
+import type { ReactElement, ReactNode } from "react"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import { useOpenAttendance } from "../../hooks/useOpenAttendance"
+import { UnsentSheets } from "../attendance/UnsentSheets"
+import { NurseRequests } from "../help/NurseRequests"
+import { OwnRequests } from "../help/OwnRequests"
+import { MissingStudents } from "../missing/MissingStudents"
+import { CurrentRoomCard } from "../rooms/CurrentRoomCard"
+import { Button } from "../ui/Button"
+import { PendingItems } from "./PendingItems"
+import { ReplyChips } from "./ReplyChips"
 
-export function ReplyPanel({ changeAlert }: { alert: Alert; changeAlert: ReactNode }): ReactNode {
-	return changeAlert
+type Props = { alert: Alert; changeAlert: ReactNode }
+
+/** For a teacher, whatever comes and goes is below the chips, so that none moves from under a finger. */
+export function ReplyPanel({ alert, changeAlert }: Props): ReactElement {
+	const openAttendance = useOpenAttendance(alert)
+	const half = { flexGrow: 1, flexBasis: 160 * useWindowDimensions().fontScale }
+
+	return (
+		<>
+			<NurseRequests />
+			<CurrentRoomCard />
+			<ReplyChips alert={alert} />
+			<PendingItems />
+			<OwnRequests />
+			<UnsentSheets alert={alert} />
+			<View style={styles.pair}>
+				<Button label="Attendance" icon="clipboard-outline" variant="secondary" onPress={openAttendance} style={half} />
+				<View style={half}>{changeAlert}</View>
+			</View>
+			<MissingStudents />
+		</>
+	)
 }
+
+const styles = StyleSheet.create({
+	pair: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
+})

@@ -1,50 +1,46 @@
 import type { Room } from "@musterbell/core/model/room"
 import { type ReactElement, useState } from "react"
-import { useServices } from "../../contexts/ServicesContext"
+import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
-import { useAction } from "../../hooks/useAction"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
+import { useQueue } from "../../hooks/useQueue"
+import { useTimeZone } from "../../hooks/useTimeZone"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
-import { Text } from "../ui/Text"
 import { RoomPicker } from "./RoomPicker"
 
 export function CurrentRoomCard(): ReactElement {
-	const { session } = useServices()
+	const { responder } = useStores()
 	const room = useCurrentRoom()
+	const timeZone = useTimeZone()
+	const pending = useQueue().some((item) => item.type === "move")
 	const [picking, setPicking] = useState(false)
-	const move = useAction(({ id }: Room) => {
+
+	function handlePick({ id }: Room): void {
 		setPicking(false)
-		return session.updateMe({ currentRoomId: id })
-	})
+		responder.move(id, timeZone)
+	}
 
 	const verb = room ? "Change" : "Choose"
 	const change = (
-		<Button
-			compact
-			variant="secondary"
-			label={verb}
-			accessibilityLabel={`${verb} room`}
-			busy={move.busy}
-			onPress={() => setPicking(true)}
-		/>
+		<Button compact variant="secondary" label={verb} accessibilityLabel={`${verb} room`} onPress={() => setPicking(true)} />
 	)
 
 	return (
 		<Card rows>
-			<ListRow icon="location" overline="You are in" title={room?.name ?? "No room chosen"} right={change}>
-				{!!move.error && (
-					<Text role="alert" variant="small" color={theme.colors.red}>
-						Your room was not changed. {move.error}
-					</Text>
-				)}
-			</ListRow>
+			<ListRow
+				icon={pending ? "time" : "location"}
+				tone={pending ? theme.tones.amberSoft : undefined}
+				overline={pending ? "You are in (pending)" : "You are in"}
+				title={room?.name ?? "No room chosen"}
+				right={change}
+			/>
 			<RoomPicker
 				visible={picking}
 				title="Where are you?"
 				selectedId={room?.id}
-				onPick={move.run}
+				onPick={handlePick}
 				onClose={() => setPicking(false)}
 			/>
 		</Card>
