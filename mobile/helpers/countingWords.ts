@@ -1,12 +1,8 @@
+import { counted, dotted } from "@musterbell/core/lib/words"
 import { type AttendanceEntry, attendanceNames } from "@musterbell/core/model/attendance"
 import { replyNames } from "@musterbell/core/model/reply"
 import type { SheetRow } from "@musterbell/core/rules/attendanceSheet"
 import type { Errand } from "../stores/queue"
-import { dotted } from "./officeWords"
-
-export function studentCount(count: number): string {
-	return count === 1 ? "1 student" : `${count} students`
-}
 
 export function errandName(errand: Errand): string {
 	if (errand.type === "move") return "Your change of room"
@@ -16,8 +12,8 @@ export function errandName(errand: Errand): string {
 	}
 	const { marks } = errand.sheet
 	const missing = marks.filter((mark) => mark.status === "missing").length
-	if (missing === marks.length) return `${studentCount(missing)} missing`
-	return `Attendance for ${studentCount(marks.length)}${missing > 0 ? `, ${missing} missing` : ""}`
+	if (missing === marks.length) return `${counted(missing, "student")} missing`
+	return `Attendance for ${counted(marks.length, "student")}${missing > 0 ? `, ${missing} missing` : ""}`
 }
 
 /** "from Room 110 · seen in Library" */

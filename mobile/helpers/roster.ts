@@ -1,7 +1,7 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { Directory } from "@musterbell/core/model/directory"
 import type { SchoolClass } from "@musterbell/core/model/schoolClass"
 import type { Student } from "@musterbell/core/model/student"
-import { dotted } from "./officeWords"
 
 export type Roster = Pick<Directory, "classes" | "students">
 

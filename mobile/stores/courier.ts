@@ -1,7 +1,8 @@
+import { counted } from "@musterbell/core/lib/words"
 import type { SheetAnswer } from "@musterbell/core/contract/attendance"
 import type { Reply } from "@musterbell/core/model/reply"
 import type { Me } from "@musterbell/core/model/user"
-import { errandName, studentCount } from "../helpers/countingWords"
+import { errandName } from "../helpers/countingWords"
 import type { BaseStores } from "./base"
 import type { NoticesStore } from "./notices"
 import type { Courier, QueueItem } from "./queue"
@@ -18,7 +19,7 @@ export function createCourier({ api, live, session, user }: BaseStores, notices:
 		live.apply({ name: "attendance:marked", schoolId: during.schoolId, markedBy: user.id, entries: answer.attendance })
 		if (answer.unknownStudentIds.length === 0) return
 		notices.tell({
-			title: `${studentCount(answer.unknownStudentIds.length)} could not be marked`,
+			title: `${counted(answer.unknownStudentIds.length, "student")} could not be marked`,
 			body: "They are no longer on the roster. Your other marks were sent.",
 		})
 	}

@@ -1,7 +1,6 @@
+import { counted, dotted } from "@musterbell/core/lib/words"
 import type { SchoolClass } from "@musterbell/core/model/schoolClass"
 import type { ReactElement } from "react"
-import { studentCount } from "../../helpers/countingWords"
-import { dotted } from "../../helpers/officeWords"
 import { teaches } from "../../helpers/roster"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
 import { useUser } from "../../hooks/useUser"
@@ -25,7 +24,7 @@ export function ClassPicker({ classes, classId, ...sheet }: Props): ReactElement
 			detail: dotted(
 				teaches(user.id, each) ? "Yours" : isHere(each) && "In this room",
 				each.period && `Period ${each.period}`,
-				studentCount(each.studentIds.length),
+				counted(each.studentIds.length, "student"),
 			),
 		}))
 	const noClass = { value: NO_CLASS, label: "No class", detail: "Add the students who are with you" }

@@ -1,9 +1,8 @@
+import { counted, dotted } from "@musterbell/core/lib/words"
 import type { Alert } from "@musterbell/core/model/alert"
 import type { SheetRow } from "@musterbell/core/rules/attendanceSheet"
 import { type ReactElement, useRef, useState } from "react"
 import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native"
-import { studentCount } from "../../helpers/countingWords"
-import { dotted } from "../../helpers/officeWords"
 import { useAttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { useRoster } from "../../hooks/useRoster"
 import { OfflineStrip } from "../live/OfflineStrip"
@@ -61,7 +60,7 @@ export function ClassSheet({ alert, onBack }: { alert: Alert; onBack: () => void
 	return (
 		<Screen
 			title="Attendance"
-			subtitle={dotted(sheet.schoolClass?.name ?? "No class", studentCount(sheet.rows.length))}
+			subtitle={dotted(sheet.schoolClass?.name ?? "No class", counted(sheet.rows.length, "student"))}
 			onBack={onBack}
 			right={<Button compact variant="secondary" label="Class" accessibilityLabel="Change class" trailingIcon="chevron-down" onPress={() => pick("class")} />}
 			strips={strips}

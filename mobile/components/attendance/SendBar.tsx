@@ -1,7 +1,7 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { AttendanceStatus } from "@musterbell/core/model/attendance"
 import { faultIn } from "@musterbell/core/rules/attendanceSheet"
 import type { ReactElement } from "react"
-import { dotted } from "../../helpers/officeWords"
 import { theme } from "../../helpers/theme"
 import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { Button } from "../ui/Button"

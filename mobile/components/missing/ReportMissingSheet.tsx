@@ -1,8 +1,8 @@
+import { counted } from "@musterbell/core/lib/words"
 import type { Alert } from "@musterbell/core/model/alert"
 import type { ReactElement } from "react"
 import { useStores } from "../../contexts/StoresContext"
 import { attendanceLook } from "../../helpers/alertLook"
-import { studentCount } from "../../helpers/countingWords"
 import { toggled } from "../../helpers/toggled"
 import { useDirectory } from "../../hooks/useDirectory"
 import { useDraft } from "../../hooks/useDraft"
@@ -33,7 +33,7 @@ export function ReportMissingSheet({ alert, onClose }: { alert: Alert; onClose: 
 			<Text variant="small" muted center numberOfLines={2}>
 				{names?.join(", ")}
 			</Text>
-			<Button label={`Report ${studentCount(toReport.length)} missing`} tone={attendanceLook.missing} onPress={handleReport} />
+			<Button label={`Report ${counted(toReport.length, "student")} missing`} tone={attendanceLook.missing} onPress={handleReport} />
 		</>
 	)
 

@@ -1,3 +1,4 @@
+import { counted } from "@musterbell/core/lib/words"
 import type { Alert } from "@musterbell/core/model/alert"
 import { type ReplyKind, replyKinds } from "@musterbell/core/model/reply"
 import { applyTap, noChips } from "@musterbell/core/rules/chips"
@@ -5,7 +6,6 @@ import { missingMarks } from "@musterbell/core/rules/studentStatus"
 import { type ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { useStores } from "../../contexts/StoresContext"
-import { studentCount } from "../../helpers/countingWords"
 import { pendingTaps } from "../../helpers/pending"
 import { theme } from "../../helpers/theme"
 import { useAttendance } from "../../hooks/useAttendance"
@@ -59,7 +59,7 @@ export function ReplyChips({ alert }: { alert: Alert }): ReactElement {
 				<Message
 					kind="warning"
 					title="Not reported yet."
-					text={`You ticked ${studentCount(toReport.length)} as missing.`}
+					text={`You ticked ${counted(toReport.length, "student")} as missing.`}
 					action={{ label: "Continue", onPress: () => ask("whoIsMissing") }}
 				/>
 			)}
