@@ -8,7 +8,8 @@ export function errandName(errand: Errand): string {
 	if (errand.type === "move") return "Your change of room"
 	if (errand.type === "tap") {
 		const { kind, selected, assistanceType } = errand.tap
-		return dotted(replyNames[kind], selected ? assistanceType : "withdrawn")
+		const how = selected ? assistanceType : "withdrawn"
+		return how ? `${replyNames[kind]} (${how})` : replyNames[kind]
 	}
 	const { marks } = errand.sheet
 	const missing = marks.filter((mark) => mark.status === "missing").length

@@ -1,4 +1,10 @@
-import { changeLocation, changeStatus, type Edits, faultIn, type SheetRow } from "@musterbell/core/rules/attendanceSheet"
+import {
+	changeLocation,
+	changeStatus,
+	type Edits,
+	faultIn,
+	type SheetRow,
+} from "@musterbell/core/rules/attendanceSheet"
 import type { AttendanceStatus } from "@musterbell/core/model/attendance"
 import { type ReactElement, useState } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
@@ -24,6 +30,7 @@ export function AttendanceRow({ row, detail, first, last, onEdit }: Props): Reac
 	const { student, status } = row
 	const look = status && attendanceLook[status]
 	const own = row.edit ?? row.sent
+	const sentLocation = status === "elsewhere" && !row.edit && own?.location
 	const progress = progressOf(row)
 
 	function handleChange(chosen: AttendanceStatus): void {
@@ -43,13 +50,13 @@ export function AttendanceRow({ row, detail, first, last, onEdit }: Props): Reac
 					)}
 					<Text variant="small" muted>
 						<Text variant="small" muted color={look?.fill}>
-							{look?.label ?? "Not marked"}
+							{sentLocation || (look?.label ?? "Not marked")}
 						</Text>
 						{progress && ` · ${progress}`}
 					</Text>
 				</View>
 				<StatusPicker name={student.name} value={status} onChange={handleChange} />
-				{own?.status === "elsewhere" && (
+				{own?.status === "elsewhere" && (row.edit || justChanged) && (
 					<View style={styles.where}>
 						<TextField
 							label={`Where is ${student.name}?`}
@@ -58,6 +65,7 @@ export function AttendanceRow({ row, detail, first, last, onEdit }: Props): Reac
 							onChangeText={(location) => onEdit(changeLocation(row, location))}
 							error={faultIn(row)}
 							autoFocus={justChanged}
+							onBlur={() => setJustChanged(false)}
 							enterKeyHint="done"
 						/>
 					</View>

@@ -4,6 +4,7 @@ import { faultIn } from "@musterbell/core/rules/attendanceSheet"
 import type { ReactElement } from "react"
 import { theme } from "../../helpers/theme"
 import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
+import { PendingItems } from "../replies/PendingItems"
 import { Button } from "../ui/Button"
 import { Message } from "../ui/Message"
 import { Text } from "../ui/Text"
@@ -18,7 +19,7 @@ export function SendBar({ sheet: { rows, preMarked, send }, onShowRow, onDone }:
 
 	function count(status: AttendanceStatus | null): string | false {
 		const { length } = rows.filter((row) => row.status === status)
-		return length > 0 && `${length} ${status ?? "not marked"}`
+		return length > 0 && `${length}\u00a0${status ?? "not marked"}`
 	}
 	const [missing, rest] = [count("missing"), dotted(count("present"), count("elsewhere"), count("absent"), count(null))]
 
@@ -35,17 +36,16 @@ export function SendBar({ sheet: { rows, preMarked, send }, onShowRow, onDone }:
 					{faulty.student.name}: {faultIn(faulty)}
 				</Text>
 			)}
-			{isDone && (
-				<Message
-					kind={isPending ? "offline" : "success"}
-					icon={isPending ? "time" : "checkmark-done"}
-					title={isPending ? "Pending: not sent" : "Sent to the office"}
-				/>
-			)}
+			{isDone &&
+				(isPending ? <PendingItems /> : <Message kind="success" icon="checkmark-done" title="Sent to the office" />)}
 			{isDone ? (
 				<Button label="Done" variant="secondary" onPress={onDone} />
 			) : (
-				<Button label="Send attendance" disabled={!hasNews} onPress={faulty ? () => onShowRow(rows.indexOf(faulty)) : send} />
+				<Button
+					label="Send attendance"
+					disabled={!hasNews}
+					onPress={faulty ? () => onShowRow(rows.indexOf(faulty)) : send}
+				/>
 			)}
 		</>
 	)

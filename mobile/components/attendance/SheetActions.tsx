@@ -12,16 +12,23 @@ export function SheetActions({ sheet, onAdd }: { sheet: AttendanceSheet; onAdd: 
 
 	return (
 		<View style={styles.actions}>
-			{sheet.preMarked && <Message kind="info" title="Pre-marked present." text="Check each name, then send." />}
+			{sheet.preMarked && <Message kind="info" title="Pre-marked present." text="Check, then send." />}
 			<View style={styles.buttons}>
 				<Button
-					label={someAreAway ? "Mark the rest present" : "Mark all present"}
+					label={someAreAway ? "Mark rest present" : "Mark all present"}
 					icon="checkmark-done"
 					variant="success"
 					onPress={() => sheet.edit(markAllPresent(sheet.rows))}
 					style={styles.wide}
 				/>
-				<Button label="Add" accessibilityLabel="Add a student" icon="person-add-outline" variant="secondary" onPress={onAdd} style={styles.narrow} />
+				<Button
+					label="Add"
+					accessibilityLabel="Add a student"
+					icon="person-add-outline"
+					variant="secondary"
+					onPress={onAdd}
+					style={styles.narrow}
+				/>
 			</View>
 			<StatusLegend />
 		</View>

@@ -27,6 +27,6 @@ function OwnRequest({ request }: { request: HelpRequest }): ReactElement {
 	const name = source === "injured" ? "Injury report" : `${helpNames[kind]} request`
 
 	if (clearedAt) return <Message kind="success" title={`${name} cleared`} text={`by the office at ${time}.`} />
-	const from = roomName ? `from ${roomName}` : "with no room"
-	return <Message kind="info" icon="checkmark-done" title={`${name} sent`} text={`${from} at ${time}.`} />
+	const advice = roomName ? "" : " Choose your room, so that help can find you."
+	return <Message kind="info" icon="checkmark-done" title={`${name} sent`} text={`at ${time}.${advice}`} />
 }

@@ -1,3 +1,4 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
@@ -11,53 +12,61 @@ import { useNow } from "../../hooks/useNow"
 import { useQueue } from "../../hooks/useQueue"
 import type { QueueItem } from "../../stores/queue"
 import { DialButton } from "../live/DialButton"
-import { Card } from "../ui/Card"
 import { Icon } from "../ui/Icon"
+import { screenStyles } from "../ui/Screen"
 import { Text } from "../ui/Text"
 
 /** On a good link an item is gone before this, and the screen is spared a flash. */
 const PATIENCE_MS = 1000
 const HEADLINE = "Pending: not sent"
 
-export function PendingItems(): ReactElement | null {
+type Props = {
+	/** Runs from edge to edge, below what scrolls. */
+	strip?: boolean
+}
+
+export function PendingItems({ strip }: Props): ReactElement | null {
 	const items = useQueue()
 	const isLive = useConnection().status === "live"
 	const now = useNow(PATIENCE_MS)
 	const isHeldUp = items.some(({ queuedAt }) => !isLive || now - Date.parse(queuedAt) > PATIENCE_MS)
-	return isHeldUp ? <HeldUp items={items} /> : null
+	return isHeldUp ? <HeldUp items={items} strip={strip} /> : null
 }
 
-function HeldUp({ items }: { items: QueueItem[] }): ReactElement {
+function HeldUp({ items, strip }: Props & { items: QueueItem[] }): ReactElement {
 	const atRisk = useStore(useStores().queue, (queue) => queue.atRisk)
-	const urgent = items.some(isUrgent)
+	const urgent = items.filter(isUrgent)
+	const names = new Set([...urgent, ...items].map(errandName))
 	useAnnouncement(HEADLINE)
 
 	return (
-		<Card style={styles.card}>
-			<View role="status" style={styles.said}>
-				<Icon name="time" color={theme.colors.text} />
-				<View style={styles.words}>
-					<Text bold>{HEADLINE}</Text>
-					{items.map((item) => (
-						<Text key={item.id} variant="small" bold>
-							{errandName(item)}
+		<View style={[styles.ground, !strip && styles.rounded]}>
+			<View style={[screenStyles.content, styles.content]}>
+				<View role="status" style={styles.said}>
+					<Icon name="time" size={20} color={theme.colors.text} />
+					<View style={styles.words}>
+						<Text bold>{HEADLINE}</Text>
+						<Text variant="small" numberOfLines={2}>
+							{dotted(...names)}
 						</Text>
-					))}
-					<Text variant="small">
-						{urgent && "The office does not know yet. "}
-						{atRisk
-							? "This device could not save it, so keep Musterbell open."
-							: "Musterbell keeps trying while it is open."}
-					</Text>
+						{atRisk && (
+							<Text variant="small" bold>
+								This device could not save it, so keep Musterbell open.
+							</Text>
+						)}
+					</View>
 				</View>
+				{urgent.length > 0 && <DialButton compact to="office" style={styles.dial} />}
 			</View>
-			{urgent && <DialButton to="office" />}
-		</Card>
+		</View>
 	)
 }
 
 const styles = StyleSheet.create({
-	card: { backgroundColor: theme.tones.amberSoft.fill },
-	said: { flexDirection: "row", gap: theme.spacing.sm },
-	words: { flex: 1, gap: 2 },
+	ground: { backgroundColor: theme.tones.amberSoft.fill },
+	rounded: { borderRadius: theme.radius.md },
+	content: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs, paddingVertical: theme.spacing.xs },
+	said: { flexGrow: 1000, flexShrink: 1, flexBasis: 240, flexDirection: "row", alignItems: "center", gap: 10 },
+	words: { flex: 1 },
+	dial: { flexGrow: 1, flexShrink: 1 },
 })

@@ -9,7 +9,6 @@ import { OwnRequests } from "../help/OwnRequests"
 import { MissingStudents } from "../missing/MissingStudents"
 import { CurrentRoomCard } from "../rooms/CurrentRoomCard"
 import { Button } from "../ui/Button"
-import { PendingItems } from "./PendingItems"
 import { ReplyChips } from "./ReplyChips"
 
 type Props = { alert: Alert; changeAlert: ReactNode }
@@ -24,7 +23,6 @@ export function ReplyPanel({ alert, changeAlert }: Props): ReactElement {
 			<NurseRequests />
 			<CurrentRoomCard />
 			<ReplyChips alert={alert} />
-			<PendingItems />
 			<OwnRequests />
 			<UnsentSheets alert={alert} />
 			<View style={styles.pair}>

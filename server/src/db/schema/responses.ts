@@ -5,7 +5,6 @@ import { sql } from "drizzle-orm"
 import { bigint, boolean, index, integer, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core"
 import { instant } from "../columns"
 import { alerts } from "./alerts"
-import { students } from "./roster"
 import { users } from "./users"
 
 export const replies = pgTable(
@@ -76,9 +75,7 @@ export const marks = pgTable(
 			.references(() => alerts.id),
 		isDrill: boolean().notNull(),
 		classId: uuid(),
-		studentId: uuid()
-			.notNull()
-			.references(() => students.id),
+		studentId: uuid().notNull(),
 		studentName: text().notNull(),
 		grade: text().notNull(),
 		status: text({ enum: attendanceStatuses }).notNull(),

@@ -22,6 +22,7 @@ const steps = {
 	class: sql`select id, name from classes where id = ${classId} and school_id = ${schoolId}`,
 
 	// A student who has been archived may still be in the building, so their mark is kept.
+	// The LIMIT has each student looked up by id, where a plain join may read the whole roster for every sheet.
 	stored: sql`
 		insert into marks (id, school_id, incident_id, alert_id, is_drill, class_id, student_id, student_name, grade,
 			status, location, resolves, marked_by, marked_by_name, room_id, room_name, marked_at, late)
@@ -32,7 +33,7 @@ const steps = {
 		from rows from (
 			json_to_recordset(${marks}) as (id uuid, "studentId" uuid, status text, location text, resolves uuid[])
 		) with ordinality as mark,
-		lateral (select * from students where id = mark."studentId" for key share) as student
+		lateral (select * from students where id = mark."studentId" limit 1) as student
 		where student.school_id = ${schoolId}
 		order by mark.ordinality
 		on conflict do nothing
