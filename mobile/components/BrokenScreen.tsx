@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import type { FallbackProps } from "react-error-boundary"
 import { theme } from "../helpers/theme"
+import { openTab } from "../navigation/navigationRef"
 import { AlertStrip } from "./live/AlertStrip"
 import { DialButton } from "./live/DialButton"
 import { SilenceButton } from "./notices/SilenceButton"
@@ -8,6 +9,11 @@ import { EmptyState } from "./ui/EmptyState"
 import { Screen } from "./ui/Screen"
 
 export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
+	function handleBack(): void {
+		openTab("Alert")
+		resetErrorBoundary()
+	}
+
 	return (
 		<Screen strips={<AlertStrip />}>
 			<EmptyState
@@ -15,7 +21,7 @@ export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElemen
 				tone={theme.tones.redSoft}
 				title="This screen stopped working"
 				message="Alerts will still sound on this device."
-				action={{ label: "Back to Alert", onPress: resetErrorBoundary }}
+				action={{ label: "Back to Alert", onPress: handleBack }}
 			>
 				<SilenceButton />
 				<DialButton to="office" />

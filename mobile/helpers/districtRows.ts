@@ -1,7 +1,7 @@
 import type { DistrictSchool } from "@musterbell/core/contract/district"
 import type { LiveState } from "@musterbell/core/live/liveState"
 import { progressOf } from "@musterbell/core/live/progress"
-import { alertTypes } from "@musterbell/core/model/alert"
+import { graverFirst } from "./alertsInForce"
 
 /** The dashboard's answer, brought up to date by what has been heard since. */
 function withNews(school: DistrictSchool, live: LiveState | undefined): DistrictSchool {
@@ -11,14 +11,9 @@ function withNews(school: DistrictSchool, live: LiveState | undefined): District
 	return { ...school, alert: live.alert, ...progressOf(live.deliveries, live.replies, live.attendance) }
 }
 
-function rank({ alert }: DistrictSchool): number {
-	if (!alert) return alertTypes.length * 2
-	return alertTypes.indexOf(alert.type) + (alert.isDrill ? alertTypes.length : 0)
-}
-
-/** Real alerts by urgency, then drills, then the rest. Equals keep the server's order, which is by name. */
+/** Schools in alert first. Equals keep the server's order, which is by name. */
 export function districtRows(schools: DistrictSchool[], live: Record<string, LiveState>): DistrictSchool[] {
-	return schools.map((school) => withNews(school, live[school.id])).sort((a, b) => rank(a) - rank(b))
+	return schools.map((school) => withNews(school, live[school.id])).sort((a, b) => graverFirst(a.alert, b.alert))
 }
 
 /** A school whose subscription has lapsed keeps working only until its alert ends. */

@@ -2,13 +2,19 @@ import type { ReactElement } from "react"
 import { ErrorBoundary } from "react-error-boundary"
 import { BrokenScreen } from "../components/BrokenScreen"
 import { WithNotices } from "../components/notices/WithNotices"
-import { openTab } from "./navigationRef"
+import { useLive } from "../hooks/useLive"
 
 /** Every screen shows the notices, and one that throws takes no other with it. */
 export function screenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
+	return <Guarded>{route.name === "Tabs" ? children : <WithNotices>{children}</WithNotices>}</Guarded>
+}
+
+/** A screen that broke before an alert began gets another try, since the alert may need it. */
+function Guarded({ children }: { children: ReactElement }): ReactElement {
+	const alertId = useLive((live) => live.alert?.id)
 	return (
-		<ErrorBoundary FallbackComponent={BrokenScreen} onReset={() => openTab("Alert")}>
-			{route.name === "Tabs" ? children : <WithNotices>{children}</WithNotices>}
+		<ErrorBoundary FallbackComponent={BrokenScreen} resetKeys={[alertId]}>
+			{children}
 		</ErrorBoundary>
 	)
 }

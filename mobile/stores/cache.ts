@@ -6,7 +6,7 @@ import type { KeyValueStorage } from "../services/device"
 
 interface Cached {
 	user: Me
-	live: LiveState
+	live: { userId: string; state: LiveState }
 	directory: Directory
 	drills: Drill[]
 	lastContact: string

@@ -46,7 +46,7 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 	}
 
 	function keep(schoolId: string, state: LiveState): void {
-		if (schoolId === user.schoolId) cache.write("live", stateVisibleTo(self, state))
+		if (schoolId === user.schoolId) cache.write("live", { userId: user.id, state: stateVisibleTo(self, state) })
 	}
 
 	function apply(event: LiveEvent): void {
@@ -80,7 +80,7 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 	if (ownSchoolId) {
 		connection.onCatchUp(() => void refresh(ownSchoolId))
 		void cache.read("live").then((cached) => {
-			if (cached && !store.getState().confirmed[ownSchoolId]) put(ownSchoolId, cached)
+			if (cached?.userId === user.id && !store.getState().confirmed[ownSchoolId]) put(ownSchoolId, cached.state)
 		})
 	}
 	connection.onEvent((event) => {

@@ -79,6 +79,10 @@ export function startSending({ api, newId }: Connected, live: Live): Sending {
 	}
 }
 
+export function isOnItsWay({ attempt }: Pick<SendingState, "attempt">): boolean {
+	return !!attempt && !attempt.error
+}
+
 /** Whether this alert must wait, instead of taking the person away from their own send. */
 export function sendComesFirst({ holding, attempt }: SendingState, alertId: string | undefined): boolean {
 	if (holding) return true

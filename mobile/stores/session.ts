@@ -21,7 +21,7 @@ export interface Session extends StoreApi<SessionState> {
 	restore(): Promise<void>
 	signIn(credentials: LoginBody): Promise<void>
 	signInByLink(token: string): Promise<void>
-	setUser(user: Me): void
+	setUser(user: Me): Promise<void>
 	updateMe(changes: UpdateMeBody): Promise<void>
 	signOut(): Promise<void>
 	expire(token: string): void
@@ -40,14 +40,19 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 
 	const apiFor = (token: string): Api => createApi(serverUrl, { token, onExpired: () => expire(token) })
 
+	/** A browser's tabs share one storage, and another tab may have signed someone else in since. */
+	async function ownsStorage(token: string | null): Promise<boolean> {
+		return token === (await tokens.read().catch(() => token))
+	}
+
 	function enter({ token, user }: SignedIn): void {
-		cache.write("user", user)
 		store.setState({ ...signedOut, token, user, api: apiFor(token) })
 	}
 
 	async function leave({ expired }: { expired: boolean }): Promise<void> {
+		const { token } = store.getState()
 		store.setState({ ...signedOut, expired })
-		await Promise.allSettled([tokens.clear(), cache.wipe()])
+		if (await ownsStorage(token)) await Promise.allSettled([tokens.clear(), cache.wipe()])
 	}
 
 	function expire(token: string): void {
@@ -74,13 +79,14 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 		const signedIn = await signedOut.api.post<SignedIn>(path, body)
 		await (store.getState().user ? signOut() : cache.wipe())
 		await tokens.write(signedIn.token)
+		cache.write("user", signedIn.user)
 		enter(signedIn)
 	}
 
-	function setUser(user: Me): void {
-		if (user.id !== store.getState().user?.id) return
-		cache.write("user", user)
-		store.setState({ user })
+	async function setUser(user: Me): Promise<void> {
+		const isSignedIn = (): boolean => user.id === store.getState().user?.id
+		if (isSignedIn()) store.setState({ user })
+		if ((await ownsStorage(store.getState().token)) && isSignedIn()) cache.write("user", user)
 	}
 
 	return {

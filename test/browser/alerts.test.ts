@@ -109,3 +109,17 @@ test("by keyboard alone, Change alert keeps a drill and Real emergency breaks it
 	await page.keyboard.press("Enter")
 	await expect(banner).toContainText("Purpose: A fight by the lockers")
 })
+
+test("a screen that throws shows a way back, and an alert still sounds and shows", async ({ world, open }) => {
+	const { teacher, colleague } = await world.school()
+	const { page, played, expectLog } = await open(teacher)
+	expectLog(/TypeError/)
+	await page.route("**/me/activity*", (route) => route.fulfill({ json: [null] }))
+
+	await page.getByRole("tab", { name: "Activity" }).click()
+	await expect(button(page, "Back to Alert")).toBeVisible()
+	await colleague.send("secure")
+
+	await expect(heading(page, "Secure")).toBeVisible()
+	await expect.poll(() => played).toContain("alarm")
+})

@@ -19,6 +19,7 @@ test("check 10: the dashboard lists every school, live, and opens one's map read
 
 	await page.getByRole("tab", { name: "Schools" }).click()
 	await expect(schools).toContainText(["Alder Creek", "Birchwood", "Cedar Ridge"])
+	await expect(schools.first()).toContainText(/4 may not hear.*No drill yet/)
 
 	const alert = await cedar.teacher.send("lockdown")
 	await expect(heading(page, "Lockdown at Cedar Ridge")).toBeVisible()

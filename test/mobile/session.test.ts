@@ -69,6 +69,19 @@ test("a late 401 for the last person does not sign out the next", async () => {
 	expect(session.getState().user?.id).toBe(colleague.id)
 })
 
+test("two tabs of one browser never mix their people, nor sign each other out", async () => {
+	const { teacher, colleague } = await world.school()
+	const { session: firstTab, memory } = await signedInStores(world.url, { login: teacher })
+	await signedInStores(world.url, { login: colleague, memory })
+
+	await firstTab.updateMe({ notificationsAllowed: true })
+	await firstTab.signOut()
+
+	const reloaded = await signedInStores(world.url, { memory })
+	expect(reloaded.user.id).toBe(colleague.id)
+	expect(await reloaded.api.get("/me")).toMatchObject({ id: colleague.id })
+})
+
 test("a locked keychain is not a sign-out", async () => {
 	const { teacher } = await world.school()
 	const { memory } = await signedInStores(world.url, { login: teacher })

@@ -3,7 +3,7 @@ import { alertNames } from "@musterbell/core/rules/announcement"
 import { useIsFocused } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
@@ -16,6 +16,7 @@ import { DrillPill } from "./DrillPill"
 /** The top of the banner. It stays while the rest scrolls, so Silence is always one tap away. */
 export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 	const insets = useSafeAreaInsets()
+	const narrow = useWindowDimensions().width < 375
 	const focused = useIsFocused()
 	const { fill, ink, icon } = alertLook[alert.type]
 
@@ -23,14 +24,19 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 		<View style={{ paddingTop: insets.top, backgroundColor: fill }}>
 			{focused && ink === theme.colors.white && <StatusBar style="light" />}
 			<View style={[screenStyles.content, styles.row]}>
-				<View style={styles.name}>
-					<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={48} />
-					<View style={styles.words}>
-						<Text variant="display" role="heading" aria-level={1} color={ink} maxFontSizeMultiplier={1.5}>
-							{alertNames[alert.type]}
-						</Text>
-						{alert.isDrill && <DrillPill />}
-					</View>
+				<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={narrow ? 36 : 48} />
+				<View style={styles.words}>
+					<Text
+						variant={narrow ? "title" : "display"}
+						role="heading"
+						aria-level={1}
+						color={ink}
+						numberOfLines={1}
+						adjustsFontSizeToFit
+					>
+						{alertNames[alert.type]}
+					</Text>
+					{alert.isDrill && <DrillPill />}
 				</View>
 				<SilenceButton />
 			</View>
@@ -39,7 +45,7 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.xs, paddingBottom: theme.spacing.xs },
-	name: { flexGrow: 1, flexDirection: "row", alignItems: "center", gap: 10 },
-	words: { alignItems: "flex-start" },
+	row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs, paddingBottom: theme.spacing.xxs },
+	// As tall as Silence, so that the replies do not move under a finger when it goes.
+	words: { flex: 1, minHeight: theme.target, alignItems: "flex-start", justifyContent: "center" },
 })

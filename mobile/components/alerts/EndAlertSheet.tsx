@@ -1,3 +1,4 @@
+import { counted } from "@musterbell/core/lib/words"
 import { openRequests } from "@musterbell/core/live/counts"
 import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
 import { alertNames } from "@musterbell/core/rules/announcement"
@@ -48,13 +49,10 @@ function EndAlertForm({ alert: inForce, onClose }: Props): ReactElement {
 			onClose={onClose}
 		>
 			{missing > 0 && (
-				<Message kind="warning" title={`${missing} ${missing === 1 ? "student is" : "students are"} still missing.`} />
+				<Message kind="warning" title={`${counted(missing, "student is", "students are")} still missing.`} />
 			)}
 			{waiting > 0 && (
-				<Message
-					kind="warning"
-					title={`${waiting} help ${waiting === 1 ? "request is" : "requests are"} still open.`}
-				/>
+				<Message kind="warning" title={`${counted(waiting, "help request is", "help requests are")} still open.`} />
 			)}
 			<ChoiceGroup label="How did it end?" options={outcomes} value={outcome} onChange={setOutcome} />
 		</ConfirmSheet>

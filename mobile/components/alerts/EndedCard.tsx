@@ -1,3 +1,4 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { Alert } from "@musterbell/core/model/alert"
 import { announce } from "@musterbell/core/rules/announcement"
 import { timeOfDay } from "@musterbell/core/rules/schoolTime"
@@ -13,7 +14,6 @@ const { fill, ink } = theme.tones.brand
 export function EndedCard({ alert }: { alert: Alert }): ReactElement {
 	const timeZone = useTimeZone()
 	const { headline, instruction, details } = announce(alert)
-	const facts = alert.endedAt ? [`Ended at ${timeOfDay(alert.endedAt, timeZone)}`, ...details] : details
 
 	return (
 		<Card style={styles.card}>
@@ -25,7 +25,7 @@ export function EndedCard({ alert }: { alert: Alert }): ReactElement {
 					{instruction}
 				</Text>
 				<Text variant="small" color={ink}>
-					{facts.join(" · ")}
+					{dotted(alert.endedAt && `Ended at ${timeOfDay(alert.endedAt, timeZone)}`, ...details)}
 				</Text>
 			</View>
 		</Card>

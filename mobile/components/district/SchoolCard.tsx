@@ -1,4 +1,5 @@
 import type { DistrictSchool } from "@musterbell/core/contract/district"
+import type { Readiness } from "@musterbell/core/model/readiness"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
@@ -11,7 +12,7 @@ import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
 import { SchoolStatus } from "./SchoolStatus"
 
-export function SchoolCard({ school }: { school: DistrictSchool }): ReactElement {
+export function SchoolCard({ school, readiness }: { school: DistrictSchool; readiness?: Readiness }): ReactElement {
 	const { navigate } = useNavigation()
 	const { id: schoolId, name } = school
 	const served = isServed(school)
@@ -19,17 +20,26 @@ export function SchoolCard({ school }: { school: DistrictSchool }): ReactElement
 	return (
 		<View role="group" aria-label={name}>
 			<Card style={styles.card}>
-				<Touchable disabled={!served} accessibilityHint="Opens its map and overview" onPress={() => navigate("School", { schoolId })} style={styles.summary}>
+				<Touchable
+					disabled={!served}
+					accessibilityHint="Opens its map and overview"
+					onPress={() => navigate("School", { schoolId })}
+					style={styles.summary}
+				>
 					<View style={styles.head}>
 						<Text variant="heading" style={styles.name}>
 							{name}
 						</Text>
 						{served && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
 					</View>
-					<SchoolStatus school={school} />
+					<SchoolStatus school={school} readiness={readiness} />
 				</Touchable>
 				{served && (
-					<Touchable aria-label={`Send alert to ${name}`} onPress={() => navigate("SendAlert", { schoolId })} style={styles.send}>
+					<Touchable
+						aria-label={`Send alert to ${name}`}
+						onPress={() => navigate("SendAlert", { schoolId })}
+						style={styles.send}
+					>
 						<IconDisc icon="megaphone" tone={theme.tones.redSoft} />
 						<Text variant="caption" bold color={theme.tones.redSoft.ink}>
 							Send

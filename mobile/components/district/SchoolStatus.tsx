@@ -1,8 +1,10 @@
 import type { DistrictSchool } from "@musterbell/core/contract/district"
+import type { Readiness } from "@musterbell/core/model/readiness"
 import { alertNames } from "@musterbell/core/rules/announcement"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { alertLook } from "../../helpers/alertLook"
+import { readinessLook } from "../../helpers/gaps"
 import { theme } from "../../helpers/theme"
 import { recentTime, shortDate } from "../../helpers/time"
 import { DrillPill } from "../alerts/DrillPill"
@@ -10,11 +12,11 @@ import { Pill } from "../ui/Pill"
 import { ProgressBar } from "../ui/ProgressBar"
 import { Text } from "../ui/Text"
 
-type Props = { school: DistrictSchool }
+type Props = { school: DistrictSchool; readiness?: Readiness }
 
-export function SchoolStatus({ school }: Props): ReactElement {
+export function SchoolStatus({ school, readiness }: Props): ReactElement {
 	const { alert, replyPercent, missingCount, timeZone } = school
-	if (!alert) return <IdleStatus school={school} />
+	if (!alert) return <IdleStatus school={school} readiness={readiness} />
 	const look = alertLook[alert.type]
 
 	return (
@@ -39,8 +41,9 @@ export function SchoolStatus({ school }: Props): ReactElement {
 	)
 }
 
-function IdleStatus({ school }: Props): ReactElement {
+function IdleStatus({ school, readiness }: Props): ReactElement {
 	const { subscriptionActive, lastDrillAt, timeZone } = school
+	const ready = readiness && readinessLook(readiness)
 	if (!subscriptionActive) {
 		return (
 			<View style={styles.line}>
@@ -54,6 +57,7 @@ function IdleStatus({ school }: Props): ReactElement {
 	return (
 		<View style={styles.line}>
 			<Pill label="No alert" icon="shield-checkmark" tone={theme.tones.greenSoft} />
+			{ready && <Pill label={ready.label} icon={ready.icon} tone={ready} />}
 			<Text variant="small" muted>
 				{lastDrillAt ? `Last drill ${shortDate(lastDrillAt, timeZone)}` : "No drill yet"}
 			</Text>

@@ -42,7 +42,7 @@ export function AlertTile({ type, isDrill, onAsk, onSend }: Props): ReactElement
 				<Text variant={leads ? "title" : "heading"} color={ink}>
 					{alertNames[type]}
 				</Text>
-				{!!where && (
+				{!!where && !asks && (
 					<Text variant="small" bold color={ink}>
 						{where}
 					</Text>
@@ -70,9 +70,8 @@ const styles = StyleSheet.create({
 	tile: {
 		flexGrow: 1,
 		flexBasis: "40%",
-		minHeight: 112,
-		justifyContent: "space-between",
-		gap: theme.spacing.xxs,
+		minHeight: 108,
+		gap: theme.spacing.xs,
 		paddingHorizontal: 14,
 		paddingVertical: theme.spacing.sm,
 		borderRadius: theme.radius.lg,

@@ -1,4 +1,5 @@
 import type { SendAlertBody } from "@musterbell/core/contract/alerts"
+import { dotted } from "@musterbell/core/lib/words"
 import type { Alert } from "@musterbell/core/model/alert"
 import { alertName } from "@musterbell/core/rules/alertName"
 import { announce } from "@musterbell/core/rules/announcement"
@@ -45,7 +46,7 @@ export function CrossedSend({ attempt: { schoolId, body, error }, inForce, subje
 	const look = alertLook[inForce.type]
 	const name = alertName(inForce)
 	const { place, details } = announce(inForce)
-	const facts = [place, inForce.senderName, ...details].join(" · ")
+	const facts = dotted(place, inForce.senderName, ...details)
 	const blocksDrill = error?.code === "realAlertInForce"
 
 	return (

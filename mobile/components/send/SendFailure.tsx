@@ -12,7 +12,10 @@ export function SendFailure({ subject, isDrill, error }: Props): ReactElement {
 	const { sending } = useStores()
 	const words = error.isRefusal
 		? { title: "Not sent — call the office", message: error.message }
-		: { title: "No connection — call the office", message: `${subject} may have reached nobody, and will not be sent later by itself.` }
+		: {
+				title: "No connection — call the office",
+				message: `Your ${subject} may have reached nobody. It will not go out later by itself.`,
+			}
 
 	return (
 		<SendOutcome icon="cloud-offline" tone={theme.tones.red} {...words}>

@@ -2,7 +2,7 @@ import type { AlertType } from "@musterbell/core/model/alert"
 import { detailsOf } from "@musterbell/core/rules/alertDetails"
 import { alertName } from "@musterbell/core/rules/alertName"
 import { can } from "@musterbell/core/rules/permissions"
-import { type ReactElement, useEffect, useState } from "react"
+import { type ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
 import { AlertStrip } from "../../components/live/AlertStrip"
@@ -11,7 +11,6 @@ import { AlertTile } from "../../components/send/AlertTile"
 import { ChangeNote } from "../../components/send/ChangeNote"
 import { QuestionSheet } from "../../components/send/QuestionSheet"
 import { SendProgress } from "../../components/send/SendProgress"
-import { Card } from "../../components/ui/Card"
 import { Screen } from "../../components/ui/Screen"
 import { SwitchRow } from "../../components/ui/SwitchRow"
 import { Text } from "../../components/ui/Text"
@@ -22,8 +21,9 @@ import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
 import { useSchool } from "../../hooks/useSchool"
+import { useSendExit } from "../../hooks/useSendExit"
 import { useUser } from "../../hooks/useUser"
-import { openTab } from "../../navigation/navigationRef"
+import { isOnItsWay } from "../../stores/sending"
 import type { ScreenProps } from "../../types/navigation"
 
 const gridOrder: AlertType[] = ["lockdown", "hold", "secure", "shelter", "evacuate", "codeBlue", "codeYellow"]
@@ -38,7 +38,7 @@ export function SendAlertScreen(props: ScreenProps<"SendAlert">): ReactElement {
 
 function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElement {
 	const { schoolId, seenAlertId = null, realEmergency, drill } = route.params
-	const { sending, notices } = useStores()
+	const { sending } = useStores()
 	const { attempt, kept } = useStore(sending)
 	const user = useUser()
 	const school = useSchool()
@@ -46,23 +46,11 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 	const inForce = useAlert()
 	const [seen] = useState(inForce?.id === seenAlertId ? inForce : null)
 	const [draft, setDraft] = useState((!seenAlertId && kept?.draft) || firstDraft(seen, route.params))
+	useSendExit(draft)
 
 	const isDrill = draft.isDrill || (!!seen?.isDrill && !realEmergency)
 	const choosesDrill = can(user.role, "startDrill") && !seenAlertId && !drill
 	const { asking } = draft
-
-	useEffect(() => sending.giveUp, [sending])
-	useEffect(
-		() =>
-			sending.onSent(({ outcome, alert }) => {
-				if (outcome === "helpRequested") {
-					notices.tell({ title: "Your call for help was sent", body: `${alertName(alert)} stays in force.` })
-				}
-				if (!user.schoolId) sending.keep({ draft: { ...draft, isDrill: alert.isDrill }, schoolName: alert.schoolName })
-				openTab(user.schoolId ? "Alert" : "Schools")
-			}),
-		[sending, notices, user.schoolId, draft],
-	)
 
 	function handleSend(type: AlertType): void {
 		const circumstances = {
@@ -80,7 +68,7 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 		title: realEmergency ? "Real emergency" : seenAlertId ? "Change alert" : "Send alert",
 		subtitle: user.schoolId ? origin : school?.name,
 		right: <LivePill />,
-		onBack: navigation.goBack,
+		onBack: isOnItsWay({ attempt }) ? undefined : navigation.goBack,
 	}
 
 	if (attempt) {
@@ -90,9 +78,20 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 			</Screen>
 		)
 	}
+
+	const drillSwitch = choosesDrill && (
+		<SwitchRow
+			icon="school"
+			label="Drill"
+			description={isDrill ? "On: announced as a drill" : "Off: this will be a real alert"}
+			value={isDrill}
+			onChange={(value) => setDraft({ ...draft, isDrill: value })}
+		/>
+	)
+
 	// No strip may appear here: it would move the tile from under a finger that is holding it.
 	return (
-		<Screen {...frame}>
+		<Screen {...frame} footer={drillSwitch}>
 			{seen && <ChangeNote seen={seen} realEmergency={realEmergency} />}
 			<View style={styles.grid}>
 				{gridOrder.map((type) => (
@@ -108,17 +107,6 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 			<Text variant="small" muted center style={styles.hint}>
 				Hold for 1.5 seconds to send. Let go to cancel.
 			</Text>
-			{choosesDrill && (
-				<Card rows>
-					<SwitchRow
-						icon="school"
-						label="Drill"
-						description={isDrill ? "On: it will be announced as a drill" : "Off: this will be a real alert"}
-						value={isDrill}
-						onChange={(value) => setDraft({ ...draft, isDrill: value })}
-					/>
-				</Card>
-			)}
 			{asking && (
 				<QuestionSheet
 					type={asking}

@@ -13,7 +13,7 @@ import { Button } from "../../components/ui/Button"
 import { PickerSheet } from "../../components/ui/PickerSheet"
 import { Screen, screenStyles } from "../../components/ui/Screen"
 import { useStores } from "../../contexts/StoresContext"
-import { alertsInForce } from "../../helpers/alertsInForce"
+import { alertsInForce, graverFirst } from "../../helpers/alertsInForce"
 import { isServed } from "../../helpers/districtRows"
 import { useUser } from "../../hooks/useUser"
 
@@ -24,7 +24,7 @@ export function DistrictAlertScreen(): ReactElement {
 	const { schools } = useStore(district)
 	const alerts = useStore(
 		live,
-		useShallow((state) => alertsInForce(state.schools)),
+		useShallow((state) => alertsInForce(state.schools).sort(graverFirst)),
 	)
 	const confirmed = useStore(live, (state) => !!schools?.every(({ id, alert }) => !alert || state.confirmed[id]))
 	const [choosing, setChoosing] = useState(false)

@@ -1,6 +1,8 @@
+import type { DistrictReadiness } from "@musterbell/core/contract/district"
 import { useFocusEffect } from "@react-navigation/native"
 import { type ReactElement, useCallback, useState } from "react"
 import { FlatList } from "react-native"
+import useSWR from "swr"
 import { useStore } from "zustand"
 import { KeptAnswers } from "../../components/district/KeptAnswers"
 import { SchoolCard } from "../../components/district/SchoolCard"
@@ -25,15 +27,27 @@ export function SchoolsScreen(): ReactElement {
 	const { schools, failed } = useStore(district)
 	const news = useStore(live, (state) => state.schools)
 	const [query, setQuery] = useState("")
-	const refresh = useAction(district.refresh)
-	useFocusEffect(useCallback(() => void district.refresh(), [district]))
+	const { data: readiness, mutate: refreshReadiness } = useSWR<DistrictReadiness>("/district/readiness", {
+		revalidateOnMount: false,
+	})
+	const load = useCallback(() => {
+		void refreshReadiness()
+		return district.refresh()
+	}, [district, refreshReadiness])
+	const refresh = useAction(load)
+	useFocusEffect(useCallback(() => void load(), [load]))
 
 	const rows = districtRows(schools ?? [], news)
 	const inAlert = rows.filter(({ alert }) => alert).length
 
 	function renderEmpty(): ReactElement {
-		if (schools) return <EmptyState icon="search" title="No school matches" message="Check the spelling, or type fewer letters." />
-		return failed && !refresh.busy ? <ErrorState title="The schools did not load" onRetry={refresh.run} /> : <LoadingState />
+		if (schools)
+			return <EmptyState icon="search" title="No school matches" message="Check the spelling, or type fewer letters." />
+		return failed && !refresh.busy ? (
+			<ErrorState title="The schools did not load" onRetry={refresh.run} />
+		) : (
+			<LoadingState />
+		)
 	}
 
 	return (
@@ -51,8 +65,12 @@ export function SchoolsScreen(): ReactElement {
 		>
 			<FlatList
 				data={search(rows, query, ({ name }) => name)}
-				renderItem={({ item }) => <SchoolCard school={item} />}
-				ListHeaderComponent={rows.length >= SEARCH_FROM ? <SearchField label="Search schools" value={query} onChangeText={setQuery} /> : null}
+				renderItem={({ item }) => <SchoolCard school={item} readiness={readiness?.[item.id]} />}
+				ListHeaderComponent={
+					rows.length >= SEARCH_FROM ? (
+						<SearchField label="Search schools" value={query} onChangeText={setQuery} />
+					) : null
+				}
 				ListEmptyComponent={renderEmpty()}
 				refreshing={refresh.busy}
 				onRefresh={refresh.run}

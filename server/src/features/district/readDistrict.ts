@@ -8,7 +8,10 @@ import { forbidden } from "../auth/authorise"
 import { districtSchools, marksOfReported, repliesToAlerts, staffOfSchools } from "./queries"
 
 /** Each query covers every school at once, so a large district costs no more of them than a small one. */
-export async function readDistrict({ db, clock }: Deps, actor: Actor): Promise<DistrictSchool[]> {
+export async function readDistrict(
+	{ db, clock }: Pick<Deps, "db" | "clock">,
+	actor: Pick<Actor, "role" | "districtId">,
+): Promise<DistrictSchool[]> {
 	if (actor.role !== "districtAdmin") throw forbidden()
 	const now = clock.now().toISOString()
 	const schools = await districtSchools(db).execute({ districtId: actor.districtId })
