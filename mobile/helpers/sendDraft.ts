@@ -1,6 +1,5 @@
 import type { Alert, AlertDetails, AlertType, Hazard } from "@musterbell/core/model/alert"
 import type { Drill } from "@musterbell/core/model/drill"
-import { alertNames } from "@musterbell/core/rules/announcement"
 
 /** What a sender has chosen so far. */
 export interface SendDraft extends Partial<AlertDetails> {
@@ -39,9 +38,4 @@ const usualStrategies: Record<Hazard, string> = {
 export function withHazard(draft: SendDraft, hazard: Hazard): SendDraft {
 	const isUsual = Object.values(usualStrategies).includes(draft.strategy ?? "")
 	return { ...draft, hazard, strategy: isUsual ? usualStrategies[hazard] : draft.strategy }
-}
-
-/** "Lockdown", or "Lockdown drill" */
-export function alertName({ type, isDrill }: { type: AlertType; isDrill?: boolean }): string {
-	return alertNames[type] + (isDrill ? " drill" : "")
 }

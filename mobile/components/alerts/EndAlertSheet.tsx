@@ -1,7 +1,7 @@
 import { counted } from "@musterbell/core/lib/words"
 import { openRequests } from "@musterbell/core/live/counts"
 import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
-import { alertNames } from "@musterbell/core/rules/announcement"
+import { alertName } from "@musterbell/core/rules/alertName"
 import { type ReactElement, useState } from "react"
 import { useStores } from "../../contexts/StoresContext"
 import { useAction } from "../../hooks/useAction"
@@ -34,7 +34,7 @@ function EndAlertForm({ alert: inForce, onClose }: Props): ReactElement {
 		onClose()
 	})
 
-	const name = alertNames[alert.type] + (alert.isDrill ? " drill" : "")
+	const name = alertName(alert)
 	const unfinished = missing + waiting > 0
 	return (
 		<ConfirmSheet

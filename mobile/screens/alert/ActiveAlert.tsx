@@ -10,6 +10,7 @@ import { EndAlertButton } from "../../components/alerts/EndAlertButton"
 import { Escalation } from "../../components/alerts/Escalation"
 import { PurposeButton } from "../../components/alerts/PurposeButton"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { PendingItems } from "../../components/replies/PendingItems"
 import { ReplyPanel } from "../../components/replies/ReplyPanel"
 import { Button } from "../../components/ui/Button"
 import { Screen, screenStyles } from "../../components/ui/Screen"
@@ -26,7 +27,11 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 	useAnnouncement(announce(alert).text)
 
 	return (
-		<Screen header={<AlertHeader alert={alert} />} strips={<OfflineStrip note="This alert may have changed. Replies will wait as pending." />} scroll={false}>
+		<Screen
+			header={<AlertHeader alert={alert} />}
+			strips={<OfflineStrip note="This alert may have changed." />}
+			scroll={false}
+		>
 			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
 				<View style={[styles.banner, { backgroundColor: alertLook[alert.type].fill }]}>
 					<View style={[screenStyles.content, styles.facts]}>
@@ -35,13 +40,17 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 				</View>
 				<View style={screenStyles.content}>
 					{alert.type === "codeYellow" && alert.senderId === user.id && <PurposeButton alert={alert} />}
-					{can(user.role, "monitor") && <Button label="See who needs help" icon="people" onPress={() => openTab("Overview")} />}
+					{can(user.role, "monitor") && (
+						<Button label="See who needs help" icon="people" onPress={() => openTab("Overview")} />
+					)}
 					<ReplyPanel alert={alert} changeAlert={<ChangeAlertButton alert={alert} />} />
 					{can(user.role, "endAlert") && <EndAlertButton alert={alert} />}
 					<View style={styles.foot}>
-						<Escalation alert={alert} /></View>
+						<Escalation alert={alert} />
+					</View>
 				</View>
 			</ScrollView>
+			<PendingItems strip />
 		</Screen>
 	)
 }

@@ -4,10 +4,13 @@ import { useStore } from "zustand"
 import { EndedCard } from "../../components/alerts/EndedCard"
 import { NoAlertCard } from "../../components/alerts/NoAlertCard"
 import { SendAlertDisc } from "../../components/alerts/SendAlertDisc"
+import { UnsentSheets } from "../../components/attendance/UnsentSheets"
 import { NextDrillCard } from "../../components/drills/NextDrillCard"
 import { NurseRequests } from "../../components/help/NurseRequests"
+import { OwnRequests } from "../../components/help/OwnRequests"
 import { LivePill } from "../../components/live/LivePill"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { MissingStudents } from "../../components/missing/MissingStudents"
 import { PendingItems } from "../../components/replies/PendingItems"
 import { CurrentRoomCard } from "../../components/rooms/CurrentRoomCard"
 import { FirstSteps } from "../../components/setup/FirstSteps"
@@ -34,10 +37,17 @@ export function IdleAlert(): ReactElement {
 			right={<LivePill />}
 			strips={<OfflineStrip note="Alerts cannot reach this device." />}
 		>
-			{lastEnded && endIsNews(lastEnded, now) && <EndedCard alert={lastEnded} />}
+			{lastEnded && endIsNews(lastEnded, now) && (
+				<>
+					<EndedCard alert={lastEnded} />
+					<UnsentSheets alert={lastEnded} />
+				</>
+			)}
 			<NoAlertCard confirmed={confirmed} />
 			<PendingItems />
 			<NurseRequests />
+			<OwnRequests />
+			<MissingStudents />
 			<SendAlertDisc onPress={() => navigation.navigate("SendAlert", { schoolId })} />
 			<CurrentRoomCard />
 			<NextDrillCard />
