@@ -96,6 +96,7 @@ export const sampleCalls: Record<string, Sample> = {
 	},
 	"GET /me/activity": { who: everyRole },
 	"GET /district": { who: ["districtAdmin"] },
+	"GET /district/readiness": { who: ["districtAdmin"] },
 	"GET /time-zones": { who: everyRole },
 	"GET /schools/:schoolId/directory": { who: everyRole },
 	"GET /schools/:schoolId/live": { who: everyRole },
