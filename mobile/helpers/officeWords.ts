@@ -1,3 +1,4 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { Tally } from "@musterbell/core/live/headcount"
 import type { Person, Place } from "@musterbell/core/live/places"
 import type { AttendanceStatus, Mark } from "@musterbell/core/model/attendance"
@@ -5,11 +6,6 @@ import type { Delivery } from "@musterbell/core/model/delivery"
 import { replyNames } from "@musterbell/core/model/reply"
 import { roomLook } from "./alertLook"
 import { recentTime } from "./time"
-
-/** "Medical · Room 103", leaving out what is not known. */
-export function dotted(...parts: (string | null | undefined | false)[]): string {
-	return parts.filter(Boolean).join(" · ")
-}
 
 export function deliveryWords({ deliveredAt, openedAt, emailedAt, hasDevice }: Delivery, timeZone: string): string {
 	const reachedAt = deliveredAt ?? openedAt

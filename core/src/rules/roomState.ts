@@ -10,7 +10,7 @@ export function worstOf(states: (RoomState | undefined)[]): RoomState {
 	return roomStates.find((state) => states.includes(state)) ?? "noReply"
 }
 
-export function stateOfReply(reply: Reply): RoomState {
+export function stateOfReply(reply: Pick<Reply, "kinds" | "assistanceType">): RoomState {
 	const states: Record<ReplyKind, RoomState> = {
 		injured: "medical",
 		needAssistance: reply.assistanceType ?? "admin",

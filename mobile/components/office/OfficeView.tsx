@@ -1,10 +1,7 @@
-import { can } from "@musterbell/core/rules/permissions"
 import type { ReactElement, ReactNode } from "react"
 import { useSchool } from "../../hooks/useSchool"
-import { useUser } from "../../hooks/useUser"
 import { useWatch, type Watch } from "../../hooks/useWatch"
 import { useWide } from "../../hooks/useWide"
-import { EndAlertButton } from "../alerts/EndAlertButton"
 import { AlertStrip } from "../live/AlertStrip"
 import { LivePill } from "../live/LivePill"
 import { OfflineStrip } from "../live/OfflineStrip"
@@ -50,15 +47,6 @@ export function OfficeView({ view, onBack, footer }: Props): ReactElement {
 
 function Body({ view, watch }: { view: ViewName; watch: Watch }): ReactElement {
 	const wide = useWide()
-	const mayEnd = can(useUser().role, "endAlert")
-	const { alert } = watch.live
-
-	if (wide) return <DeskMap watch={watch} beside={view === "Overview" ? <Overview watch={watch} /> : undefined} />
-	if (view === "Map") return <PhoneMap watch={watch} />
-	return (
-		<>
-			<Overview watch={watch} />
-			{alert && mayEnd && <EndAlertButton alert={alert} />}
-		</>
-	)
+	const overview = view === "Overview" ? <Overview watch={watch} /> : undefined
+	return wide ? <DeskMap watch={watch} beside={overview} /> : (overview ?? <PhoneMap watch={watch} />)
 }

@@ -1,6 +1,7 @@
+import { dotted } from "@musterbell/core/lib/words"
 import { isReached, type Delivery } from "@musterbell/core/model/delivery"
 import { memo, type ReactElement } from "react"
-import { deliveryWords, dotted } from "../../helpers/officeWords"
+import { deliveryWords } from "../../helpers/officeWords"
 import { theme } from "../../helpers/theme"
 import { useDirectory } from "../../hooks/useDirectory"
 import { useTimeZone } from "../../hooks/useTimeZone"

@@ -1,6 +1,6 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { AttendanceEntry } from "@musterbell/core/model/attendance"
 import type { ReactElement } from "react"
-import { dotted } from "../../helpers/officeWords"
 import { theme } from "../../helpers/theme"
 import { ListRow } from "../ui/ListRow"
 import { SearchList } from "../ui/SearchList"
