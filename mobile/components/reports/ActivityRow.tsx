@@ -23,7 +23,7 @@ export function ActivityRow({ activity, namesSchool }: { activity: Activity; nam
 			icon={look.icon}
 			tone={look}
 			title={deed}
-			subtitle={dotted(timeOfDay(at, timeZone), during, namesSchool ? schoolName : roomName)}
+			subtitle={dotted(timeOfDay(at, timeZone), during || roomName, namesSchool && schoolName)}
 		>
 			{!!detail && <Text variant="small">{detail}</Text>}
 		</ListRow>

@@ -1,21 +1,13 @@
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Text } from "../ui/Text"
 
 export function Figures({ figures }: { figures: { label: string; value: string }[] }): ReactElement {
-	const flexBasis = 76 * useWindowDimensions().fontScale
-
 	return (
 		<View style={styles.row}>
 			{figures.map(({ label, value }) => (
-				<View
-					key={label}
-					accessible
-					role="group"
-					aria-label={`${label}: ${value}`}
-					style={[styles.figure, { flexBasis }]}
-				>
+				<View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.figure}>
 					<Text variant="small" muted>
 						{label}
 					</Text>

@@ -11,6 +11,7 @@ import { ListRow } from "../ui/ListRow"
 export function IncidentRow({ incident, children }: { incident: Incident; children?: ReactNode }): ReactElement {
 	const { navigate } = useNavigation()
 	const { id, type, startedAt, endedAt, timeZone, outcome } = incident
+	const unbrokenDuration = timeBetween(startedAt, endedAt).replaceAll(" ", "\u00a0")
 	const unusualEnd = outcome !== "resolved" && outcomeWords(incident)
 
 	return (
@@ -19,7 +20,7 @@ export function IncidentRow({ incident, children }: { incident: Incident; childr
 			icon={alertLook[type].icon}
 			tone={alertLook[type]}
 			title={incidentName(incident)}
-			subtitle={dotted(dayAndTime(startedAt, timeZone), timeBetween(startedAt, endedAt), unusualEnd)}
+			subtitle={dotted(dayAndTime(startedAt, timeZone), unbrokenDuration, unusualEnd)}
 			onPress={() => navigate("Report", { incidentId: id })}
 		>
 			{children}

@@ -7,6 +7,7 @@ import { and, eq, exists, isNotNull, isNull, lt, not, notExists, or, sql, type S
 import { z } from "zod"
 import { isAnyOf } from "../db/anyOf"
 import type { Db } from "../db/database"
+import { alerts } from "../db/schema/alerts"
 import { incidents } from "../db/schema/incidents"
 import { marks } from "../db/schema/responses"
 import { students } from "../db/schema/roster"
@@ -60,10 +61,11 @@ async function listPurgeable(db: Db, before: string): Promise<Incident[]> {
 
 const marksWhere = (...conditions: SQL[]): SQL => sql`(select from ${marks} where ${and(...conditions)})`
 
-/** Archived, and with no mark outside these incidents. */
+/** Archived, with no mark outside these incidents. During an alert they are spared: they may be in the building. */
 function isForgettable(incidentIds: string[]): SQL | undefined {
 	const otherMarks = marksWhere(eq(marks.studentId, students.id), not(isAnyOf(marks.incidentId, incidentIds)))
-	return and(isNotNull(students.archivedAt), notExists(otherMarks))
+	const isIdle = sql`${students.schoolId} not in (select ${alerts.schoolId} from ${alerts} where ${alerts.status} = 'active')`
+	return and(isNotNull(students.archivedAt), notExists(otherMarks), isIdle)
 }
 
 /** Input that ends without an answer is a no. */

@@ -6,7 +6,7 @@ import { startWorld, type WorldOptions } from "../../harness/world"
 
 export type Entry = "production" | "dev"
 
-export const devConsoleFolder = fileURLToPath(new URL("../../../dev/dist", import.meta.url))
+const devConsoleFolder = fileURLToPath(new URL("../../../dev/dist", import.meta.url))
 
 /** A world that serves the app. Only with the dev entry does a push reach a browser. */
 export async function startBrowserWorld(entry: Entry = "production", options: WorldOptions = {}) {

@@ -78,6 +78,14 @@ test("purge asks first, erases students from older incidents alone, and keeps ev
 	expect((await purge("", "--before", "2031-03-02", "--yes")).stdout).toContain("nothing to erase")
 })
 
+test("purge leaves a school's archived students while its alert is in force", async () => {
+	const { id, admin, students } = await seedSchool(world.db, world.url, new Date(now))
+	const alert = await admin.send("evacuate")
+	await ok(admin.delete(`/schools/${id}/students/${students[0]?.id}`))
+	await purge("", "--before", "2040-01-01", "--yes")
+	expect((await admin.mark(alert, students.slice(0, 1), "missing")).attendance).toHaveLength(1)
+})
+
 test.each(["2031-02-30", "03/02/2031"])("purge refuses the date %s", async (date) => {
 	await expect(purge("", "--before", date, "--yes")).rejects.toThrow("YYYY-MM-DD")
 })

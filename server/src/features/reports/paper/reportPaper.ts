@@ -41,8 +41,8 @@ function findingsTable({ title, columns: [subject, detail, result], rows, whenNo
 		columns: [
 			[subject, 28],
 			[detail, 30],
-			[result, 35],
-			["Late", 7],
+			[result, 33],
+			["After end", 9],
 		],
 		rows: rows.map((row) => [row.subject, row.detail, row.result, lateWord(row.late)]),
 	}
@@ -68,8 +68,8 @@ function timelineTable(report: Report): Table {
 			["Time", 13],
 			["Who", 21],
 			["Where", 16],
-			["What", 43],
-			["Late", 7],
+			["What", 41],
+			["After end", 9],
 		],
 		rows: report.timeline.map(({ at, actorName, roomName, event, late }) => {
 			const { deed, detail } = eventWords(event, report.isDrill)

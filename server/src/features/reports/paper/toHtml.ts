@@ -1,3 +1,4 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { StaffFigures } from "@musterbell/core/model/report"
 import { reachCurve } from "@musterbell/core/reports/reachCurve"
 import { type Markup, markup } from "./markup"
@@ -20,20 +21,25 @@ function chart(staff: StaffFigures): Markup {
 }
 
 function section({ title, columns, rows, whenNone }: Table): Markup {
+	const heading = title && markup`<h2>${title}</h2>`
+	if (rows.length === 0) return markup`<section class="empty">${heading}<p>${whenNone}</p></section>`
+
 	const whole = columns.reduce((sum, [, width]) => sum + width, 0)
-	const headings = columns.map(
-		([heading, width]) => markup`<th style="width: ${(width * 100) / whole}%">${heading}</th>`,
-	)
-	const table = markup`
-		<table style="width: ${whole}%">
-			<thead><tr>${headings}</tr></thead>
-			<tbody>${rows.map((row) => markup`<tr>${row.map((cell) => markup`<td>${cell}</td>`)}</tr>`)}</tbody>
-		</table>`
+	const headers = columns.map(([name, width]) => markup`<th style="width: ${(width * 100) / whole}%">${name}</th>`)
 	return markup`
 		<section class="${rows.length <= shortTable && "short"}">
-			${title && markup`<h2>${title}</h2>`}
-			${rows.length > 0 ? table : markup`<p>${whenNone}</p>`}
+			${heading}
+			<table style="width: ${whole}%">
+				<thead><tr>${headers}</tr></thead>
+				<tbody>${rows.map((row) => markup`<tr>${row.map((cell) => markup`<td>${cell}</td>`)}</tr>`)}</tbody>
+			</table>
 		</section>`
+}
+
+/** Each sheet says what it is part of. Inside a style, text is kept as text by CSS's own escapes. */
+function pageRule({ orientation, title, subtitle }: Paper): Markup {
+	const foot = [...dotted(title, subtitle)].map((character) => `\\${character.codePointAt(0)?.toString(16)}`)
+	return markup`@page { size: ${orientation}; @bottom-left { content: "${foot}" } }`
 }
 
 function signature(attestation: string): Markup {
@@ -49,7 +55,7 @@ export function toHtml(paper: Paper): string {
 			<head>
 				<meta charset="utf-8">
 				<title>${paper.fileName}</title>
-				<style>@page { size: ${paper.orientation} } ${printStyles}</style>
+				<style>${pageRule(paper)} ${printStyles}</style>
 			</head>
 			<body>
 				<header>
