@@ -1,8 +1,9 @@
 import type { LiveState } from "@musterbell/core/live/liveState"
-import { alertTypes } from "@musterbell/core/model/alert"
+import { type Alert, alertTypes } from "@musterbell/core/model/alert"
 import type { HelpKind } from "@musterbell/core/model/helpRequest"
 import type { Notice } from "@musterbell/core/model/notice"
 import type { User } from "@musterbell/core/model/user"
+import { announce } from "@musterbell/core/rules/announcement"
 import { alertNotice, helpNotice, missingNotices, rolesToldOf, whereFrom } from "@musterbell/core/rules/notices"
 import { standingMarks } from "@musterbell/core/rules/studentStatus"
 import { alertLook, attendanceLook, helpLook, type Look } from "./alertLook"
@@ -27,6 +28,10 @@ const looks: Record<Notice["kind"], Look> = {
 
 export function toBanner(notice: Notice, look: Look = looks[notice.kind]): Banner {
 	return { ...notice, look }
+}
+
+export function endedBanner(alert: Alert, reader: Reader): Banner {
+	return { ...toBanner(alertNotice(alert, reader.role)), body: announce(alert).instruction }
 }
 
 export function messageBanner(key: string, words: Pick<Notice, "title" | "body">): Banner {

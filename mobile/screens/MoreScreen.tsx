@@ -27,6 +27,7 @@ export function MoreScreen(): ReactElement {
 		<Screen title="More" subtitle={school?.name} right={<LivePill />} strips={strips}>
 			<Card title="School" rows>
 				<ListRow
+					divider
 					icon="construct"
 					title="Setup"
 					subtitle="Rooms, floor plans, staff, classes and students"
@@ -36,9 +37,10 @@ export function MoreScreen(): ReactElement {
 			<RecordLinks />
 			<Card title="You" rows>
 				<ListRow
+					divider
 					icon="time"
 					title="Activity"
-					subtitle="What you sent, replied to or took part in"
+					subtitle="Your alerts and replies"
 					onPress={() => navigate("MyActivity")}
 				/>
 				<ListRow

@@ -1,8 +1,9 @@
-import type { Alert } from "@musterbell/core/model/alert"
+import { emptyLiveState, type LiveState } from "@musterbell/core/live/liveState"
 import type { Notice } from "@musterbell/core/model/notice"
 import { phonesMustStayQuiet } from "@musterbell/core/rules/notices"
+import { can } from "@musterbell/core/rules/permissions"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { type Banner, standingBanners, toBanner, messageBanner } from "../helpers/banners"
+import { type Banner, endedBanner, messageBanner, standingBanners, toBanner } from "../helpers/banners"
 import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
 import type { AlarmStore } from "./alarm"
@@ -39,13 +40,13 @@ export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld"
 	const shown = new Set<string>()
 	let raised: Banner[] = []
 
-	function alertInForce(): Alert | null {
-		return (user.schoolId && live.getState().schools[user.schoolId]?.alert) || null
+	function ownSchool({ schools } = live.getState()): LiveState {
+		return schools[user.schoolId ?? ""] ?? emptyLiveState
 	}
 
 	async function redraw(): Promise<void> {
 		await dismissed.loaded
-		const alert = alertInForce()
+		const { alert } = ownSchool()
 		if (alert && !alert.isDrill) raised = raised.filter(({ kind }) => kind !== "drillReminder")
 
 		const all = [...standingBanners(confirmedSchools(live), user), ...raised]
@@ -74,8 +75,14 @@ export function startNotices(base: BaseStores, device: Pick<Device, "isHandheld"
 		void redraw()
 	}
 
-	// Once the server answers again, the live state says which of the pushed notices still stand.
-	base.onStop(live.subscribe(() => keepRaised(({ kind }) => kind === "drillReminder" || kind === "message")))
+	base.onStop(
+		live.subscribe((now, before) => {
+			const { alert, lastEnded } = ownSchool(now)
+			// Now that the server has spoken, the live state says which of the pushed notices still stand.
+			keepRaised(({ kind }) => kind === "drillReminder" || kind === "message" || (kind === "alertEnded" && !alert))
+			if (lastEnded && ownSchool(before).alert && !can(user.role, "endAlert")) raise(endedBanner(lastEnded, user))
+		}),
+	)
 	base.onStop(
 		live.onEvent((event) => {
 			if (event.name === "drill:changed") keepRaised(({ key }) => !key.includes(event.drillId))

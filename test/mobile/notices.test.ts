@@ -93,6 +93,18 @@ test("the office is told of a student who is reported missing after End", async 
 		.toMatchObject([{ title: "A student is missing", body: expect.stringContaining("after the alert ended") }])
 })
 
+test("at the end of a real Lockdown staff are told to stay, without a sound, until another alert starts", async () => {
+	const { alert, teacher, admin } = await schoolIn("lockdown")
+	const phone = await warnedDevice(world.url, teacher)
+	await admin.end(alert)
+	await phone.catchUp()
+	expect(phone.banners()).toMatchObject([{ body: "Stay where you are until your door is opened.", tone: null }])
+
+	await admin.send("lockdown")
+	await phone.catchUp()
+	expect(phone.banners()).toEqual([])
+})
+
 test("a drill reminder shows once, whether the device or the server fires it", async () => {
 	const school = await world.school()
 	const phone = await warnedDevice(world.url, school.teacher)

@@ -113,21 +113,21 @@ test("a player that cannot be made does not hold up the speech", async () => {
 	await expect(phoneSounds().play("alarm", new AbortController().signal)).resolves.toBeUndefined()
 })
 
-test.each([
+test.each<["ios" | "android", boolean[][]]>([
 	["ios", [[false]]],
 	["android", []],
-] as const)("the session is deactivated on iOS only: %s", async (os, calls) => {
+])("the session is deactivated on iOS only: %s", async (os, calls) => {
 	jest.replaceProperty(Platform, "OS", os)
 	await phoneSounds().release()
 
 	expect(jest.mocked(setIsAudioActiveAsync).mock.calls).toEqual(calls)
 })
 
-test.each([
+test.each<["ios" | "android", string, boolean]>([
 	["ios", "active", true],
 	["ios", "background", false],
 	["android", "background", true],
-] as const)("only an iPhone waits to be in front before it sounds: %s, %s", (os, state, canPlay) => {
+])("only an iPhone waits to be in front before it sounds: %s, %s", (os, state, canPlay) => {
 	jest.replaceProperty(Platform, "OS", os)
 	Object.assign(AppState, { currentState: state })
 

@@ -41,6 +41,7 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 							icon="volume-high"
 							tone={theme.tones.amberSoft}
 							onPress={sounds.unblock}
+							style={styles.prompt}
 						/>
 					)}
 					{sounding && (
@@ -53,4 +54,4 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 	)
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } })
+const styles = StyleSheet.create({ fill: { flex: 1 }, prompt: { flexGrow: 1 } })

@@ -23,6 +23,7 @@ export function AccountCard(): ReactElement {
 			{showing === "saved" && <Message kind="success" title="Your password is saved." />}
 			<Card title="Account" rows>
 				<ListRow
+					divider
 					icon="key"
 					title={passwordTitle}
 					subtitle={hasPassword ? null : "Sign in without waiting for an e-mail"}
