@@ -1,3 +1,4 @@
+import type { Drill } from "@musterbell/core/model/drill"
 import { isUpcoming, reminderKey, reminderNotice, reminderTime } from "@musterbell/core/rules/drillReminder"
 import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
@@ -24,18 +25,31 @@ export function startDrillReminders(
 		return schools[schoolId]?.alert?.isDrill === false
 	}
 
-	async function schedule(): Promise<void> {
+	/** Undefined until the drills are known: what an earlier run scheduled then stays. */
+	function toRemindOf(): Drill[] | undefined {
 		const known = signedOut || inRealAlert() ? [] : drills.getState().drills
-		if (!known) return
-		const ahead = known.filter((drill) => isUpcoming(drill, Date.now())).slice(0, MOST_SCHEDULED)
-		const wanted = new Set(ahead.map(reminderKey))
-		for (const key of await push.scheduledKeys()) if (!wanted.has(key)) await push.cancel(key)
+		return known
+			?.filter((drill) => isUpcoming(drill, Date.now()) && !fired.has(reminderKey(drill)))
+			.slice(0, MOST_SCHEDULED)
+	}
+
+	/** An app that has just been opened may be about to hear of a real alert, so it asks before it chimes. */
+	async function mayFireAtOnce(): Promise<boolean> {
+		return (await live.refresh(schoolId)) && !inRealAlert() && !signedOut
+	}
+
+	async function schedule(): Promise<void> {
+		fired.add(...(await push.soundedKeys()))
+		const wanted = toRemindOf()
+		if (!wanted) return
+		const keys = new Set(wanted.map(reminderKey))
+		for (const key of await push.scheduledKeys()) if (!keys.has(key)) await push.cancel(key)
 
 		const timeZone = directory.getState().schools[schoolId]?.school.timeZone
 		if (!timeZone) return
-		fired.add(...(await push.soundedKeys()).filter((key) => wanted.has(key)))
-		for (const drill of ahead) {
-			if (!fired.has(reminderKey(drill))) await push.schedule(reminderTime(drill), reminderNotice(drill, timeZone))
+		for (const drill of wanted) {
+			const at = reminderTime(drill)
+			if (at > new Date() || (await mayFireAtOnce())) await push.schedule(at, reminderNotice(drill, timeZone))
 		}
 	}
 
@@ -53,7 +67,14 @@ export function startDrillReminders(
 	drills.subscribe(dismissForRunDrills)
 	directory.subscribe(reschedule)
 	live.subscribe((now, before) => inRealAlert(now) !== inRealAlert(before) && reschedule())
-	base.onStop(push.onReceive(({ kind, key }) => kind === "drillReminder" && fired.add(key)))
+	base.onStop(
+		push.onReceive(({ kind, key }) => {
+			if (kind !== "drillReminder") return
+			// If this is the server's copy, the device's own is no longer needed.
+			fired.add(key)
+			reschedule()
+		}),
+	)
 	base.onStop(() => {
 		signedOut = true
 		reschedule()

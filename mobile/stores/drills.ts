@@ -55,7 +55,10 @@ export function startDrills({ user, api, storage, connection, live, refetch }: B
 	}
 
 	if (user.schoolId) {
-		void cache.read("drills").then((cached) => store.setState(({ drills }) => ({ drills: drills ?? cached })))
+		void cache.read("drills").then((cached) => {
+			const isOurs = cached?.every(({ schoolId }) => schoolId === user.schoolId)
+			if (isOurs && !store.getState().drills) store.setState({ drills: cached })
+		})
 		connection.onCatchUp(() => void refresh())
 		live.onEvent((event) => {
 			if (event.name === "drill:changed" || event.name === "live:stale") void refresh()

@@ -5,6 +5,7 @@ import { rounds } from "@musterbell/server/db/schema/rounds"
 import { eq, isNull, sql } from "drizzle-orm"
 import { expect, onTestFinished, test } from "vitest"
 import { startProduction } from "../harness/production"
+import { proxyToDatabase } from "../harness/proxy"
 import { accept, startRelay } from "../harness/relay"
 import type { SchoolShape } from "../harness/seedSchool"
 import { givePhones } from "../harness/timedWork"
@@ -25,7 +26,7 @@ async function productionWithRelay(shape?: SchoolShape) {
 		/** A real process has a real clock, so the alert is made older instead. */
 		tenSecondsPass: () => db.update(alerts).set({ startedAt: sql`${alerts.startedAt} - interval '10 seconds'` }),
 		finished: (count: number) =>
-			until("the rounds", async () => (await db.$count(rounds, isNull(rounds.freeAt))) === count),
+			until("the rounds", async () => (await db.$count(rounds, isNull(rounds.freeAt))) >= count),
 		emailed: () => mailbox.messages.map(({ to }) => to).sort(),
 	}
 }
@@ -74,4 +75,29 @@ test("three processes send each push and each e-mail once, even to a relay that 
 	const unreached = [...teachers, nurse]
 	expect(emailed()).toEqual(unreached.map(({ email }) => email).sort())
 	expect(relay.requests.map(({ body }) => body.devices.length)).toEqual([unreached.length, unreached.length])
+})
+
+test("a push that was accepted while the database was away is not sent again", async () => {
+	const { db, databaseUrl, server, addProcess, relay, admin, finished } = await productionWithRelay()
+	const wire = await proxyToDatabase(databaseUrl)
+	onTestFinished(wire.close)
+	await server.stop()
+	const { logLines } = await addProcess({ DATABASE_URL: wire.url, PORT: new URL(server.url).port })
+	relay.answer = (response, body) => {
+		wire.refuse()
+		accept(response, body)
+	}
+	await admin.send("hold")
+	await until("the outage to be felt", () => logLines.some((line) => line.includes("Background work failed")))
+
+	relay.answer = accept
+	await db
+		.update(rounds)
+		.set({ freeAt: sql`now()` })
+		.where(eq(rounds.kind, "alertPush"))
+	wire.restore()
+	await finished(2)
+	expect(await db.select().from(rounds).where(eq(rounds.kind, "alertPush"))).toMatchObject([
+		{ attempt: 1, freeAt: null },
+	])
 })

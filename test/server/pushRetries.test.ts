@@ -99,15 +99,15 @@ test("a retry leaves out the devices that were served, and a dead token is remov
 test("a request that hangs holds up no other notice and no other school, and is given up and tried again", async () => {
 	const [school, other] = await Promise.all([schoolWithPhones(), schoolWithPhones()])
 	const id = crypto.randomUUID()
-	relay.answer = (response, body) => body.notice.key === `alert:${id}` || accept(response, body)
+	let wasGivenUp = false
+	relay.answer = (response, body) =>
+		body.notice.key === `alert:${id}` ? response.on("close", () => (wasGivenUp = true)) : accept(response, body)
 	const alert = await school.teacher.send("evacuate", { id })
 	await school.askedFor("alert")
 
 	await Promise.all([school.teacher.reply(alert, "injured"), other.teacher.send("secure")])
-	const soon = { timeout: 5000 }
-	await expect
-		.poll(() => [school.nurse, other.nurse].map(titlesFor), soon)
-		.toEqual([["Medical help needed"], ["Secure"]])
+	await expect.poll(() => [school.nurse, other.nurse].map(titlesFor)).toEqual([["Medical help needed"], ["Secure"]])
+	expect(wasGivenUp).toBe(false)
 
 	await comeBack()
 	expect(titlesFor(school.teacher)).toEqual(["Evacuate"])

@@ -33,7 +33,7 @@ export function startTimedWork(deps: Deps, pushSender: PushSender | null): { sto
 	const ticking = repeat(1000, tick, log)
 	// Events only save the wait for the next tick: nothing is lost without them.
 	live.onPublish((event) => {
-		if (event.name === "alert:started") setTimeout(ticking.wake, socketsFirstMs).unref()
+		if (event.name === "alert:started") setTimeout(ticking.wake, socketsFirstMs)
 		else if (makesWorkDue(event)) ticking.wake()
 	})
 
