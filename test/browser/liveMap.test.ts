@@ -4,7 +4,7 @@ import { ok } from "../harness/client"
 import { formWith } from "../harness/uploads"
 import { expectAccessible } from "./harness/axe"
 import { test } from "./harness/test"
-import { card, middleOf, openTab, room, tapRoom } from "./officeScreen"
+import { card, middleOf, openTab, tapRoom } from "./officeScreen"
 
 test("the map opens on the origin's floor, and leaves out nobody on another floor or on none", async ({
 	world,
