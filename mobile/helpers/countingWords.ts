@@ -13,15 +13,16 @@ export function errandName(errand: Errand): string {
 	}
 	const { marks } = errand.sheet
 	const missing = marks.filter((mark) => mark.status === "missing").length
+	if (marks.every((mark) => mark.resolves?.length)) return `${counted(marks.length, "student")} found`
 	if (missing === marks.length) return `${counted(missing, "student")} missing`
 	return `Attendance for ${counted(marks.length, "student")}${missing > 0 ? `, ${missing} missing` : ""}`
 }
 
-/** "from Room 110 · seen in Library" */
+/** "From Room 110 · seen in Library" */
 export function missingWords(entry: AttendanceEntry): string {
 	const sighting = entry.others.findLast((mark) => mark.status === "present")
 	return dotted(
-		entry.roomName && `from ${entry.roomName}`,
+		entry.roomName && `From ${entry.roomName}`,
 		sighting && (sighting.roomName ? `seen in ${sighting.roomName}` : `seen by ${sighting.markedByName}`),
 		entry.late && entry.isDrill && "in a drill",
 		entry.syncState === "pending" && "pending",
@@ -29,8 +30,12 @@ export function missingWords(entry: AttendanceEntry): string {
 }
 
 /** "Present · Library · Dana Reyes" */
-export function foundWords({ status, location, roomName, markedByName }: AttendanceEntry): string {
-	return dotted(attendanceNames[status], status === "present" ? roomName : location, markedByName)
+export function foundWords({ status, location, roomName, markedByName, syncState }: AttendanceEntry): string {
+	return dotted(
+		attendanceNames[status],
+		status === "present" ? roomName : location,
+		syncState === "pending" ? "pending" : markedByName,
+	)
 }
 
 /** Whose word a row's status is and, if it is this person's, how far it has got. */

@@ -33,6 +33,7 @@ export function pendingMarks(items: QueueItem[], me: Pick<User, "id" | "name">, 
 
 /** Where the students will stand once these marks have arrived. */
 export function withPendingMarks(entries: AttendanceEntry[], pending: Mark[]): AttendanceEntry[] {
+	if (pending.length === 0) return entries
 	const touched = new Set(pending.map(entryKey))
 	const markIds = new Set(pending.map((mark) => mark.id))
 	const earlier = entries.filter((entry) => touched.has(entryKey(entry))).flatMap(standingMarks)

@@ -5,12 +5,14 @@ import type { Student } from "@musterbell/core/model/student"
 
 export type Roster = Pick<Directory, "classes" | "students">
 
+export type StudentDetails = Map<string, { text: string; hasNamesake: boolean }>
+
 export function teaches(userId: string, { teacherId, coTeacherIds }: SchoolClass): boolean {
 	return teacherId === userId || coTeacherIds.includes(userId)
 }
 
 /** "Grade 7 · Science 7B", by student. Namesakes get all their classes, so that they can be told apart. */
-export function studentDetails({ classes, students }: Roster): Map<string, { text: string; hasNamesake: boolean }> {
+export function studentDetails({ classes, students }: Roster): StudentDetails {
 	const classNames = new Map(students.map(({ id }): [string, string[]] => [id, []]))
 	for (const { name, studentIds } of classes) for (const id of studentIds) classNames.get(id)?.push(name)
 

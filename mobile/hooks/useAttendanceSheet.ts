@@ -13,9 +13,16 @@ export interface AttendanceSheet {
 	schoolClass: SchoolClass | undefined
 	preMarked: boolean
 	rows: SheetRow[]
+	stage: "blank" | "unsent" | "pending" | "sent"
 	chooseClass: (classId: string) => void
 	edit: (edits: Edits) => void
 	send: () => void
+}
+
+function stageOf(rows: SheetRow[]): AttendanceSheet["stage"] {
+	if (rows.some((row) => row.edit)) return "unsent"
+	if (rows.some((row) => row.entry?.syncState === "pending")) return "pending"
+	return rows.some((row) => row.sent) ? "sent" : "blank"
 }
 
 export function useAttendanceSheet(alert: Alert, { classes, students }: Roster): AttendanceSheet {
@@ -37,6 +44,7 @@ export function useAttendanceSheet(alert: Alert, { classes, students }: Roster):
 		schoolClass,
 		preMarked,
 		rows,
+		stage: preMarked ? "unsent" : stageOf(rows),
 		chooseClass: (chosen) => revise(() => ({ classId: chosen })),
 		edit: (changes) =>
 			revise(({ editsByClass }) => ({
@@ -45,7 +53,7 @@ export function useAttendanceSheet(alert: Alert, { classes, students }: Roster):
 			})),
 		send() {
 			const marks = rows.flatMap(({ student, edit }) => (edit ? { ...edit, studentId: student.id } : []))
-			responder.sendMarks(alert, marks, { classId: schoolClass?.id, chip: preMarked ? "accountedFor" : undefined })
+			responder.sendSheet(alert, marks, { classId: schoolClass?.id, accountedFor: preMarked })
 			revise(({ editsByClass }) => ({ preMarked: false, editsByClass: { ...editsByClass, [key]: {} } }))
 		},
 	}

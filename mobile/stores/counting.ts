@@ -14,5 +14,6 @@ interface CountingStores {
 export function startCounting(base: BaseStores & { notices: Pick<NoticesStore, "tell"> }): CountingStores {
 	const queue = startQueue(base, createCourier(base, base.notices))
 	base.connection.onCatchUp(queue.flush)
-	return { queue, responder: createResponder(queue, base.newId), drafts: createDrafts(base) }
+	const drafts = createDrafts(base)
+	return { queue, drafts, responder: createResponder(queue, drafts, base.newId) }
 }

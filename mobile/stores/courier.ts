@@ -12,6 +12,8 @@ export function createCourier({ api, live, session, user }: BaseStores, notices:
 	async function deliverTap({ during, tap }: QueueItem & { type: "tap" }): Promise<void> {
 		const reply = await api.post<Reply>(`/alerts/${during.alertId}/reply`, tap)
 		live.apply({ name: "reply:updated", schoolId: during.schoolId, reply })
+		// On a poor link this answer can be the first word that the alert has changed.
+		if (reply.alertId !== during.alertId) void live.refresh(during.schoolId)
 	}
 
 	async function deliverSheet({ during, sheet }: QueueItem & { type: "sheet" }): Promise<void> {

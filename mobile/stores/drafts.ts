@@ -25,6 +25,13 @@ export function draftFor(incidentId: string, kept: Draft): Draft {
 	return kept.incidentId === incidentId ? kept : blank
 }
 
+/** A report or a find is the person's latest word, so an older row on a sheet must not speak after it. */
+export function withoutEditsOf(studentIds: string[], draft: Draft): Draft {
+	const dropped = Object.fromEntries(studentIds.map((id) => [id, undefined]))
+	const sheets = Object.entries(draft.editsByClass).map(([classId, edits]) => [classId, { ...edits, ...dropped }])
+	return { ...draft, editsByClass: Object.fromEntries(sheets) }
+}
+
 export function createDrafts({ storage, user }: SignIn): Drafts {
 	return createDurable(storage, `musterbell.draft.${user.id}`, blank)
 }

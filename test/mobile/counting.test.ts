@@ -33,7 +33,7 @@ async function phoneInLockdown() {
 test("two people on one device never see or send each other's queue or draft", async () => {
 	const { teacher, colleague, admin, alert, maya, wifi, memory, app, openApp } = await phoneInLockdown()
 	wifi.refuse()
-	app.responder.sendMarks(alert, [{ studentId: maya.id, status: "missing" }], { chip: "studentsMissing" })
+	app.responder.reportMissing(alert, [maya.id])
 	app.drafts.change((draft) => ({ ...draft, toReport: [maya.id] }))
 	await app.session.signOut()
 	wifi.restore()
@@ -55,11 +55,14 @@ test("a refused item and a removed student are told, and cost nothing that is be
 	const marks = [randomUUID(), maya.id].map((studentId) => ({ studentId, status: "present" as const }))
 
 	app.responder.tap({ ...alert, id: randomUUID() }, injured)
-	app.responder.sendMarks(alert, marks, { chip: "accountedFor" })
+	app.responder.sendSheet(alert, marks, { accountedFor: true })
 	await app.drained()
 
 	expect(app.told).toEqual(["Not sent: Injured", "1 student could not be marked"])
-	expect(await admin.live()).toMatchObject({ replies: [{ kinds: ["accountedFor"] }], attendance: [{ studentId: maya.id }] })
+	expect(await admin.live()).toMatchObject({
+		replies: [{ kinds: ["accountedFor"] }],
+		attendance: [{ studentId: maya.id }],
+	})
 })
 
 test("someone who moves while offline, then calls for help, is found in their new room", async () => {
@@ -89,7 +92,7 @@ test("a student who is reported and found while offline ends up found, on the sc
 	const shown = () => withPendingMarks([], pendingMarks(app.pending(), teacher, students))
 	wifi.refuse()
 
-	app.responder.sendMarks(alert, [{ studentId: maya.id, status: "missing" }], {})
+	app.responder.reportMissing(alert, [maya.id])
 	expect(shown()).toMatchObject([{ studentName: "Maya Ortiz", status: "missing", syncState: "pending" }])
 	app.responder.markFound(shown()[0]!)
 	expect(shown()).toMatchObject([{ status: "present", syncState: "pending" }])
@@ -97,6 +100,17 @@ test("a student who is reported and found while offline ends up found, on the sc
 	wifi.restore()
 	await app.drained()
 	expect((await admin.live()).attendance).toMatchObject([{ status: "present", wasMissing: true, syncState: "sent" }])
+})
+
+test("reporting a student takes their row, and no other, off a half-filled sheet", async () => {
+	const { alert, maya, app } = await phoneInLockdown()
+	const edits = { [maya.id]: { status: "missing" }, ben: { status: "absent" } } as const
+	app.drafts.change((draft) => ({ ...draft, incidentId: alert.incidentId, editsByClass: { science: edits } }))
+
+	app.responder.reportMissing(alert, [maya.id])
+	await app.drained()
+
+	expect(app.drafts.getState().value.editsByClass).toEqual({ science: { ben: edits.ben } })
 })
 
 test("after a change of alert, a pending call for help still shows, and a pending Room secured does not", async () => {

@@ -33,8 +33,14 @@ function startApp(storage: KeyValueStorage, deliver: (name: string) => Promise<u
 }
 
 test("through lost calls, lost answers, refusals and restarts, each item takes effect once, in order", async () => {
-	const steps = fc.array(fc.oneof(fc.constantFrom("add", "add", "addRefused", "restart", "reconnect"), fc.nat(1500)), { maxLength: 40, size: "max" })
-	const faults = fc.array(fc.constantFrom("none", "callLost", "answerLost", "serverFault"), { maxLength: 40, size: "max" })
+	const steps = fc.array(fc.oneof(fc.constantFrom("add", "add", "addRefused", "restart", "reconnect"), fc.nat(1500)), {
+		maxLength: 40,
+		size: "max",
+	})
+	const faults = fc.array(fc.constantFrom("none", "callLost", "answerLost", "serverFault"), {
+		maxLength: 40,
+		size: "max",
+	})
 
 	const property = fc.asyncProperty(steps, faults, async (steps, [...faults]) => {
 		const { storage } = deviceMemory()
@@ -90,7 +96,7 @@ test.each([
 	["a proxy's 413", "drops", new ApiError(413)],
 	["a proxy's 404", "keeps", new ApiError(404)],
 	["a web filter's 403", "keeps", new ApiError(403)],
-])("%s %s the item", async (_answer, outcome, error) => {
+] as const)("%s %s the item", async (_answer, outcome, error) => {
 	const refused: string[] = []
 	const app = startApp(deviceMemory().storage, async (name) => name === "first" && Promise.reject(error), refused)
 

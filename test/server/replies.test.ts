@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto"
 import { statesByPlace } from "@musterbell/core/rules/roomState"
+import { users } from "@musterbell/server/db/schema/users"
+import { eq } from "drizzle-orm"
 import { expect, test } from "vitest"
 import { ok } from "../harness/client"
 import { suiteWorld } from "../harness/suiteWorld"
@@ -57,6 +59,19 @@ test("the nurse hears of medical requests alone, and a colleague of none", async
 
 	expect((await phone.next("help:opened")).request).toMatchObject({ kind: "medical", roomName: "Room 101" })
 	expect(await colleague.live()).toMatchObject({ replies: [], helpRequests: [] })
+})
+
+test("in a school with no nurse, the office is still sent every request", async () => {
+	const { teacher, nurse, admin, alert } = await schoolInLockdown()
+	await world.db.update(users).set({ role: "staff" }).where(eq(users.id, nurse.id))
+	await admin.patch("/me", { pushToken: randomUUID() })
+
+	await teacher.send("codeBlue", { emergencyCallNeeded: true })
+	await teacher.reply(alert, "needAssistance", { assistanceType: "admin" })
+
+	await expect
+		.poll(() => world.pushes.flatMap(({ userId, notice }) => (userId === admin.id ? notice.title : [])))
+		.toEqual(expect.arrayContaining(["Call emergency services", "Medical help needed", "Admin help needed"]))
 })
 
 test("each chip and each Code has its own request, and a withdrawal cancels only its own", async () => {

@@ -38,6 +38,6 @@ export function SheetActions({ sheet, onAdd }: { sheet: AttendanceSheet; onAdd: 
 const styles = StyleSheet.create({
 	actions: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
-	wide: { flexGrow: 1000, flexShrink: 1, flexBasis: 170 },
+	wide: { flexGrow: 1000, flexShrink: 1, flexBasis: 170, paddingHorizontal: theme.spacing.xs },
 	narrow: { flexGrow: 1 },
 })

@@ -1,4 +1,3 @@
-import { dotted } from "@musterbell/core/lib/words"
 import { needingAttention } from "@musterbell/core/live/counts"
 import type { AttendanceEntry } from "@musterbell/core/model/attendance"
 import { entryKey } from "@musterbell/core/rules/studentStatus"
@@ -25,15 +24,25 @@ export function MissingStudents(): ReactElement | null {
 	const found = attendance.filter((entry) => entry.wasMissing && entry.status !== "missing" && !entry.wasMissingLate)
 	if (missing.length + found.length === 0) return null
 
+	function underGradeAndClass({ studentId }: AttendanceEntry, words: string): string {
+		return [details.get(studentId)?.text, words].filter(Boolean).join("\n")
+	}
+
 	function handleConfirm(entry: AttendanceEntry): void {
 		responder.markFound(entry)
 		setClaimed(null)
 	}
 
 	function renderEntry(entry: AttendanceEntry, index: number): ReactElement {
-		const { studentName, studentId } = entry
+		const { studentName } = entry
 		const withMe = (
-			<Button compact variant="secondary" label="With me" accessibilityLabel={`With me: ${studentName}`} onPress={() => setClaimed(entry)} />
+			<Button
+				compact
+				variant="secondary"
+				label="With me"
+				accessibilityLabel={`With me: ${studentName}`}
+				onPress={() => setClaimed(entry)}
+			/>
 		)
 		return entry.status === "missing" ? (
 			<ListRow
@@ -42,7 +51,7 @@ export function MissingStudents(): ReactElement | null {
 				icon={attendanceLook.missing.icon}
 				tone={attendanceLook.missing}
 				title={`${studentName} is missing`}
-				subtitle={dotted(details.get(studentId)?.text, missingWords(entry))}
+				subtitle={underGradeAndClass(entry, missingWords(entry))}
 				right={withMe}
 			/>
 		) : (
@@ -63,7 +72,7 @@ export function MissingStudents(): ReactElement | null {
 			{claimed && (
 				<ConfirmSheet
 					title={`Is ${claimed.studentName} with you?`}
-					message={dotted(details.get(claimed.studentId)?.text, "Everyone will stop looking.")}
+					message={underGradeAndClass(claimed, "Everyone will stop looking.")}
 					confirmLabel="Yes, with me"
 					cancelLabel="No"
 					onConfirm={() => handleConfirm(claimed)}

@@ -21,8 +21,7 @@ export function ReportMissingSheet({ alert, onClose }: { alert: Alert; onClose: 
 	}
 
 	function handleReport(): void {
-		const marks = toReport.map((studentId) => ({ studentId, status: "missing" as const }))
-		responder.sendMarks(alert, marks, { chip: "studentsMissing" })
+		responder.reportMissing(alert, toReport)
 		handleClose()
 	}
 
@@ -33,7 +32,11 @@ export function ReportMissingSheet({ alert, onClose }: { alert: Alert; onClose: 
 			<Text variant="small" muted center numberOfLines={2}>
 				{names?.join(", ")}
 			</Text>
-			<Button label={`Report ${counted(toReport.length, "student")} missing`} tone={attendanceLook.missing} onPress={handleReport} />
+			<Button
+				label={`Report ${counted(toReport.length, "student")} missing`}
+				tone={attendanceLook.missing}
+				onPress={handleReport}
+			/>
 		</>
 	)
 

@@ -8,6 +8,7 @@ import { isUrgent } from "../../helpers/pending"
 import { theme } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useConnection } from "../../hooks/useConnection"
+import { useCramped } from "../../hooks/useCramped"
 import { useNow } from "../../hooks/useNow"
 import { useQueue } from "../../hooks/useQueue"
 import type { QueueItem } from "../../stores/queue"
@@ -21,16 +22,17 @@ const PATIENCE_MS = 1000
 const HEADLINE = "Pending: not sent"
 
 type Props = {
-	/** Runs from edge to edge, below what scrolls. */
+	/** Runs from edge to edge, below what scrolls, and only where there is room for that. */
 	strip?: boolean
 }
 
 export function PendingItems({ strip }: Props): ReactElement | null {
 	const items = useQueue()
 	const isLive = useConnection().status === "live"
+	const cramped = useCramped()
 	const now = useNow(PATIENCE_MS)
 	const isHeldUp = items.some(({ queuedAt }) => !isLive || now - Date.parse(queuedAt) > PATIENCE_MS)
-	return isHeldUp ? <HeldUp items={items} strip={strip} /> : null
+	return isHeldUp && !(strip && cramped) ? <HeldUp items={items} strip={strip} /> : null
 }
 
 function HeldUp({ items, strip }: Props & { items: QueueItem[] }): ReactElement {

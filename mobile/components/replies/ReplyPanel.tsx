@@ -2,6 +2,7 @@ import type { Alert } from "@musterbell/core/model/alert"
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { theme } from "../../helpers/theme"
+import { useCramped } from "../../hooks/useCramped"
 import { useOpenAttendance } from "../../hooks/useOpenAttendance"
 import { UnsentSheets } from "../attendance/UnsentSheets"
 import { NurseRequests } from "../help/NurseRequests"
@@ -9,6 +10,7 @@ import { OwnRequests } from "../help/OwnRequests"
 import { MissingStudents } from "../missing/MissingStudents"
 import { CurrentRoomCard } from "../rooms/CurrentRoomCard"
 import { Button } from "../ui/Button"
+import { PendingItems } from "./PendingItems"
 import { ReplyChips } from "./ReplyChips"
 
 type Props = { alert: Alert; changeAlert: ReactNode }
@@ -16,6 +18,7 @@ type Props = { alert: Alert; changeAlert: ReactNode }
 /** For a teacher, whatever comes and goes is below the chips, so that none moves from under a finger. */
 export function ReplyPanel({ alert, changeAlert }: Props): ReactElement {
 	const openAttendance = useOpenAttendance(alert)
+	const cramped = useCramped()
 	const half = { flexGrow: 1, flexBasis: 160 * useWindowDimensions().fontScale }
 
 	return (
@@ -23,6 +26,7 @@ export function ReplyPanel({ alert, changeAlert }: Props): ReactElement {
 			<NurseRequests />
 			<CurrentRoomCard />
 			<ReplyChips alert={alert} />
+			{cramped && <PendingItems />}
 			<OwnRequests />
 			<UnsentSheets alert={alert} />
 			<View style={styles.pair}>

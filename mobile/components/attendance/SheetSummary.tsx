@@ -5,17 +5,11 @@ import type { ReactElement } from "react"
 import { theme } from "../../helpers/theme"
 import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { PendingItems } from "../replies/PendingItems"
-import { Button } from "../ui/Button"
 import { Message } from "../ui/Message"
 import { Text } from "../ui/Text"
 
-type Props = { sheet: AttendanceSheet; onShowRow: (index: number) => void; onDone: () => void }
-
-export function SendBar({ sheet: { rows, preMarked, send }, onShowRow, onDone }: Props): ReactElement {
+export function SheetSummary({ sheet: { rows, stage } }: { sheet: AttendanceSheet }): ReactElement {
 	const faulty = rows.find(faultIn)
-	const hasNews = preMarked || rows.some((row) => row.edit)
-	const isDone = !hasNews && rows.some((row) => row.sent)
-	const isPending = rows.some((row) => row.entry?.syncState === "pending")
 
 	function count(status: AttendanceStatus | null): string | false {
 		const { length } = rows.filter((row) => row.status === status)
@@ -36,16 +30,9 @@ export function SendBar({ sheet: { rows, preMarked, send }, onShowRow, onDone }:
 					{faulty.student.name}: {faultIn(faulty)}
 				</Text>
 			)}
-			{isDone &&
-				(isPending ? <PendingItems /> : <Message kind="success" icon="checkmark-done" title="Sent to the office" />)}
-			{isDone ? (
-				<Button label="Done" variant="secondary" onPress={onDone} />
-			) : (
-				<Button
-					label="Send attendance"
-					disabled={!hasNews}
-					onPress={faulty ? () => onShowRow(rows.indexOf(faulty)) : send}
-				/>
+			{stage === "pending" && <PendingItems />}
+			{stage === "sent" && rows.every((row) => row.status) && (
+				<Message kind="success" icon="checkmark-done" title="Sent to the office" />
 			)}
 		</>
 	)
