@@ -1,6 +1,5 @@
 import { dayjs } from "@musterbell/core/lib/dayjs"
 import type { StaffMember } from "@musterbell/core/model/staffMember"
-import { hearingGap } from "@musterbell/core/rules/readiness"
 import type { Look } from "./alertLook"
 import { gapLook } from "./gaps"
 import { countRecords } from "./recordNouns"
@@ -18,9 +17,8 @@ export function inviteLabel(people: StaffMember[]): string {
 }
 
 /** What the office should know about someone's account. Nothing, when all is well. */
-export function staffBadges(member: StaffMember, now: string, timeZone: string): (Look & { label: string })[] {
-	const { endDate, hasEnded, invitedAt } = member
-	const gap = hearingGap(member, now)
+export function staffBadges(member: StaffMember, timeZone: string): (Look & { label: string })[] {
+	const { endDate, hasEnded, invitedAt, hearingGap: gap } = member
 	const grey = theme.tones.greySoft
 	const badges: (Look & { label: string })[] = gap ? [gapLook[gap]] : []
 	if (gap && invitedAt) badges.push({ ...grey, icon: "mail", label: `E-mailed ${recentTime(invitedAt, timeZone)}` })

@@ -112,7 +112,7 @@ test("no password hash and no push token leaves the server with a list or an edi
 
 	const answers = [await staff(admin).find(teacher), await ok(staff(admin).edit(teacher, { name: "Lee" }))]
 
-	expect(answers).toMatchObject([{ hasDevice: true }, { hasDevice: true }])
+	expect(answers).toMatchObject([{ hearingGap: null }, { hearingGap: null }])
 	expect(JSON.stringify(answers)).not.toMatch(/argon2|password|token/i)
 })
 
@@ -148,6 +148,9 @@ test("a substitute's account works through their last day by the school's clock,
 	expect((await teacher.get("/me")).status).toBe(401)
 	expect(await staff(admin).find(teacher)).toMatchObject({ endDate, hasEnded: true })
 
-	expect(await ok(staff(admin).edit(teacher, { endDate: null }))).toMatchObject({ hasEnded: false, hasDevice: false })
+	expect(await ok(staff(admin).edit(teacher, { endDate: null }))).toMatchObject({
+		hasEnded: false,
+		hearingGap: "noDevice",
+	})
 	expect((await signIn(teacher.email, teacher.password)).status).toBe(200)
 })

@@ -1,3 +1,4 @@
+import type { HearingGap } from "./readiness"
 import type { User } from "./user"
 
 /** A user as their administrators see them. */
@@ -8,7 +9,6 @@ export interface StaffMember extends User {
 	invitedAt: string | null
 	/** Null until their first sign-in. */
 	lastSeenAt: string | null
-	hasDevice: boolean
-	/** A device of theirs refuses notifications, and none allows them. */
-	notificationsDenied: boolean
+	/** Why they would not hear an alert now, if they would not. */
+	hearingGap: HearingGap | null
 }

@@ -14,8 +14,14 @@ import type { StaffMember } from "../model/staffMember"
 export const latelyDays = 7
 const namesInLine = 5
 
+interface Reachability extends Pick<StaffMember, "hasEnded" | "lastSeenAt"> {
+	hasDevice: boolean
+	/** A device of theirs refuses notifications, and none allows them. */
+	notificationsDenied: boolean
+}
+
 /** Each person has one reason at most: the one to mend first. Someone whose account has ended need not hear. */
-export function hearingGap(member: StaffMember, now: string): HearingGap | null {
+export function hearingGapOf(member: Reachability, now: string): HearingGap | null {
 	if (member.hasEnded) return null
 	if (member.lastSeenAt === null) return "neverSignedIn"
 	if (member.notificationsDenied) return "notificationsDenied"
@@ -23,8 +29,8 @@ export function hearingGap(member: StaffMember, now: string): HearingGap | null 
 	return dayjs.utc(now).diff(dayjs.utc(member.lastSeenAt), "day") >= latelyDays ? "notSeenLately" : null
 }
 
-export function hasGap(member: StaffMember, gap: StaffGap, now: string): boolean {
-	return gap === "noRoom" ? !member.hasEnded && !member.homeRoomId : hearingGap(member, now) === gap
+export function hasGap(member: StaffMember, gap: StaffGap): boolean {
+	return gap === "noRoom" ? !member.hasEnded && !member.homeRoomId : member.hearingGap === gap
 }
 
 export function hasNurse(staff: StaffMember[]): boolean {
@@ -51,9 +57,9 @@ function naming(gap: Gap, records: { name: string }[]): ReadinessLine {
 	return { gap, count: records.length, names: records.slice(0, namesInLine).map(({ name }) => name) }
 }
 
-export function readinessOf({ school, staff, rooms, studentsInNoClass }: Facts, now: string): Readiness {
+export function readinessOf({ school, staff, rooms, studentsInNoClass }: Facts): Readiness {
 	const current = staff.filter((member) => !member.hasEnded)
-	const having = (gap: StaffGap): StaffMember[] => current.filter((member) => hasGap(member, gap, now))
+	const having = (gap: StaffGap): StaffMember[] => current.filter((member) => hasGap(member, gap))
 	const undrawn = rooms.filter((room) => !isDrawn(room))
 	const lines: ReadinessLine[] = [
 		...staffGaps.map((gap) => naming(gap, having(gap))),
@@ -64,7 +70,7 @@ export function readinessOf({ school, staff, rooms, studentsInNoClass }: Facts, 
 	]
 	return {
 		staffCount: current.length,
-		wouldHearCount: current.filter((member) => hearingGap(member, now) === null).length,
+		wouldHearCount: current.filter((member) => member.hearingGap === null).length,
 		lines: lines.filter(({ count }) => count > 0),
 	}
 }

@@ -5,7 +5,6 @@ import { recordNouns } from "../../helpers/recordNouns"
 import { theme } from "../../helpers/theme"
 import { useLive } from "../../hooks/useLive"
 import { useOpenPlan } from "../../hooks/useOpenPlan"
-import { openTab } from "../../navigation/navigationRef"
 import type { SchoolRecords } from "../../types/setup"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
@@ -54,7 +53,12 @@ export function Checklist({ records }: { records: SchoolRecords }): ReactElement
 			open: () => navigate("Staff", { gap: "neverSignedIn" }),
 			next: "invite your staff",
 		},
-		drill: { title: "First drill", icon: "calendar", open: () => openTab("Drills"), next: "run a drill" },
+		drill: {
+			title: "First drill",
+			icon: "calendar",
+			open: () => navigate("SendAlert", { schoolId: records.school.id, isDrill: true }),
+			next: "run a drill",
+		},
 	}
 	const [next] = steps.filter(({ done }) => !done).map(({ name }) => links[name])
 

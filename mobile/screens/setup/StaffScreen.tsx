@@ -1,7 +1,7 @@
 import { dotted } from "@musterbell/core/lib/words"
 import type { StaffMember } from "@musterbell/core/model/staffMember"
 import { roleNames } from "@musterbell/core/model/user"
-import { hasGap, hasNurse, hearingGap } from "@musterbell/core/rules/readiness"
+import { hasGap, hasNurse } from "@musterbell/core/rules/readiness"
 import { type ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { InviteSheet } from "../../components/setup/InviteSheet"
@@ -14,18 +14,16 @@ import { Pill } from "../../components/ui/Pill"
 import { labelsOf, roomChoices } from "../../helpers/choices"
 import { inviteLabel, staffBadges } from "../../helpers/staffWords"
 import { theme } from "../../helpers/theme"
-import { useNow } from "../../hooks/useNow"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import type { ScreenProps } from "../../types/navigation"
 import type { SchoolRecords } from "../../types/setup"
 
 export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
-	const now = new Date(useNow(60_000)).toISOString()
 	const timeZone = useTimeZone()
 	const [inviting, setInviting] = useState<StaffMember[] | null>(null)
 
 	function renderInviteButton(member: StaffMember): ReactElement | null {
-		if (!hearingGap(member, now)) return null
+		if (!member.hearingGap) return null
 		return (
 			<IconButton
 				outlined
@@ -38,7 +36,7 @@ export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
 	}
 
 	function renderBadges(member: StaffMember): ReactElement | null {
-		const badges = staffBadges(member, now, timeZone)
+		const badges = staffBadges(member, timeZone)
 		if (badges.length === 0) return null
 		return (
 			<View style={styles.badges}>
@@ -53,8 +51,8 @@ export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
 		const gap = route.params?.gap
 		const staffGap = gap === "noNurse" ? undefined : gap
 		const roomName = labelsOf(roomChoices(records))
-		const shown = records.staff.filter((member) => !staffGap || hasGap(member, staffGap, now))
-		const toInvite = gap === "noRoom" ? [] : shown.filter((member) => hasGap(member, staffGap ?? "neverSignedIn", now))
+		const shown = records.staff.filter((member) => !staffGap || hasGap(member, staffGap))
+		const toInvite = gap === "noRoom" ? [] : shown.filter((member) => hasGap(member, staffGap ?? "neverSignedIn"))
 		const label = staffGap ? "E-mail everyone here" : "Invite all who have not signed in"
 
 		return (

@@ -56,7 +56,7 @@ export async function readinessBySchool(db: Db, schoolIds: string[], now: string
 		details.map((school) => {
 			const studentsInNoClass = inNoClassAt(school.id)[0]?.count ?? 0
 			const facts = { school, staff: staffOf(school.id), rooms: byName(roomsOf(school.id)), studentsInNoClass }
-			return [school.id, readinessOf(facts, now)]
+			return [school.id, readinessOf(facts)]
 		}),
 	)
 }

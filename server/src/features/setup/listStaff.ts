@@ -1,5 +1,6 @@
 import type { StaffMember } from "@musterbell/core/model/staffMember"
 import { endDateOf } from "@musterbell/core/rules/endDate"
+import { hearingGapOf } from "@musterbell/core/rules/readiness"
 import { eq, not, sql, type SQL } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { pick } from "../../db/pick"
@@ -25,8 +26,9 @@ export async function listStaff(db: Db, which: SQL | undefined, now: string): Pr
 		.from(users)
 		.innerJoin(schools, eq(schools.id, users.schoolId))
 		.where(which)
-	return byName(rows).map(({ accessEndsAt, timeZone, ...member }) => ({
+	return byName(rows).map(({ accessEndsAt, timeZone, hasDevice, notificationsDenied, ...member }) => ({
 		...member,
 		endDate: accessEndsAt && endDateOf(accessEndsAt, timeZone),
+		hearingGap: hearingGapOf({ ...member, hasDevice, notificationsDenied }, now),
 	}))
 }
