@@ -34,7 +34,7 @@ test("the district pages back through a school's History, and reads its notes", 
 
 	const { page } = await open(districtAdmin, { at: "desk" })
 	await page.getByRole("tab", { name: "Schools" }).click()
-	for (const button of [name, "History", "Show older", "Secure"])
+	for (const button of [`${name} No alert`, "History", "Show older", "Secure"])
 		await page.getByRole("button", { name: button }).click()
 	await expect(page.getByRole("group", { name: "Notes" })).toContainText("A loose dog")
 	await expect(page.getByRole("button", { name: "Edit notes" })).toBeHidden()
