@@ -1,14 +1,16 @@
 import type { ImportedFile, ImportField, ImportKind, Listing } from "@musterbell/core/contract/imports"
+import { counted } from "@musterbell/core/lib/words"
 import type { IconName } from "../components/ui/Icon"
+import { recordNouns } from "./recordNouns"
 
-export const fileKindLook: Record<ImportedFile["kind"], { label: string; icon: IconName }> = {
-	students: { label: "Students", icon: "school" },
-	staff: { label: "Staff", icon: "people" },
-	classes: { label: "Classes", icon: "book" },
-	rooms: { label: "Rooms", icon: "grid" },
-	standard: { label: "From a student system", icon: "albums" },
-	ignore: { label: "Not needed", icon: "remove-circle-outline" },
-	unknown: { label: "Tell us what its columns are", icon: "help" },
+const nouns = { ...recordNouns, staff: { ...recordNouns.users, one: "member of staff", many: "staff" } }
+
+export const fileKindLook: Record<ImportedFile["kind"], { title: string; icon: IconName }> = {
+	...nouns,
+	standard: { title: "From a student system", icon: "albums" },
+	ignore: { title: "Not needed", icon: "remove-circle-outline" },
+	empty: { title: "Has no rows", icon: "warning" },
+	unknown: { title: "Tell us what its columns are", icon: "help" },
 }
 
 export const fieldLabels: Record<ImportField, string> = {
@@ -40,15 +42,8 @@ export function isPartOf(name: string, upload: { name: string }): boolean {
 	return name.split("/")[0] === upload.name
 }
 
-const singular: Record<ImportKind, string> = {
-	students: "student",
-	staff: "member of staff",
-	classes: "class",
-	rooms: "room",
-}
-
 export function countOf(count: number, kind: ImportKind): string {
-	return `${count.toLocaleString("en")} ${count === 1 ? singular[kind] : kind}`
+	return counted(count, nouns[kind].one, nouns[kind].many)
 }
 
 /** The first few, and then how many more there are. */

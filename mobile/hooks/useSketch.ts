@@ -19,7 +19,8 @@ export interface Sketch extends Required<PlanHandlers> {
 	/** Drops the draft too. */
 	select(room?: Room): void
 	askName(): void
-	removeLastCorner(): void
+	/** Takes back the last corner, or what is not saved, or else the last saved step. */
+	undo(): void
 	saveOutline(): void
 }
 
@@ -48,7 +49,7 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 	}
 
 	function onTap(point: Point, scale: number): void {
-		if (edits.busy) return
+		if (edits.busy || naming) return
 		if (tool !== "shape" || selected) return select(roomAt(rooms, point, reach.close / scale))
 		if (isOutline(draft) && cornerAt(draft, point, reach.close / scale) === 0) setNaming(true)
 		else setDraft([...draft, keptInside(point, plan)])
@@ -61,7 +62,7 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 		if (corner !== -1) {
 			const shapeAt = (to: Point): Point[] => polygon.map((each, index) => (index === corner ? to : each))
 			drag.current = { shapeAt, polygon, room: selected }
-		} else if (tool === "rectangle") {
+		} else if (tool === "rectangle" && !naming) {
 			select()
 			drag.current = { shapeAt: (to) => rectangleBetween(keptInside(point, plan), to), polygon: [] }
 		}
@@ -77,7 +78,7 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 	function end(): void {
 		const { polygon = [], room } = drag.current ?? {}
 		drag.current = null
-		if (tool === "shape" && !room) return
+		if ((tool === "shape" || naming) && !room) return
 		if (!isOutline(polygon)) setDraft([])
 		else if (room) void reshape(room, polygon)
 		else setNaming(true)
@@ -93,10 +94,14 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 		select,
 		pickTool(next) {
 			setTool(next)
-			select()
+			if (!naming) select()
 		},
 		askName: () => setNaming(true),
-		removeLastCorner: () => setDraft(draft.slice(0, -1)),
+		undo() {
+			if (draft.length === 0) edits.undo()
+			else if (selected) select(selected)
+			else setDraft(draft.slice(0, -1))
+		},
 		saveOutline: () => selected && void reshape(selected, draft),
 	}
 }

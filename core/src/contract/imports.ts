@@ -62,7 +62,7 @@ export interface ImportedFile {
 	/** A file inside a zip is `roster.zip/users.csv`, and one sheet of several is `roster.xlsx/Staff`. */
 	name: string
 	/** `standard` is a part of a OneRoster or Clever set, whose columns are fixed. */
-	kind: ImportKind | "standard" | "ignore" | "unknown"
+	kind: ImportKind | "standard" | "ignore" | "empty" | "unknown"
 	headings: string[]
 	/** A value from under each heading, only while the kind is unknown. */
 	examples: string[]

@@ -1,8 +1,11 @@
 // Two spellings of the same thing have the same key.
 
-/** A spreadsheet drops an id's leading zeros, and may give it a decimal point. */
+const IN_THOUSANDS = /^\d{1,3}([ ,.]\d{3})+$/
+
+/** A spreadsheet drops an id's leading zeros, and may group its digits. */
 export function idKey(id: string | null | undefined): string {
-	return (id ?? "").toLowerCase().replace(/(?<=^|:)0+(?=\d+$)|(?<=^\d{1,20})\.0+$/, "")
+	const key = (id ?? "").toLowerCase().replace(/^0{1,20}(?=\d+\b)/, "")
+	return IN_THOUSANDS.test(key) ? key.replace(/\D/g, "") : key
 }
 
 export function nameKey(name: string | null | undefined): string {

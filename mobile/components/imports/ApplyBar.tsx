@@ -1,12 +1,14 @@
 import type { ImportKind, ImportOutcome } from "@musterbell/core/contract/imports"
+import { counted } from "@musterbell/core/lib/words"
 import { useState, type ReactElement } from "react"
 import { countOf } from "../../helpers/importWords"
 import { Button } from "../ui/Button"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
 import { Message } from "../ui/Message"
+import { Text } from "../ui/Text"
 
 type Props = {
-	summary: ImportOutcome["summary"]
+	preview: ImportOutcome
 	removing: ImportKind[]
 	busy: boolean
 	error: string | null
@@ -20,7 +22,7 @@ const effects: Record<ImportKind, string> = {
 	rooms: "will be deleted, and taken off the map.",
 }
 
-export function ApplyBar({ summary, removing, busy, error, onApply }: Props): ReactElement {
+export function ApplyBar({ preview: { summary, problems }, removing, busy, error, onApply }: Props): ReactElement {
 	const [confirming, setConfirming] = useState(false)
 	const changes = Object.values(summary).some(({ added, changed }) => added.count + changed.count > 0)
 
@@ -32,6 +34,11 @@ export function ApplyBar({ summary, removing, busy, error, onApply }: Props): Re
 	return (
 		<>
 			{!!error && <Message kind="error" text={`${error} It is safe to import the same files again.`} />}
+			{problems.count > 0 && (
+				<Text variant="small" muted center>
+					{counted(problems.count, "problem")} to look over first.
+				</Text>
+			)}
 			{removing.length > 0 ? (
 				<Button label="Import and remove" variant="danger" busy={busy} onPress={() => setConfirming(true)} />
 			) : (

@@ -15,7 +15,7 @@ export function ChangesSheet({ kind, summary, onClose }: Props): ReactElement {
 	].filter(({ listing }) => listing.count > 0)
 
 	return (
-		<Sheet title={fileKindLook[kind].label} onClose={onClose}>
+		<Sheet title={fileKindLook[kind].title} onClose={onClose}>
 			{sections.length === 0 && <Text muted>Nothing is added or changed.</Text>}
 			{sections.map(({ title, listing }) => (
 				<View key={title}>

@@ -31,14 +31,14 @@ export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }
 	}
 
 	function renderFile(file: ImportedFile, right?: ReactElement): ReactElement {
-		const { label, icon } = fileKindLook[file.kind]
+		const { title: label, icon } = fileKindLook[file.kind]
 		const columns = Object.values(file.columns).join(", ")
 		return (
 			<ListRow
 				key={file.name}
 				divider
 				icon={icon}
-				tone={file.kind === "unknown" ? theme.tones.amberSoft : undefined}
+				tone={file.kind === "unknown" || file.kind === "empty" ? theme.tones.amberSoft : undefined}
 				title={shortFileName(file.name)}
 				subtitle={columns ? `${label}: ${columns}` : label}
 				onPress={file.headings.length > 0 && !disabled ? () => setMapped(file) : undefined}
@@ -57,9 +57,11 @@ export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }
 		const look = inside.some(({ kind }) => kind === "standard") ? fileKindLook.standard : undefined
 		return (
 			<Fragment key={name}>
-				<ListRow divider icon={look?.icon ?? "document"} title={name} subtitle={look?.label} right={remove} />
+				<ListRow divider icon={look?.icon ?? "document"} title={name} subtitle={look?.title} right={remove} />
 				<View style={styles.inside}>
-					{inside.filter(({ headings }) => headings.length > 0).map((file) => renderFile(file))}
+					{inside
+						.filter(({ kind, headings }) => kind === "empty" || headings.length > 0)
+						.map((file) => renderFile(file))}
 				</View>
 			</Fragment>
 		)

@@ -17,7 +17,7 @@ import { Sheet } from "../ui/Sheet"
 
 type Props = { file: ImportedFile; onSave: (mapping: FileMapping) => void; onClose: () => void }
 
-const kinds = [...importKinds, "ignore" as const].map((value) => ({ value, label: fileKindLook[value].label }))
+const kinds = [...importKinds, "ignore" as const].map((value) => ({ value, label: fileKindLook[value].title }))
 const noColumn = { value: "", label: "Not in this file" }
 
 export function ColumnsSheet({ file, onSave, onClose }: Props): ReactElement {

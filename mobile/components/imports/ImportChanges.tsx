@@ -16,7 +16,7 @@ export function ImportChanges({ outcome: { status, summary }, removing, onRemovi
 	const withAbsent = status === "preview" ? importKinds.filter((kind) => summary[kind].absent.count > 0) : []
 
 	function renderKind(kind: ImportKind): ReactElement | null {
-		const { label, icon } = fileKindLook[kind]
+		const { title: label, icon } = fileKindLook[kind]
 		const counts = countsOf(summary[kind])
 		if (counts.length === 0) return null
 		const spoken = `${label}: ${counts.map((count) => count.label).join(", ")}`

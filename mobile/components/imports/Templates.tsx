@@ -24,7 +24,7 @@ export function Templates(): ReactElement {
 						key={kind}
 						divider
 						icon={fileKindLook[kind].icon}
-						title={fileKindLook[kind].label}
+						title={fileKindLook[kind].title}
 						subtitle={importTemplates[kind].join(", ")}
 						right={
 							<IconButton

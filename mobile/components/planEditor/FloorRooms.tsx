@@ -1,6 +1,6 @@
 import type { Room } from "@musterbell/core/model/room"
 import type { ReactElement } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { Chip } from "../ui/Chip"
@@ -12,7 +12,7 @@ type Props = { drawn: Room[]; undrawn: Room[]; selected: Room | undefined; onSel
 /** Beside the plan on a wide screen: what is done, and what is left. */
 export function FloorRooms({ drawn, undrawn, selected, onSelect }: Props): ReactElement {
 	return (
-		<ScrollView tabIndex={0} style={styles.panel} contentContainerStyle={styles.cards}>
+		<>
 			<Card title="On this plan" count={drawn.length}>
 				{drawn.length === 0 && <Text muted>Rooms that you draw here show on the map during an alert.</Text>}
 				<View style={styles.names}>
@@ -35,12 +35,10 @@ export function FloorRooms({ drawn, undrawn, selected, onSelect }: Props): React
 					</View>
 				</Card>
 			)}
-		</ScrollView>
+		</>
 	)
 }
 
 const styles = StyleSheet.create({
-	panel: { flexGrow: 0, width: 300 },
-	cards: { gap: theme.spacing.sm },
 	names: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
 })

@@ -2,7 +2,7 @@ import type { Floor } from "@musterbell/core/model/floor"
 import type { Room } from "@musterbell/core/model/room"
 import { nextRoomName } from "@musterbell/core/rules/nextRoomName"
 import { useMemo, type ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { usePlanImage } from "../../hooks/usePlanImage"
 import { useRoomEdits } from "../../hooks/useRoomEdits"
@@ -15,7 +15,7 @@ import { Card } from "../ui/Card"
 import { IconButton } from "../ui/IconButton"
 import { Message } from "../ui/Message"
 import { FloorRooms } from "./FloorRooms"
-import { NameRoomSheet } from "./NameRoomSheet"
+import { NameRoom } from "./NameRoom"
 import { ActiveOutline, DrawnOutlines } from "./Outlines"
 import { SketchBar } from "./SketchBar"
 import { ToolPicker } from "./ToolPicker"
@@ -35,7 +35,10 @@ export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): R
 	const sketch = useSketch(floor, drawn, edits)
 	const { selected, draft } = sketch
 	const others = useMemo(() => drawn.filter((room) => room !== selected), [drawn, selected])
-	const tappingCorners = sketch.tool === "shape" && !selected && draft.length > 0
+	const tappingCorners = sketch.tool === "shape" && !selected && draft.length > 0 && !sketch.naming
+	const naming = sketch.naming && (
+		<NameRoom sketch={sketch} edits={edits} undrawn={undrawn} suggestion={nextRoomName(edits.justDrawn, takenNames)} />
+	)
 
 	return (
 		<View style={[styles.editor, wide && styles.wide]}>
@@ -47,8 +50,8 @@ export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): R
 						outlined
 						icon="arrow-undo"
 						label="Undo"
-						disabled={edits.busy || !(tappingCorners || edits.canUndo)}
-						onPress={tappingCorners ? sketch.removeLastCorner : edits.undo}
+						disabled={edits.busy || sketch.naming || !(draft.length > 0 || edits.canUndo)}
+						onPress={sketch.undo}
 					/>
 				</View>
 				{picture.failed && (
@@ -84,7 +87,7 @@ export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): R
 								<DrawnOutlines rooms={others} scale={scale} />
 								<ActiveOutline
 									polygon={draft.length > 0 ? draft : (selected?.polygon ?? [])}
-									open={tappingCorners && !sketch.naming}
+									open={tappingCorners}
 									scale={scale}
 								/>
 							</>
@@ -93,14 +96,17 @@ export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): R
 				</View>
 				<SketchBar sketch={sketch} edits={edits} />
 			</Card>
-			{wide && <FloorRooms drawn={drawn} undrawn={undrawn} selected={selected} onSelect={sketch.select} />}
-			{sketch.naming && (
-				<NameRoomSheet
-					sketch={sketch}
-					edits={edits}
-					undrawn={undrawn}
-					suggestion={nextRoomName(edits.justDrawn, takenNames)}
-				/>
+			{wide ? (
+				<ScrollView
+					tabIndex={0}
+					keyboardShouldPersistTaps="handled"
+					style={styles.side}
+					contentContainerStyle={styles.cards}
+				>
+					{naming || <FloorRooms drawn={drawn} undrawn={undrawn} selected={selected} onSelect={sketch.select} />}
+				</ScrollView>
+			) : (
+				naming
 			)}
 		</View>
 	)
@@ -111,5 +117,7 @@ const styles = StyleSheet.create({
 	wide: { flexDirection: "row", gap: theme.spacing.md, padding: theme.spacing.md },
 	card: { flex: 1, gap: theme.spacing.xs, paddingHorizontal: theme.spacing.xs, paddingVertical: theme.spacing.xs },
 	tools: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: theme.spacing.xs },
+	side: { flexGrow: 0, width: 320 },
+	cards: { gap: theme.spacing.sm },
 	plan: { flex: 1, overflow: "hidden", borderRadius: theme.radius.md, backgroundColor: theme.colors.sunken },
 })

@@ -17,7 +17,7 @@ const hints: Record<Tool, string> = {
 /** Says what to do next, and holds the controls for the outline in hand. */
 export function SketchBar({ sketch, edits }: { sketch: Sketch; edits: RoomEdits }): ReactElement {
 	const { tool, selected, draft } = sketch
-	const hint = selected ? "Drag its corners." : hints[tool]
+	const hint = selected || sketch.naming ? "Drag its corners." : hints[tool]
 
 	return (
 		<View style={styles.bar}>
@@ -44,7 +44,7 @@ export function SketchBar({ sketch, edits }: { sketch: Sketch; edits: RoomEdits 
 					/>
 				</>
 			)}
-			{tool === "shape" && !selected && (
+			{tool === "shape" && !selected && !sketch.naming && (
 				<Button compact label="Finish" disabled={!isOutline(draft)} onPress={sketch.askName} />
 			)}
 		</View>

@@ -7,11 +7,10 @@ import { ImportChanges } from "../../components/imports/ImportChanges"
 import { ImportProblems } from "../../components/imports/ImportProblems"
 import { SchoolQuestion } from "../../components/imports/SchoolQuestion"
 import { Templates } from "../../components/imports/Templates"
-import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { SetupPage } from "../../components/setup/SetupPage"
 import { Button } from "../../components/ui/Button"
 import { LoadingState } from "../../components/ui/LoadingState"
 import { Message } from "../../components/ui/Message"
-import { Screen } from "../../components/ui/Screen"
 import { useServices } from "../../contexts/ServicesContext"
 import { useDroppedFiles } from "../../hooks/useDroppedFiles"
 import { useImport } from "../../hooks/useImport"
@@ -36,20 +35,18 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 		handleFiles(await device.files.pickDocuments())
 	}
 
-	const frame = { title: "Import", onBack: navigation.goBack, strips: <OfflineStrip /> }
-
 	if (choices.files.length === 0) {
 		return (
-			<Screen {...frame} subtitle="Students, staff, classes and rooms">
+			<SetupPage title="Import" subtitle="Students, staff, classes and rooms">
 				<DropZone onPick={handlePick} />
 				<Templates />
-			</Screen>
+			</SetupPage>
 		)
 	}
 
 	if (report?.status === "applied") {
 		return (
-			<Screen key="applied" {...frame} footer={<Button label="Done" onPress={navigation.goBack} />}>
+			<SetupPage key="applied" title="Import" footer={<Button label="Done" onPress={navigation.goBack} />}>
 				<Message
 					kind="success"
 					title="Imported."
@@ -58,17 +55,17 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 				<ImportChanges outcome={report} removing={removing} onRemoving={setRemoving} />
 				<ImportProblems problems={report.problems} />
 				<Button label="Import more files" variant="secondary" onPress={() => setFiles([])} />
-			</Screen>
+			</SetupPage>
 		)
 	}
 
 	const preview = report?.status === "preview" ? report : null
 	return (
-		<Screen
+		<SetupPage
 			key="preview"
-			{...frame}
+			title="Import"
 			subtitle="Nothing is saved until you import"
-			footer={preview && <ApplyBar summary={preview.summary} removing={removing} {...applying} onApply={apply} />}
+			footer={preview && <ApplyBar preview={preview} removing={removing} {...applying} onApply={apply} />}
 		>
 			<DiscardGuard when={Object.keys(choices.mapping).length > 0} />
 			<ChosenFiles
@@ -96,6 +93,6 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 			)}
 			{preview && <ImportChanges outcome={preview} removing={removing} onRemoving={setRemoving} />}
 			{preview && <ImportProblems problems={preview.problems} />}
-		</Screen>
+		</SetupPage>
 	)
 }

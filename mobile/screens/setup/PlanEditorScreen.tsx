@@ -1,13 +1,12 @@
 import { planLimits } from "@musterbell/core/contract/plans"
 import { useState, type ReactElement } from "react"
-import { OfflineStrip } from "../../components/live/OfflineStrip"
 import { PlanEditor } from "../../components/planEditor/PlanEditor"
+import { SetupPage } from "../../components/setup/SetupPage"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
 import { EmptyState } from "../../components/ui/EmptyState"
 import { IconButton } from "../../components/ui/IconButton"
 import { LoadingState } from "../../components/ui/LoadingState"
 import { Message } from "../../components/ui/Message"
-import { Screen } from "../../components/ui/Screen"
 import { useSchoolId } from "../../contexts/SchoolContext"
 import { useServices } from "../../contexts/ServicesContext"
 import { useStores } from "../../contexts/StoresContext"
@@ -18,7 +17,7 @@ import type { PickedFile } from "../../services/device"
 import { formWith, UPLOAD_TIMEOUT } from "../../services/upload"
 import type { ScreenProps } from "../../types/navigation"
 
-export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor">): ReactElement {
+export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactElement {
 	const { floorId } = route.params
 	const { api, device } = useServices()
 	const stores = useStores()
@@ -61,22 +60,16 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor"
 	}
 
 	return (
-		<Screen
+		<SetupPage
 			title="Floor plan"
 			subtitle={floor?.label}
-			onBack={navigation.goBack}
 			scroll={!floor?.planImageUrl}
 			right={
 				!!floor?.planImageUrl && (
 					<IconButton outlined icon="image-outline" label="Replace the picture" onPress={handlePick} />
 				)
 			}
-			strips={
-				<>
-					<OfflineStrip />
-					{!!upload.error && <Message strip kind="error" text={upload.error} />}
-				</>
-			}
+			strips={!!upload.error && <Message strip kind="error" text={upload.error} />}
 		>
 			{renderBody()}
 			{replacement && (
@@ -88,6 +81,6 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor"
 					onClose={() => setReplacement(null)}
 				/>
 			)}
-		</Screen>
+		</SetupPage>
 	)
 }

@@ -6,9 +6,11 @@ type Files = Parameters<FileChooser["setFiles"]>[0]
 export const importFixture = (path: string) => fileURLToPath(new URL(`../../fixtures/imports/${path}`, import.meta.url))
 
 export async function chooseFiles(page: Page, button: string, files: Files) {
-	const chooser = page.waitForEvent("filechooser")
-	await page.getByRole("button", { name: button }).click()
-	await (await chooser).setFiles(files)
+	const [chooser] = await Promise.all([
+		page.waitForEvent("filechooser"),
+		page.getByRole("button", { name: button }).click(),
+	])
+	await chooser.setFiles(files)
 }
 
 /** Starts on the Import screen, and ends on the one before it. */

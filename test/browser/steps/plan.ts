@@ -31,7 +31,7 @@ export async function dragOnPlan(page: Page, from: [number, number], to: [number
 
 export async function saveRoom(page: Page) {
 	await page.getByRole("button", { name: "Save room" }).click()
-	await expect(page.getByRole("dialog")).toBeHidden()
+	await expect(page.getByLabel("Room name")).toBeHidden()
 }
 
 /** Draws one of up to five rooms along the top of the plan. */

@@ -14,9 +14,9 @@ async function importedSchool(set = "flat", parts = {}) {
 
 test("a student is known by id through a new name and grade, whatever a spreadsheet did to the zeros", async () => {
 	const school = await emptySchool(world)
-	await school.apply(students("007,Maya Ortiz,07", "008,Ben McAdler,7"))
+	await school.apply(students("007,Maya Ortiz,07", "001008,Ben McAdler,7"))
 	const ids = (await school.directory()).students.map(({ id }) => id)
-	expect(changesIn(await school.apply(students("7,Maya Lund,8", "8,BEN MCADLER,7")))).toEqual([
+	expect(changesIn(await school.apply(students("7,Maya Lund,8", "1 008,BEN MCADLER,7")))).toEqual([
 		"Maya Ortiz: name from Maya Ortiz to Maya Lund, grade from 7 to 8",
 	])
 	expect((await school.roster()).students).toEqual(["Ben McAdler | 7", "Maya Lund | 8"])

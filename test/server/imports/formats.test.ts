@@ -92,7 +92,7 @@ test("a teacher from another school, and staff enrolled as students, are reporte
 		"sections.csv:3 “3” is not among this school's staff, so “Band” comes in without them.",
 	])
 	expect(problemsIn(await school.preview(fixtureSet("oneroster-1.2")))).toEqual([
-		"enrollments.csv:4 “u6” is not among this school's students, and is left out of “Biology”.",
+		"enrollments.csv:4 “Hana Cho” is not among this school's students, and is left out of “Biology”.",
 	])
 })
 

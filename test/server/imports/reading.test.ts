@@ -89,6 +89,33 @@ test.each([
 	expect((await read({ [name]: `${headings}\nx` })).files[0]?.kind).toBe(kind)
 })
 
+test("a OneRoster role that we do not know gets no account", async () => {
+	const { writes, preview } = await plan({
+		"users.csv": "sourcedId,givenName,familyName,email,role\n1,Maya,Ortiz,m@b.example,alumna",
+	})
+	expect([writes.staff.add, problemsIn(preview)]).toEqual([[], [expect.stringContaining("no role that we know")]])
+})
+
+test("a room's number is one room however a spreadsheet writes it", async () => {
+	const { writes } = await plan({ "rooms.csv": "Room\n(number)\n1.01E+02\n101.0\n１０１\nRm. 0101\n-----\n1E2" })
+	expect(writes.rooms.add.map(({ name }) => name)).toEqual(["101", "1E2"])
+})
+
+test("a set's extra file is passed over, but never one of its own that is damaged or empty", async () => {
+	const damaged = {
+		"teachers.csv": "School_id,Teacher_id\n10,1",
+		"enrollments.csv": "",
+		"lunch.csv": "Day,Dish\n1,Soup",
+	}
+	const { status, files } = await read({ ...fixtureSet("clever"), ...damaged })
+	expect(status).toBe("needsColumns")
+	expect(Object.fromEntries(files.map(({ name, kind }) => [name, kind]))).toMatchObject({
+		"teachers.csv": "unknown",
+		"enrollments.csv": "empty",
+		"lunch.csv": "ignore",
+	})
+})
+
 test("columns that we do not know are asked about, and read once they are mapped", async () => {
 	const text = "Birchwood\n\nAlumno;Nacimiento;Curso\nOrtiz, Maya;;7\nde la Cruz, Zoë;;8"
 	expect(await read({ "export.csv": text })).toMatchObject({
@@ -99,6 +126,11 @@ test("columns that we do not know are asked about, and read once they are mapped
 	expect(await mapped({ name: "Alumno", grade: "Curso" })).toEqual(cleanResult)
 	await expect(mapped({ name: "Nombre" })).rejects.toThrow("no column called “Nombre”")
 	await expect(mapped({ grade: "Curso" })).rejects.toThrow("Choose the column with the full name")
+})
+
+test("commas in names do not hide a header of unknown columns between semicolons", async () => {
+	const { files } = await read({ "export.csv": "Alumno;Curso\nOrtiz, Maya;7\nGómez, Ana;8" })
+	expect(files[0]?.headings).toEqual(["Alumno", "Curso"])
 })
 
 test("a damaged file is read or refused, and nothing else", async () => {

@@ -41,9 +41,9 @@ export function draftClasses({ classes, students, enrolments }: Roster): ClassDr
 	for (const row of enrolments) {
 		if (deleted.size > 0 && deleted.has(keyOf(row))) continue
 		const draft = draftOf(row)
-		const role = row.role?.toLowerCase() || "student"
-		if (role === "student") draft.students.push({ row, sourceId: row.personId })
-		if (role === "teacher") draft.teachers.push({ row, sourceId: row.personId })
+		const mention = { row, sourceId: row.personId }
+		if (/^teacher/i.test(row.role ?? "")) draft.teachers.push(mention)
+		else if (!/^(administrator|aide|proctor)/i.test(row.role ?? "")) draft.students.push(mention)
 	}
 	for (const { teachers } of drafts.values()) teachers.sort((one, other) => rank(one) - rank(other))
 	return [...drafts.values()]

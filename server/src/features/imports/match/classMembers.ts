@@ -10,7 +10,8 @@ export interface Membership {
 
 /** Those whom the files put in a class, in the files' order. */
 export function listedIn(mentions: Mention[], { ids }: Membership): string[] {
-	return [...new Set(mentions.flatMap((mention) => (isDeleted(mention.row) ? [] : (ids.get(mention) ?? []))))]
+	const listed = mentions.filter(({ row }) => !isDeleted(row)).map((mention) => ids.get(mention))
+	return listed.filter((id) => id !== undefined)
 }
 
 /** Those whose enrolment is marked as deleted, and who have no other. */
@@ -22,6 +23,8 @@ export function droppedIn(mentions: Mention[], membership: Membership): Set<stri
 
 /** A class's members after the import. Those who stay keep their order, so that nothing changes for nothing. */
 export function membersAfter(before: string[], mentions: Mention[], membership: Membership): string[] {
+	// Files that name nobody for a class say nothing about who is in it.
+	if (mentions.length === 0) return before
 	const listed = new Set(listedIn(mentions, membership))
 	const dropped = droppedIn(mentions, membership)
 	const staying = before.filter((id) => listed.has(id) || (!dropped.has(id) && membership.stays(id)))

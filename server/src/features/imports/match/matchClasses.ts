@@ -1,7 +1,8 @@
 import { randomUUID } from "node:crypto"
 import { classBody } from "@musterbell/core/contract/setup"
 import { idKey, nameKey } from "@musterbell/core/rules/matchKeys"
-import type { Deltas, Roster } from "../read/roster"
+import type { Reading } from "../read/readRoster"
+import type { Roster } from "../read/roster"
 import type { Row } from "../read/rows"
 import { absentFrom } from "./absent"
 import { betterSpelling, faultIn, faultInId } from "./checks"
@@ -15,11 +16,10 @@ import type { MatchedStudents } from "./matchStudents"
 import { pairUp, type Likeness } from "./pairUp"
 import type { ClassRecord } from "./records"
 
-interface Context {
+interface Context extends Pick<Reading, "deltas" | "names"> {
 	students: MatchedStudents
 	staff: MatchedStaff
 	rooms: MatchedRooms
-	deltas: Deltas
 }
 
 export function matchClasses(roster: Roster, records: ClassRecord[], context: Context): Ledger<ClassRecord> {
@@ -30,9 +30,6 @@ export function matchClasses(roster: Roster, records: ClassRecord[], context: Co
 	const learning = membership(drafts, "students", students.finder, context)
 	const teacherOfRow = new Map(drafts.map(({ row, teachers }) => [row, listedIn(teachers, teaching)[0]]))
 	const pairs = pairUp([...teacherOfRow.keys()], records, likenesses(teacherOfRow))
-	// Without a file of enrolments, a class that lists nobody says nothing about who is in it.
-	const after = (before: string[], mentions: Mention[], of: Membership): string[] =>
-		mentions.length > 0 || roster.enrolments.length > 0 ? membersAfter(before, mentions, of) : before
 
 	for (const draft of drafts) {
 		const { row } = draft
@@ -55,14 +52,14 @@ export function matchClasses(roster: Roster, records: ClassRecord[], context: Co
 			period: row.period || (before?.period ?? null),
 			roomId: rooms.idOf(row) ?? before?.roomId ?? null,
 			teacherId,
-			coTeacherIds: after(before?.coTeacherIds ?? [], draft.teachers, teaching).filter((id) => id !== teacherId),
-			studentIds: after(before?.studentIds ?? [], draft.students, learning),
+			coTeacherIds: membersAfter(before?.coTeacherIds ?? [], draft.teachers, teaching).filter((id) => id !== teacherId),
+			studentIds: membersAfter(before?.studentIds ?? [], draft.students, learning),
 		})
 		for (const stranger of strangersIn(draft.teachers, teaching)) {
-			ledger.report(stranger.row, `${notFound(stranger, "staff")}, so ${quoted(name)} comes in without them.`)
+			ledger.report(stranger.row, `${notFound(stranger, "staff", context)}, so ${quoted(name)} comes in without them.`)
 		}
 		for (const stranger of strangersIn(draft.students, learning)) {
-			ledger.report(stranger.row, `${notFound(stranger, "students")}, and is left out of ${quoted(name)}.`)
+			ledger.report(stranger.row, `${notFound(stranger, "students", context)}, and is left out of ${quoted(name)}.`)
 		}
 	}
 	ledger.absent = absentFrom(roster.classes, { records, pairs, isDelta: deltas.classes })
@@ -107,6 +104,7 @@ function faultInClass(row: Row, before: ClassRecord | undefined): string | undef
 	return faultIn("class", name, row.className) ?? faultIn("period", period, row.period) ?? faultInId(row.classId)
 }
 
-function notFound({ name, sourceId }: Mention, among: string): string {
-	return `${quoted(name ?? sourceId)} is not among this school's ${among}${name?.includes(" ") ? ", or not the only one of that name" : ""}`
+function notFound({ name, sourceId }: Mention, among: string, { names }: Context): string {
+	const doubt = name?.includes(" ") ? ", or not the only one of that name" : ""
+	return `${quoted(name || names.get(sourceId) || sourceId)} is not among this school's ${among}${doubt}`
 }

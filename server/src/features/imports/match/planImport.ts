@@ -25,15 +25,18 @@ export interface ImportPlan {
 
 /** Works out what the roster would add, change and remove. It touches nothing. */
 export function planImport(reading: Reading, school: SchoolRecords, remove: ImportKind[]): ImportPlan {
-	const { deltas } = reading
+	const { deltas, names } = reading
 	const roster = withKnownRoles(reading, school)
 	const rooms = matchRooms(roster.rooms, school)
 	const students = matchStudents(roster.students, school.students, deltas.people)
 	const staff = matchStaff(roster.staff, school, rooms, deltas.people)
-	const classes = matchClasses(roster, school.classes, { students, staff, rooms, deltas })
+	const classes = matchClasses(roster, school.classes, { students, staff, rooms, deltas, names })
 	rooms.ledger.absent = rooms.absent()
 	for (const row of roster.users.filter((user) => !isDeleted(user))) {
-		students.ledger.report(row, `Left out. ${quoted(row.name)} has no role. Add the set's roles.csv.`)
+		students.ledger.report(
+			row,
+			`Left out. ${quoted(row.name)} has no role that we know. In OneRoster 1.2, roles are in roles.csv.`,
+		)
 	}
 
 	const problems = [students.ledger, staff.ledger, classes, rooms.ledger]

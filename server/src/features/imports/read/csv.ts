@@ -1,12 +1,14 @@
 import { isUtf8 } from "node:buffer"
-import { CsvError, parse, type Options } from "csv-parse/sync"
+import { pipeline } from "node:stream/promises"
+import { CsvError, Parser, type Options } from "csv-parse"
+import { parse } from "csv-parse/sync"
 import type { Upload } from "../../../http/uploads"
 import type { Allowance } from "./allowance"
 import { findHeader } from "./header"
 import { TOP_ROWS, UnreadableFiles, type Sheet } from "./sheet"
 
 const DELIMITERS = [",", ";", "\t", "|"]
-const TOP_BYTES = 64 * 1024
+const CHUNK_BYTES = 64 * 1024
 const AS_PEOPLE_SAVE_IT: Options = {
 	bom: true,
 	record_delimiter: ["\r\n", "\n", "\r"],
@@ -20,7 +22,7 @@ export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
 		next.fit > best.fit ? next : best,
 	)
 
-	function eachRow(visit: (cells: string[], row: number) => void): void {
+	async function eachRow(visit: (cells: string[], row: number) => void): Promise<void> {
 		if (!isUtf8(bytes)) {
 			throw new UnreadableFiles(
 				`${name} is not UTF-8 text, so names could be garbled. In your spreadsheet, choose Save As, then CSV UTF-8 or XLSX.`,
@@ -28,23 +30,31 @@ export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
 		}
 		allowance.rows(Math.max(occurrences(bytes, "\n"), occurrences(bytes, "\r")))
 		let row = 0
+		const parser = new Parser({ ...AS_PEOPLE_SAVE_IT, delimiter }).on("data", (cells) => visit(cells, ++row))
 		try {
-			parse(bytes, { ...AS_PEOPLE_SAVE_IT, delimiter, on_record: (cells) => void visit(cells, ++row) })
+			await pipeline(inChunks(bytes), parser)
 		} catch (error) {
 			if (!(error instanceof CsvError)) throw error
-			throw new UnreadableFiles(`${name}, row ${row + 1}: a quotation mark is never closed. Remove or close it.`)
+			throw new UnreadableFiles(
+				`${name}, row ${parser.info.records + 1}: a quotation mark is never closed. Remove or close it.`,
+			)
 		}
 	}
 
 	return { name, top, eachRow }
 }
 
-/** The right delimiter is the one that splits out the most headings we know or, failing that, the most headings. */
+/** The right delimiter is the one that splits out the most headings we know, and then the most rows of that width. */
 function peek(bytes: Buffer, delimiter: string): { delimiter: string; top: string[][]; fit: number } {
 	const options = { ...AS_PEOPLE_SAVE_IT, delimiter, to: TOP_ROWS, skip_records_with_error: true }
-	const top = parse(bytes.subarray(0, TOP_BYTES), options)
+	const top = parse(bytes.subarray(0, CHUNK_BYTES), options)
 	const { known, headings } = findHeader(top)
-	return { delimiter, top, fit: headings.length > 1 ? known * TOP_BYTES + headings.length : 0 }
+	const asWide = top.filter((cells) => cells.length === headings.length).length
+	return { delimiter, top, fit: headings.length > 1 ? known * TOP_ROWS + asWide : 0 }
+}
+
+function* inChunks(bytes: Buffer): Generator<Buffer> {
+	for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES)
 }
 
 function occurrences(bytes: Buffer, character: string): number {

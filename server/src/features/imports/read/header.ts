@@ -31,7 +31,7 @@ export function findHeader(top: string[][]): Header {
 	const mostKnown = Math.max(...rows.map(({ known }) => known))
 	const found =
 		rows.find(({ known }) => known === mostKnown && known >= Math.min(2, widest)) ??
-		rows.find(({ width, known }) => width > widest / 2 || (known > 0 && widest === 2))
+		rows.find(({ written, width, known }) => width > widest / 2 || (known === width && /name/i.test(written.join())))
 	if (!found?.width) return { row: 0, headings: [], keys: [], known: 0 }
 	return { row: found.row, known: found.known, headings: distinct(found.written), keys: found.written.map(keyOf) }
 }

@@ -1,10 +1,12 @@
+import { isDeepStrictEqual } from "node:util"
 import { groupBy } from "@musterbell/core/lib/groupBy"
 import { idKey } from "@musterbell/core/rules/matchKeys"
 import type { Deltas, Roster } from "./roster"
 import { isDeleted, type Row } from "./rows"
 
-const FAMILY = /^(guardian|parent|relative)$/i
-const STUDENT = /^student$/i
+const FAMILY = /^(guardian|parent|relative)\b/i
+const STUDENT = /^student\W*$/i
+const STAFF = /^(teacher|aide|counselor|principal|proctor|staff|\w*administrator)\b/i
 
 /** Sorts OneRoster's users into students and staff, with a row for each school that they belong to. */
 export function sortUsers(users: Row[], roles: Row[]): Pick<Roster, "students" | "staff" | "users"> {
@@ -14,11 +16,14 @@ export function sortUsers(users: Row[], roles: Row[]): Pick<Roster, "students" |
 		// Version 1.2 has a file of roles; 1.1 has the role on the user's own row.
 		const held = rolesByUser.get(idKey(user.id)) ?? [user]
 		const isStudent = held.some((role) => STUDENT.test(role.role ?? "") && !isDeleted(role))
-		for (const { role, school = "", status } of held) {
-			if (FAMILY.test(role ?? "")) continue
-			const list = !role ? sorted.users : isStudent || STUDENT.test(role) ? sorted.students : sorted.staff
+		for (const { role = "", school = "", status } of held) {
+			if (FAMILY.test(role)) continue
+			// A student who helps as an aide gets no account, and nor does someone whose role we do not know.
+			const list = isStudent || STUDENT.test(role) ? sorted.students : STAFF.test(role) ? sorted.staff : sorted.users
 			for (const org of school.split(",")) {
-				list.push({ ...user, role: undefined, school: org.trim(), status: isDeleted(user) ? user.status : status })
+				const row = { ...user, role: undefined, school: org.trim(), status: isDeleted(user) ? user.status : status }
+				// Two roles at one school are one person.
+				if (held.length === 1 || !isDeepStrictEqual(list.at(-1), row)) list.push(row)
 			}
 		}
 	}

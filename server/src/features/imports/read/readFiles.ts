@@ -1,3 +1,4 @@
+import { basename } from "node:path"
 import { importFields, importKinds, type ImportedFile, type ImportOptions } from "@musterbell/core/contract/imports"
 import type { Upload } from "../../../http/uploads"
 import { createAllowance } from "./allowance"
@@ -18,32 +19,36 @@ export async function readFiles(uploads: Upload[], mapping: ImportOptions["mappi
 	const allowance = createAllowance()
 	const read: ReadFile[] = []
 	for (const upload of uploads) {
-		const sheets = await openUpload(upload, allowance)
-		if (sheets.length === 0) read.push({ file: described(upload.name, "ignore"), rows: [] })
-		for (const sheet of sheets) read.push(readSheet(sheet, mapping))
+		const parts: ReadFile[] = []
+		for (const sheet of await openUpload(upload, allowance)) parts.push(await readSheet(sheet, mapping))
+		// One column of text in a workbook that has lists is a note about them.
+		if (parts.some(({ layout }) => layout)) parts.filter(({ file }) => file.headings.length === 1).forEach(passOver)
+		for (const part of parts) read.push(part)
+		if (parts.length === 0) read.push({ file: described(upload.name, "ignore"), rows: [] })
 	}
 	// A student system's export comes with files that nobody should be asked about.
-	if (read.some(({ file }) => file.kind === "standard") && read.some(({ layout }) => isOfStudents(layout))) {
-		for (const { file } of read) if (file.kind === "unknown") Object.assign(file, { kind: "ignore", examples: [] })
-	}
+	const hasStudents = read.some(({ layout }) => layout === "users" || layout === "students")
+	if (hasStudents && read.some(({ file }) => file.kind === "standard")) read.forEach(passOver)
 	return read
 }
 
-function isOfStudents(layout?: Layout): boolean {
-	return layout === "users" || layout === "students"
+function passOver({ file }: ReadFile): void {
+	const isNeeded = /^(students|teachers|staff|sections|enrollments|users|classes|rooms)\b/i.test(basename(file.name))
+	if (file.kind === "unknown" && !isNeeded) Object.assign(file, { kind: "ignore", examples: [] })
 }
 
-function readSheet(sheet: Sheet, mapping: ImportOptions["mapping"]): ReadFile {
+async function readSheet(sheet: Sheet, mapping: ImportOptions["mapping"]): Promise<ReadFile> {
 	const header = findHeader(sheet.top)
 	const chosen = Object.hasOwn(mapping, sheet.name) ? mapping[sheet.name] : undefined
 	const form = chosen ? applyMapping(sheet.name, header, chosen) : recognise(sheet.name, header)
 	if (form === "ignore") return { file: described(sheet.name, form, chosen && header), rows: [] }
-	if (form === "unknown") return { file: describedByExample(sheet, header), rows: [] }
+	if (form === "unknown") return { file: await describedByExample(sheet, header), rows: [] }
 
-	const rows = readRows(sheet, header, form)
+	const rows = await readRows(sheet, header, form)
+	if (rows.length === 0) return { file: described(sheet.name, "empty"), rows }
 	// Clever numbers its staff and its teachers separately, so the same id can be two people.
 	if (form.layout === "staff" && header.keys.includes("schoolid") && header.keys.some(isCleverStaffHeading)) {
-		for (const row of rows) row.id &&= `staff:${row.id}`
+		for (const row of rows) row.id &&= `${row.id} (staff)`
 	}
 	return { file: describedByForm(sheet.name, header, form), layout: form.layout, rows }
 }
@@ -56,13 +61,15 @@ function described(name: string, kind: ImportedFile["kind"], header?: Header): I
 	return { name, kind, headings: header?.headings ?? [], examples: [], columns: {} }
 }
 
-function describedByExample(sheet: Sheet, header: Header): ImportedFile {
+async function describedByExample(sheet: Sheet, header: Header): Promise<ImportedFile> {
 	const examples = header.headings.map(() => "")
-	sheet.eachRow((cells, row) => {
+	await sheet.eachRow((cells, row) => {
 		if (row <= header.row) return
 		cells.slice(0, examples.length).forEach((cell, place) => (examples[place] ||= cell.trim().slice(0, 40)))
 	})
-	return { ...described(sheet.name, examples.some(Boolean) ? "unknown" : "ignore", header), examples }
+	return examples.some(Boolean)
+		? { ...described(sheet.name, "unknown", header), examples }
+		: described(sheet.name, "empty")
 }
 
 function describedByForm(name: string, header: Header, form: Form): ImportedFile {

@@ -14,6 +14,8 @@ export interface Reading {
 	school: SchoolInFiles | null
 	roster: Roster
 	deltas: Deltas
+	/** Everyone in a OneRoster set, by id, so that a problem can name someone who was left out. */
+	names: Map<string | undefined, string | undefined>
 }
 
 /** One school's roster from the files, or the question that has to be answered first. */
@@ -44,5 +46,6 @@ export async function readRoster(uploads: Upload[], options: ImportOptions): Pro
 	const school = (options.school ? schools.find(options.school) : schools.list[0]) ?? null
 	if (!school && schools.list.length > 0) throw new UnreadableFiles(`The files have no school “${options.school}”.`)
 	const deltas = deltasIn(rowsOf("manifest"))
-	return { status: "read", files, school, roster: school ? schools.rosterOf(school) : roster, deltas }
+	const names = new Map(rowsOf("users").map(({ id, name }) => [id, name]))
+	return { status: "read", files, school, roster: school ? schools.rosterOf(school) : roster, deltas, names }
 }

@@ -34,6 +34,9 @@ export function recognise(name: string, header: Header): Form | "ignore" | "unkn
 	const isGradebook = has("classsourcedid") && has("title")
 	const standardFile = STANDARD_FILES.find((file) => file.has.every(has))
 	if (standardFile && !isGradebook) return read(standardFile.layout, standardFile.standard)
+	if (has("sourcedid") && /^(users|classes|enrollments|roles)\.csv$/i.test(basename(name))) {
+		throw new UnreadableFiles(`${name} lacks a column that OneRoster requires. Export it again.`)
+	}
 	if (has("sourcedid")) return "ignore"
 
 	const [best, second] = importKinds

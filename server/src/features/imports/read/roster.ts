@@ -7,7 +7,7 @@ export interface Roster {
 	classes: Row[]
 	rooms: Row[]
 	enrolments: Row[]
-	/** People whose role the files leave unsaid, as a OneRoster 1.2 delta does when only a name has changed. */
+	/** People with no role that we know, as in a OneRoster 1.2 delta where only a name has changed. */
 	users: Row[]
 }
 

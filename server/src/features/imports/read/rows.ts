@@ -12,34 +12,47 @@ export interface Row extends Partial<Record<Field, string>> {
 	fault?: string
 }
 
+/** A blank, a rule such as "-----", or a hint such as "(required)". */
+const FILLER = /^[^\p{L}\p{N}]*$|^\s*[([].*[)\]]\s*$/u
 const TOTAL = /^\s*(grand |sub-?)?totals?\b/i
 
-export function readRows(sheet: Sheet, header: Header, { columns }: Form): Row[] {
-	const fields = Object.entries(columns).filter(([, places]) => places) as [Field, number[]][]
+export async function readRows(sheet: Sheet, header: Header, { columns }: Form): Promise<Row[]> {
+	const readers = Object.entries(columns).flatMap(([field, places = []]) =>
+		places.map((place) => ({ field: field as Field, read: cellReader(place) })),
+	)
 	const headerCells = sheet.top[header.row - 1] ?? []
 	const rows: Row[] = []
-	sheet.eachRow((cells, number) => {
+	await sheet.eachRow((cells, number) => {
 		// A report repeats its header on each page.
-		if (number <= header.row || cells.every((cell, place) => !cell.trim() || cell === headerCells[place])) return
+		if (number <= header.row || cells.every((cell, place) => FILLER.test(cell) || cell === headerCells[place])) return
 		const row: Row = { file: sheet.name, row: number, fault: faultOf(cells, headerCells.length) }
-		for (const [field, places] of fields) row[field] = textAt(places, cells)
+		for (const { field, read } of readers) {
+			const text = read(cells)
+			row[field] = row[field] && text ? `${row[field]};${text}` : row[field] || text
+		}
 		if (TOTAL.test(cells[0] ?? "") && !row.email && !row.teacher) return
 		rows.push(tidied(row))
 	})
 	return rows
 }
 
-function textAt(places: number[], cells: string[]): string {
-	return places
-		.map((place) => tidyText(cells[place] ?? ""))
-		.reduce((all, text) => (all && text ? `${all};${text}` : all || text))
+/** Most cells repeat the one above, and then share its text. */
+function cellReader(place: number): (cells: string[]) => string {
+	let above = ""
+	let text = ""
+	return (cells) => {
+		const cell = cells[place] ?? ""
+		if (cell !== above) text = tidyText(cell)
+		above = cell
+		return text
+	}
 }
 
 function faultOf(cells: string[], width: number): string | undefined {
 	if (cells.some((cell, place) => place >= width && cell.trim())) {
 		return "This row has more cells than the header. Put quotation marks around any cell that has a comma."
 	}
-	if (cells.some((cell) => cell.includes('"') && /^".*[\r\n]/.test(cell))) {
+	if (cells.some((cell) => /^".*[\r\n]/.test(cell))) {
 		return "A stray quotation mark joins this row to those below it. Remove it."
 	}
 }
@@ -50,6 +63,7 @@ function tidied(row: Row): Row {
 	else if (row.firstName || row.lastName) row.name = row.firstName || row.lastName
 	if (row.grade) row.grade = tidyGrade(row.grade)
 	if (row.period) row.period = tidyNumber(row.period)
+	if (row.room?.includes("+")) row.room = tidyNumber(row.room)
 	return row
 }
 

@@ -2,7 +2,7 @@
 export interface Sheet {
 	name: string
 	top: string[][]
-	eachRow(visit: (cells: string[], row: number) => void): void
+	eachRow(visit: (cells: string[], row: number) => void): Promise<void>
 }
 
 /** How far down a sheet its header may be. */

@@ -1,6 +1,7 @@
 import { stripVTControlCharacters } from "node:util"
 
-const PLAIN = /^[\w@.-]*$/
+const PLAIN = /^[\w-]*$/
+const FULL_WIDTH = /[！-～]/g
 const NOTHING = /^(#[A-Z/0]+[!?]|#N\/A|[Nn]\/[Aa]|NULL|NaN|-+)$/
 const NUMBER = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i
 const NAME_SUFFIX = /^([JS][Rr]|II|III|IV|RN|LPN|Ph\.?D|Ed\.?D)\.?$/
@@ -13,6 +14,8 @@ export function tidyText(cell: string): string {
 				.normalize("NFC")
 				.replace(/[\s\p{Cc}\u200b]+/gu, " ")
 				.trim()
+				.replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
+				.replace(/^(\d+)\.0$/, "$1")
 				// Exports write ="007" to keep Excel from dropping the zeros.
 				.replace(/^="(.*)"$/, "$1")
 	return NOTHING.test(text) ? "" : text

@@ -11,7 +11,7 @@ export async function openXlsx(upload: Upload, allowance: Allowance): Promise<Sh
 	return filled.map(({ sheet, data }) => ({
 		name: filled.length > 1 ? `${upload.name}/${sheet}` : upload.name,
 		top: data.slice(0, TOP_ROWS).map(asText),
-		eachRow(visit): void {
+		async eachRow(visit): Promise<void> {
 			allowance.rows(data.length)
 			data.forEach((cells, index) => visit(asText(cells), index + 1))
 		},

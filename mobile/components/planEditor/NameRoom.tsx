@@ -4,7 +4,9 @@ import { useState, type ReactElement } from "react"
 import { search } from "../../helpers/search"
 import type { RoomEdits } from "../../hooks/useRoomEdits"
 import type { Sketch } from "../../hooks/useSketch"
+import { useWide } from "../../hooks/useWide"
 import { Button } from "../ui/Button"
+import { Card } from "../ui/Card"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
 import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
@@ -15,8 +17,9 @@ type Props = { sketch: Sketch; edits: RoomEdits; undrawn: Room[]; suggestion: st
 const mostOffered = 12
 
 /** Names a new outline, gives it to a room that has none, or renames the selected room. */
-export function NameRoomSheet({ sketch, edits, undrawn, suggestion }: Props): ReactElement {
+export function NameRoom({ sketch, edits, undrawn, suggestion }: Props): ReactElement {
 	const { selected, draft } = sketch
+	const wide = useWide()
 	const [offeredName] = useState(selected?.name ?? suggestion)
 	const [name, setName] = useState(offeredName)
 	const [typed, setTyped] = useState("")
@@ -29,19 +32,17 @@ export function NameRoomSheet({ sketch, edits, undrawn, suggestion }: Props): Re
 	}
 
 	async function handleSave(): Promise<void> {
+		if (edits.busy) return
 		const saving = selected
 			? edits.save(selected, { name })
 			: edits.save(chosen, { name: chosen?.name ?? name, polygon: draft })
 		if (await saving) sketch.select(selected)
 	}
 
-	return (
-		<Sheet
-			title={selected ? "Rename room" : "Name this room"}
-			dirty={name !== offeredName || draft.length > 4}
-			onClose={() => sketch.select(selected)}
-			footer={<Button label="Save room" busy={edits.busy} onPress={handleSave} />}
-		>
+	const title = selected ? "Rename room" : "Name this room"
+	const save = <Button label="Save room" busy={edits.busy} onPress={handleSave} />
+	const fields = (
+		<>
 			<TextField
 				autoFocus
 				selectTextOnFocus
@@ -64,6 +65,24 @@ export function NameRoomSheet({ sketch, edits, undrawn, suggestion }: Props): Re
 					onChange={(id) => setName(undrawn.find((room) => room.id === id)?.name ?? name)}
 				/>
 			)}
+		</>
+	)
+
+	// Where there is space, the plan stays in sight, so that the room's number can be read from it.
+	return wide ? (
+		<Card title={title}>
+			{fields}
+			{save}
+			<Button label="Cancel" variant="quiet" onPress={() => sketch.select(selected)} />
+		</Card>
+	) : (
+		<Sheet
+			title={title}
+			dirty={name !== offeredName || draft.length > 4}
+			onClose={() => sketch.select(selected)}
+			footer={save}
+		>
+			{fields}
 		</Sheet>
 	)
 }
