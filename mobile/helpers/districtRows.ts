@@ -1,19 +1,18 @@
 import type { DistrictSchool } from "@musterbell/core/contract/district"
 import type { LiveState } from "@musterbell/core/live/liveState"
 import { progressOf } from "@musterbell/core/live/progress"
-import { graverFirst } from "./alertsInForce"
+import type { Alert } from "@musterbell/core/model/alert"
 
-/** The dashboard's answer, brought up to date by what has been heard since. */
-function withNews(school: DistrictSchool, live: LiveState | undefined): DistrictSchool {
-	if (!live || live.seq < school.seq) return school
-	// Until its staff are known, only the alert itself has been heard of.
-	if (live.alert?.id === school.alert?.id && live.deliveries.length === 0) return school
-	return { ...school, alert: live.alert, ...progressOf(live.deliveries, live.replies, live.attendance) }
+/** From the dashboard's answer, or from what has been heard since, whichever is newer. */
+export function alertAt(school: DistrictSchool, live: LiveState | undefined): Alert | null {
+	return live && live.seq >= school.seq ? live.alert : school.alert
 }
 
-/** Schools in alert first. Equals keep the server's order, which is by name. */
-export function districtRows(schools: DistrictSchool[], live: Record<string, LiveState>): DistrictSchool[] {
-	return schools.map((school) => withNews(school, live[school.id])).sort((a, b) => graverFirst(a.alert, b.alert))
+export function withNews(school: DistrictSchool, live: LiveState | undefined): DistrictSchool {
+	const alert = alertAt(school, live)
+	// Until its staff are known, only the alert itself has been heard of, and the answer's counts are the better ones.
+	if (alert !== live?.alert || (alert?.id === school.alert?.id && live.deliveries.length === 0)) return school
+	return { ...school, alert, ...progressOf(live.deliveries, live.replies, live.attendance) }
 }
 
 /** A school whose subscription has lapsed keeps working only until its alert ends. */

@@ -11,7 +11,7 @@ export function useSendExit(draft: SendDraft): void {
 	const navigation = useNavigation()
 	const { sending, notices, user } = useStores()
 
-	// Someone who left while it was on its way would never learn that it had failed.
+	// Someone who left while it was on its way would never learn that it had failed. A swipe cannot be refused.
 	useEffect(() => {
 		navigation.setOptions({ gestureEnabled: false })
 		return navigation.addListener("beforeRemove", (event) => isOnItsWay(sending.getState()) && event.preventDefault())

@@ -10,6 +10,7 @@ test("check 1: a held Lockdown shows, sounds and speaks on a second device", asy
 
 	await button(page, "Change room").click()
 	await page.getByRole("searchbox").fill("102")
+	await expect(page.getByRole("radio")).toHaveCount(1)
 	await page.getByRole("radio").click()
 	await button(nurse.page, "Change room").click()
 

@@ -10,12 +10,23 @@ import { Elapsed } from "../live/Elapsed"
 import { Icon, type IconName } from "../ui/Icon"
 import { Text } from "../ui/Text"
 
+const MOST_PLACES = 3
+
+/** Where the same alert was sent from again: the latest few, since fifty people may send it. */
+function otherPlaces({ joins, originRoomName }: Alert): string {
+	const places = [...new Set(joins.map((join) => join.roomName ?? join.userName))].filter(
+		(place) => place !== originRoomName,
+	)
+	const more = places.length - MOST_PLACES
+	return places.slice(-MOST_PLACES).join(", ") + (more > 0 ? ` and ${more} more` : "")
+}
+
 /** What to do, and where, from whom and when. It sits on the alert's own colour. */
 export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
 	const timeZone = useTimeZone()
 	const { ink } = alertLook[alert.type]
 	const { headline, instruction, details, place } = announce(alert)
-	const otherPlaces = [...new Set(alert.joins.map((join) => join.roomName ?? join.userName))].filter((other) => other !== place)
+	const alsoFrom = otherPlaces(alert)
 
 	const fact = (icon: IconName, words: ReactNode): ReactElement => (
 		<View style={styles.fact}>
@@ -40,7 +51,7 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
 				))}
 				{fact("location", `${place} · ${alert.senderName}`)}
 			</View>
-			{otherPlaces.length > 0 && fact("add-circle", `Also from ${otherPlaces.join(", ")}`)}
+			{!!alsoFrom && fact("add-circle", `Also from ${alsoFrom}`)}
 			{fact(
 				"time",
 				<>

@@ -3,7 +3,9 @@ import type { Readiness } from "@musterbell/core/model/readiness"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { isServed } from "../../helpers/districtRows"
+import { useStore } from "zustand"
+import { useStores } from "../../contexts/StoresContext"
+import { isServed, withNews } from "../../helpers/districtRows"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { Icon } from "../ui/Icon"
@@ -12,9 +14,13 @@ import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
 import { SchoolStatus } from "./SchoolStatus"
 
-export function SchoolCard({ school, readiness }: { school: DistrictSchool; readiness?: Readiness }): ReactElement {
+type Props = { school: DistrictSchool; readiness?: Readiness }
+
+export function SchoolCard({ school: listed, readiness }: Props): ReactElement {
 	const { navigate } = useNavigation()
-	const { id: schoolId, name } = school
+	const { id: schoolId, name } = listed
+	const news = useStore(useStores().live, ({ schools }) => schools[schoolId])
+	const school = withNews(listed, news)
 	const served = isServed(school)
 
 	return (

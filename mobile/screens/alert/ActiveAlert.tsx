@@ -2,7 +2,7 @@ import type { Alert } from "@musterbell/core/model/alert"
 import { announce } from "@musterbell/core/rules/announcement"
 import { can } from "@musterbell/core/rules/permissions"
 import type { ReactElement } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { AlertFacts } from "../../components/alerts/AlertFacts"
 import { AlertHeader } from "../../components/alerts/AlertHeader"
 import { ChangeAlertButton } from "../../components/alerts/ChangeAlertButton"
@@ -26,13 +26,15 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 	useMarkOpened(alert.id)
 	useAnnouncement(announce(alert).text)
 
+	const { height, fontScale } = useWindowDimensions()
+	const escalation = <Escalation alert={alert} />
+	// Real emergency is always in sight. The emergency number is too, where that hides no reply.
+	const pinned = alert.isDrill || height / fontScale >= 800
+
+	// The strips are at the foot, so that a link that comes and goes moves no reply from under a finger.
 	return (
-		<Screen
-			header={<AlertHeader alert={alert} />}
-			strips={<OfflineStrip note="This alert may have changed." />}
-			scroll={false}
-		>
-			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grow}>
+		<Screen header={<AlertHeader alert={alert} />} footer={pinned && escalation} scroll={false}>
+			<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
 				<View style={[styles.banner, { backgroundColor: alertLook[alert.type].fill }]}>
 					<View style={[screenStyles.content, styles.facts]}>
 						<AlertFacts alert={alert} />
@@ -45,19 +47,16 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 					)}
 					<ReplyPanel alert={alert} changeAlert={<ChangeAlertButton alert={alert} />} />
 					{can(user.role, "endAlert") && <EndAlertButton alert={alert} />}
-					<View style={styles.foot}>
-						<Escalation alert={alert} />
-					</View>
+					{!pinned && escalation}
 				</View>
 			</ScrollView>
+			<OfflineStrip note="This alert may have changed." />
 			<PendingItems strip />
 		</Screen>
 	)
 }
 
 const styles = StyleSheet.create({
-	grow: { flexGrow: 1 },
 	banner: { borderBottomLeftRadius: theme.radius.xl, borderBottomRightRadius: theme.radius.xl },
 	facts: { paddingTop: theme.spacing.xxs },
-	foot: { flexGrow: 1, justifyContent: "flex-end" },
 })

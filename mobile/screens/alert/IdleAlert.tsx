@@ -47,8 +47,8 @@ export function IdleAlert(): ReactElement {
 			<PendingItems />
 			<NurseRequests />
 			<OwnRequests />
-			<MissingStudents />
 			<SendAlertDisc onPress={() => navigation.navigate("SendAlert", { schoolId })} />
+			<MissingStudents />
 			<CurrentRoomCard />
 			<NextDrillCard />
 			<FirstSteps />

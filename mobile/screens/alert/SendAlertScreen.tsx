@@ -1,6 +1,5 @@
 import type { AlertType } from "@musterbell/core/model/alert"
 import { detailsOf } from "@musterbell/core/rules/alertDetails"
-import { alertName } from "@musterbell/core/rules/alertName"
 import { can } from "@musterbell/core/rules/permissions"
 import { type ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"

@@ -4,6 +4,7 @@ import { type ReactElement, useCallback, useState } from "react"
 import { FlatList } from "react-native"
 import useSWR from "swr"
 import { useStore } from "zustand"
+import { useShallow } from "zustand/react/shallow"
 import { KeptAnswers } from "../../components/district/KeptAnswers"
 import { SchoolCard } from "../../components/district/SchoolCard"
 import { LivePill } from "../../components/live/LivePill"
@@ -14,7 +15,8 @@ import { LoadingState } from "../../components/ui/LoadingState"
 import { Screen, screenStyles } from "../../components/ui/Screen"
 import { SearchField } from "../../components/ui/SearchField"
 import { useStores } from "../../contexts/StoresContext"
-import { districtRows } from "../../helpers/districtRows"
+import { graverFirst } from "../../helpers/alertsInForce"
+import { alertAt } from "../../helpers/districtRows"
 import { search } from "../../helpers/search"
 import { useAction } from "../../hooks/useAction"
 import { useUser } from "../../hooks/useUser"
@@ -25,7 +27,11 @@ export function SchoolsScreen(): ReactElement {
 	const { district, live } = useStores()
 	const { districtName } = useUser()
 	const { schools, failed } = useStore(district)
-	const news = useStore(live, (state) => state.schools)
+	// Each card follows its own counts, so a reply draws one card again and not the list.
+	const alerts = useStore(
+		live,
+		useShallow((state) => schools?.map((school) => alertAt(school, state.schools[school.id]))),
+	)
 	const [query, setQuery] = useState("")
 	const { data: readiness, mutate: refreshReadiness } = useSWR<DistrictReadiness>("/district/readiness", {
 		revalidateOnMount: false,
@@ -37,7 +43,9 @@ export function SchoolsScreen(): ReactElement {
 	const refresh = useAction(load)
 	useFocusEffect(useCallback(() => void load(), [load]))
 
-	const rows = districtRows(schools ?? [], news)
+	const rows = (schools ?? [])
+		.map((school, index) => ({ key: school.id, school, alert: alerts?.[index] ?? null }))
+		.sort((a, b) => graverFirst(a.alert, b.alert))
 	const inAlert = rows.filter(({ alert }) => alert).length
 
 	function renderEmpty(): ReactElement {
@@ -64,8 +72,8 @@ export function SchoolsScreen(): ReactElement {
 			scroll={false}
 		>
 			<FlatList
-				data={search(rows, query, ({ name }) => name)}
-				renderItem={({ item }) => <SchoolCard school={item} readiness={readiness?.[item.id]} />}
+				data={search(rows, query, ({ school }) => school.name)}
+				renderItem={({ item }) => <SchoolCard school={item.school} readiness={readiness?.[item.key]} />}
 				ListHeaderComponent={
 					rows.length >= SEARCH_FROM ? (
 						<SearchField label="Search schools" value={query} onChangeText={setQuery} />
