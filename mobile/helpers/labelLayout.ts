@@ -26,6 +26,8 @@ export function labelLayout(name: string, { width, height }: Size, hasIcon: bool
 		tried(Math.max(longestWord, text.length * 0.65), 2, false),
 	].reduce((a, b) => (b.fontSize > a.fontSize ? b : a))
 
-	if (best.fontSize >= smallestFont) return best
+	const cutShort = tried(Math.min(text.length, 10), 1, false)
+	const readable = [best, cutShort].find(({ fontSize }) => fontSize >= smallestFont)
+	if (readable) return readable
 	return { ...best, text: null, iconSize: Math.max(1, Math.floor(Math.min(18, width * 0.8, height * 0.8))) }
 }

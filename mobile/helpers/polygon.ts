@@ -63,19 +63,20 @@ export function largestFirst<Room extends Drawn & { id: string }>(rooms: Room[])
 		.map(({ room }) => room)
 }
 
-/** The room under a point: the smaller one where two overlap, or else the nearest whose middle is within `reach`. */
-export function roomAt<Room extends Drawn>(rooms: Room[], point: Point, reach = 0): Room | undefined {
+/** The room whose label is nearest to a point, if any is within `reach`. */
+export function roomNear<Room extends Drawn>(rooms: Room[], point: Point, reach: number): Room | undefined {
 	function distanceTo({ polygon }: Room): number {
 		const { centre } = labelBox(polygon)
 		return Math.hypot(centre.x - point.x, centre.y - point.y)
 	}
-
-	const [under] = rooms
-		.filter(({ polygon }) => spanThrough(polygon, point))
-		.sort((a, b) => floorArea(a.polygon) - floorArea(b.polygon))
-	if (under) return under
 	const near = rooms.filter((room) => room.polygon.length > 0 && distanceTo(room) <= reach)
 	return near.sort((a, b) => distanceTo(a) - distanceTo(b))[0]
+}
+
+/** The room under a point: the smaller one where two overlap, or else one within `reach`. */
+export function roomAt<Room extends Drawn>(rooms: Room[], point: Point, reach = 0): Room | undefined {
+	const under = rooms.filter(({ polygon }) => spanThrough(polygon, point))
+	return under.sort((a, b) => floorArea(a.polygon) - floorArea(b.polygon))[0] ?? roomNear(rooms, point, reach)
 }
 
 export function svgPoints(polygon: Point[]): string {

@@ -11,7 +11,7 @@ export type PlanHandlers = {
 	drag?: { start: (point: Point, scale: number) => boolean; move: (point: Point) => void; end: () => void }
 }
 
-type Touch = { downAt: Point; dragging: boolean }
+type Touch = { downAt: Point; between?: Point; dragging: boolean }
 
 /** A finger that strays less than this has tapped. */
 const slop = 7
@@ -49,9 +49,13 @@ function planGestures(camera: PlanCamera, { onTap, drag }: PlanHandlers, touch: 
 		})
 		.onFinalize(endDrag)
 
+	// In a browser the pinch measures its own focal point from the page's corner, and not from the plan's.
 	const pinch = Gesture.Pinch()
 		.runOnJS(true)
-		.onChange(({ focalX, focalY, scaleChange }) => camera.move({ from: { x: focalX, y: focalY }, factor: scaleChange }))
+		.onTouchesMove(({ allTouches: [a, b] }) => {
+			if (a && b) touch.between = { x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 }
+		})
+		.onChange(({ scaleChange }) => camera.move({ from: touch.between, factor: scaleChange }))
 
 	return Gesture.Race(tap, Gesture.Simultaneous(pan, pinch))
 }

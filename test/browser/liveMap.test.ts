@@ -88,4 +88,6 @@ test("a plan that fails to load still shows its rooms, which zoom, pan and take 
 		await screen.send("Input.dispatchTouchEvent", { type: apart === 40 ? "touchStart" : "touchMove", touchPoints })
 	}
 	await expect.poll(zoom).toBeGreaterThan(1.5)
+	const pinched = await middleOf(page.getByTestId("plan"))
+	expect(Math.hypot(pinched.x - x, pinched.y - y), "drift from between the fingers").toBeLessThan(40)
 })

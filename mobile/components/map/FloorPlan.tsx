@@ -4,7 +4,7 @@ import type { Point } from "@musterbell/core/model/room"
 import { memo, type ReactElement, type ReactNode } from "react"
 import { G, Polygon, Rect } from "react-native-svg"
 import { roomLook } from "../../helpers/alertLook"
-import { largestFirst, roomAt, svgPoints } from "../../helpers/polygon"
+import { largestFirst, roomAt, roomNear, svgPoints } from "../../helpers/polygon"
 import { theme, type Tone } from "../../helpers/theme"
 import type { Viewport } from "../../helpers/viewport"
 import type { LiveMap } from "../../hooks/useLiveMap"
@@ -12,7 +12,7 @@ import { usePlanImage } from "../../hooks/usePlanImage"
 import { PlanView } from "../plan/PlanView"
 import { Message } from "../ui/Message"
 import { OriginPin } from "./OriginPin"
-import { RoomLabel } from "./RoomLabel"
+import { badgeSize, RoomLabel } from "./RoomLabel"
 
 type Props = { map: LiveMap; floor: Floor; toolbar?: ReactNode }
 
@@ -27,7 +27,10 @@ export function FloorPlan({ map, floor, toolbar }: Props): ReactElement {
 	const lookOf = ({ state }: Place): Tone => (map.active ? roomLook[state] : theme.tones.brandSoft)
 
 	function handleTap(point: Point, scale: number): void {
-		if (map.active) map.select(roomAt(rooms, point, theme.target / 2 / scale)?.id ?? null)
+		// A small room's badge covers its neighbours, and so takes their taps.
+		const badged = roomNear(rooms.filter(needsHelp), point, badgeSize / 2 / scale)
+		const tapped = badged ?? roomAt(rooms, point, theme.target / 2 / scale)
+		if (map.active) map.select(tapped?.id ?? null)
 	}
 
 	function renderShapes(scale: number): ReactElement {
@@ -73,6 +76,7 @@ export function FloorPlan({ map, floor, toolbar }: Props): ReactElement {
 				key={floor.id}
 				size={floor}
 				image={image}
+				faded={map.active}
 				onImageError={onError}
 				onTap={handleTap}
 				overlay={renderLabels}

@@ -18,13 +18,13 @@ type Props = {
 	urgent?: boolean
 }
 
-const badge = 24
+export const badgeSize = 24
 
 export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look, urgent }: Props): ReactElement {
 	const box = useMemo(() => labelBox(polygon), [polygon])
 	const room = { width: box.width * viewport.scale, height: box.height * viewport.scale }
-	const badged = urgent && Math.min(room.width, room.height) < badge
-	const { width, height } = badged ? { width: badge, height: badge } : room
+	const badged = urgent && Math.min(room.width, room.height) < badgeSize
+	const { width, height } = badged ? { width: badgeSize, height: badgeSize } : room
 	const { x, y } = toScreen(viewport, box.centre)
 	const { text, fontSize, iconSize, lines, inRow } = labelLayout(name, room, !!look.icon)
 
@@ -40,7 +40,7 @@ export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look
 				{ left: x - width / 2, top: y - height / 2, width, height },
 			]}
 		>
-			{look.icon && badged && <IconDisc icon={look.icon} tone={look} size={badge} />}
+			{look.icon && badged && <IconDisc icon={look.icon} tone={look} size={badgeSize} />}
 			{look.icon && !badged && <Icon name={look.icon} size={iconSize} color={look.ink} />}
 			{text !== null && !badged && (
 				<Text

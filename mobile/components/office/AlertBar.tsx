@@ -45,7 +45,7 @@ export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactE
 				{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
 				<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={48} />
 				<View style={styles.words}>
-					<Text variant="title" role="heading" aria-level={1} color={ink}>
+					<Text variant="title" role="heading" aria-level={1} color={ink} numberOfLines={1}>
 						{dotted(name, schoolName)}
 					</Text>
 					<Text color={ink}>{dotted(alert.originRoomName ? `From ${place}` : place, alert.senderName, startedAt)}</Text>
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		flexWrap: "wrap",
 		alignItems: "center",
+		justifyContent: "flex-end",
 		gap: theme.spacing.sm,
 		paddingHorizontal: theme.spacing.lg,
 		paddingBottom: theme.spacing.sm,

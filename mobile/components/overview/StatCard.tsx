@@ -22,16 +22,16 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 	return (
 		<Touchable aria-label={`${label}: ${value} of ${total}, ${rest}`} onPress={onPress} style={styles.stat}>
 			<Card style={styles.card}>
-				<View style={[styles.line, styles.head]}>
-					<Text variant="small" muted style={styles.label}>
-						{label}
-					</Text>
-					<Icon name="chevron-forward" size={14} color={theme.colors.muted} />
-				</View>
-				<Text variant="display">
-					{value}
-					<Text variant="small" muted>{` of\u00a0${total}`}</Text>
+				<Text variant="small" muted style={styles.line}>
+					{label}
 				</Text>
+				<View style={[styles.line, styles.figureLine]}>
+					<Text variant="display" style={styles.figure}>
+						{value}
+						<Text variant="small" muted>{` of\u00a0${total}`}</Text>
+					</Text>
+					<Icon name="chevron-forward" size={16} color={theme.colors.muted} />
+				</View>
 				<ProgressBar label={label} value={value} total={total} />
 				<Text variant="small" muted style={styles.line}>
 					{rest}
@@ -42,9 +42,9 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 }
 
 const styles = StyleSheet.create({
-	stat: { flex: 1 },
+	stat: { flex: 1, borderRadius: theme.radius.lg },
 	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm, paddingHorizontal: 14 },
 	line: { marginRight: -theme.spacing.xs },
-	head: { flexDirection: "row", alignItems: "center" },
-	label: { flexShrink: 1 },
+	figureLine: { flexDirection: "row", alignItems: "center" },
+	figure: { flex: 1 },
 })

@@ -10,6 +10,8 @@ export type Drawing = {
 	size: Size
 	image: ImageSource | null
 	onImageError?: () => void
+	/** Pales the picture, so that its own grey is not taken for a room's. */
+	faded?: boolean
 	/** SVG shapes, in the plan's coordinates. */
 	children: (scale: number) => ReactNode
 	/** Views over the shapes, placed with `toScreen`. */
@@ -18,7 +20,8 @@ export type Drawing = {
 
 type Props = Drawing & { frame: Size; camera: PlanCamera }
 
-export function PlanDrawing({ size, image, onImageError, children, overlay, frame, camera }: Props): ReactElement {
+export function PlanDrawing(props: Props): ReactElement {
+	const { size, image, onImageError, faded, children, overlay, frame, camera } = props
 	const { moving, settled } = camera
 	const { x, y, scale } = settled
 
@@ -38,7 +41,7 @@ export function PlanDrawing({ size, image, onImageError, children, overlay, fram
 	return (
 		<Animated.View style={[styles.layer, followFinger]}>
 			<View style={[styles.layer, undoSettled]}>
-				<View testID="plan" style={[styles.placed, picture]}>
+				<View testID="plan" style={[styles.placed, picture, faded && styles.faded]}>
 					{image && (
 						<Image
 							key={image.uri}
@@ -66,5 +69,6 @@ export function PlanDrawing({ size, image, onImageError, children, overlay, fram
 
 const styles = StyleSheet.create({
 	layer: { position: "absolute", width: "100%", height: "100%", transformOrigin: "left top", pointerEvents: "none" },
+	faded: { opacity: 0.55 },
 	placed: { position: "absolute" },
 })

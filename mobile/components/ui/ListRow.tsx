@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { theme, type Tone } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { IconDisc } from "./IconDisc"
@@ -23,6 +23,9 @@ type Props = {
 
 export function ListRow(props: Props): ReactElement {
 	const { title, overline, subtitle, icon, tone, right, onPress, divider, accessibilityLabel, children } = props
+	// With large text a button goes under the words, which would otherwise break in the middle.
+	const largeText = useWindowDimensions().fontScale > 1.3
+	const main = [styles.main, largeText && styles.mostOfLine]
 	const content = (
 		<>
 			{icon && <IconDisc icon={icon} tone={tone} />}
@@ -44,14 +47,14 @@ export function ListRow(props: Props): ReactElement {
 	)
 
 	return (
-		<View style={[styles.row, divider && styles.divider]}>
+		<View style={[styles.row, largeText && styles.wrapping, divider && styles.divider]}>
 			{onPress ? (
-				<Touchable onPress={onPress} aria-label={accessibilityLabel} style={styles.main}>
+				<Touchable onPress={onPress} aria-label={accessibilityLabel} style={main}>
 					{content}
 					{!right && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
 				</Touchable>
 			) : (
-				<View style={styles.main}>{content}</View>
+				<View style={main}>{content}</View>
 			)}
 			{right}
 		</View>
@@ -69,5 +72,7 @@ const styles = StyleSheet.create({
 		gap: theme.spacing.sm,
 		paddingVertical: theme.spacing.xs,
 	},
+	wrapping: { flexWrap: "wrap", justifyContent: "flex-end", paddingBottom: theme.spacing.xs },
+	mostOfLine: { flexBasis: "70%" },
 	words: { flex: 1 },
 })
