@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react"
 import { useServices } from "../../contexts/ServicesContext"
 import { theme } from "../../helpers/theme"
+import { useQueue } from "../../hooks/useQueue"
 import { useUser } from "../../hooks/useUser"
 import { Card } from "../ui/Card"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
@@ -11,6 +12,7 @@ import { PasswordSheet } from "./PasswordSheet"
 export function AccountCard(): ReactElement {
 	const { session } = useServices()
 	const { hasPassword } = useUser()
+	const hasUnsent = useQueue().length > 0
 	const [showing, setShowing] = useState<"password" | "saved" | "signOut" | null>(null)
 	const passwordTitle = hasPassword ? "Change password" : "Set a password"
 
@@ -48,7 +50,15 @@ export function AccountCard(): ReactElement {
 				destructive
 				onConfirm={session.signOut}
 				onClose={handleClose}
-			/>
+			>
+				{hasUnsent && (
+					<Message
+						kind="warning"
+						title="Some of your replies or marks are not sent yet."
+						text="They will wait on this device until you sign in on it again."
+					/>
+				)}
+			</ConfirmSheet>
 		</>
 	)
 }
