@@ -2,9 +2,9 @@ import { useEffect, useState } from "react"
 
 const reactionMs = 500
 
-/** False for a moment after a row has moved in its list: a tap that lands on it then was meant for another row. */
-export function useSteady(position: number): boolean {
-	const [restingAt, setRestingAt] = useState(position)
+/** False for a moment after a control appears or moves in its list: a tap on it then was meant for something else. */
+export function useSteady(position = 0): boolean {
+	const [restingAt, setRestingAt] = useState<number>()
 	useEffect(() => {
 		const timer = setTimeout(() => setRestingAt(position), reactionMs)
 		return () => clearTimeout(timer)

@@ -26,7 +26,7 @@ export function OffPlan({ map }: { map: LiveMap }): ReactElement | null {
 				trailingIcon={place.pinned ? "location" : undefined}
 				tone={look}
 				onPress={() => map.select(place.id)}
-				style={styles.tile}
+				style={[styles.tile, !map.floor && styles.inGrid]}
 			/>
 		)
 	}
@@ -50,5 +50,6 @@ export function OffPlan({ map }: { map: LiveMap }): ReactElement | null {
 const styles = StyleSheet.create({
 	group: { gap: theme.spacing.xxs },
 	tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+	inGrid: { flexGrow: 1, flexBasis: 136, maxWidth: 240, minHeight: 72 },
 	tile: { maxWidth: "100%", paddingHorizontal: theme.spacing.sm, borderRadius: theme.radius.sm },
 })

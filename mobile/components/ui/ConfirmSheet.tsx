@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from "react"
+import type { ComponentProps, ReactElement, ReactNode } from "react"
+import { useSteady } from "../../hooks/useSteady"
 import { Button } from "./Button"
 import { Message } from "./Message"
 import { Sheet } from "./Sheet"
@@ -11,6 +12,8 @@ type Props = {
 	confirmLabel: string
 	cancelLabel?: string
 	destructive?: boolean
+	/** Takes the answer from the first instant, for a send, which nothing may delay. */
+	immediate?: boolean
 	busy?: boolean
 	error?: string | null
 	onConfirm: () => void
@@ -20,9 +23,15 @@ type Props = {
 
 export function ConfirmSheet(props: Props): ReactElement {
 	const { visible, title, message, confirmLabel, cancelLabel = "Cancel", destructive, busy, error, onClose } = props
+	const Confirm = props.immediate !== false ? Button : ConfirmButton
 	const buttons = (
 		<>
-			<Button label={confirmLabel} variant={destructive ? "danger" : "primary"} busy={busy} onPress={props.onConfirm} />
+			<Confirm
+				label={confirmLabel}
+				variant={destructive ? "danger" : "primary"}
+				busy={busy}
+				onPress={props.onConfirm}
+			/>
 			<Button label={cancelLabel} variant="secondary" onPress={onClose} />
 		</>
 	)
@@ -33,4 +42,9 @@ export function ConfirmSheet(props: Props): ReactElement {
 			{!!error && <Message kind="error" text={error} />}
 		</Sheet>
 	)
+}
+
+/** It may open right under the finger, where the second half of a double tap would answer the question unread. */
+function ConfirmButton(props: ComponentProps<typeof Button>): ReactElement {
+	return <Button {...props} disabled={!useSteady()} />
 }
