@@ -53,7 +53,10 @@ export function startBaseStores({ realtime, ...parts }: StoreParts): BaseStores 
 	const connected = { ...signIn, connection, refetch: createRefetch(signIn, connection) }
 	const live = startLive(connected)
 
-	connection.onCatchUp(() => void connected.refetch("/me", parts.session.setUser))
+	// The office may have changed the person's role, or the room that their alert will name.
+	const refreshMe = (): void => void connected.refetch("/me", parts.session.setUser)
+	connection.onCatchUp(refreshMe)
+	connection.onEvent(({ name }) => name === "live:stale" && user.schoolId && refreshMe())
 
 	return {
 		...connected,
