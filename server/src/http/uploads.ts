@@ -1,3 +1,4 @@
+import { finished } from "node:stream"
 import { promisify } from "node:util"
 import type { Request, Response } from "express"
 import multer, { MulterError, type StorageEngine } from "multer"
@@ -15,6 +16,12 @@ interface Expected {
 	megabytes: number
 }
 
+/** For what a form holds beside its files. */
+const FORM_BYTES = 2 ** 16
+/** All the uploads in hand. The process that holds them also carries the alerts. */
+const MOST_RESERVED_BYTES = 400 * 2 ** 20
+let reservedBytes = 0
+
 /** Reads a multipart form into memory, so nothing reaches the disk. Its text parts become `request.body`. */
 export async function receiveUploads(
 	{ request, response }: { request: Request; response: Response },
@@ -22,7 +29,9 @@ export async function receiveUploads(
 ): Promise<[Upload, ...Upload[]]> {
 	const tooLarge = new Refusal(413, "tooLarge", `That is too much to upload. The limit is ${megabytes} MB.`)
 	const mostBytes = megabytes * 2 ** 20
-	if (Number(request.get("Content-Length")) > mostBytes + 2 ** 16) throw tooLarge
+	const announcedBytes = Number(request.get("Content-Length") ?? mostBytes)
+	if (announcedBytes > mostBytes + FORM_BYTES) throw tooLarge
+	reserveMemory(announcedBytes, response)
 
 	const receive = multer({
 		storage: inMemory(mostBytes, tooLarge),
@@ -41,6 +50,14 @@ export async function receiveUploads(
 	const [first, ...rest] = received.map(({ originalname, buffer }) => ({ name: originalname, bytes: buffer }))
 	if (!first) throw invalid({ [field]: "Choose a file." })
 	return [first, ...rest]
+}
+
+function reserveMemory(bytes: number, response: Response): void {
+	if (reservedBytes + bytes > MOST_RESERVED_BYTES) {
+		throw new Refusal(429, "busy", "The server is busy with other uploads. Try again in a minute.")
+	}
+	reservedBytes += bytes
+	finished(response, () => (reservedBytes -= bytes))
 }
 
 /** Multer's own limit is for each file. */

@@ -1,11 +1,10 @@
 import { readdirSync, readFileSync } from "node:fs"
-import type { ImportOptions, ImportOutcome } from "@musterbell/core/contract/imports"
+import type { ImportOutcome } from "@musterbell/core/contract/imports"
 import type { Directory } from "@musterbell/core/model/directory"
 import type { User } from "@musterbell/core/model/user"
 import { rooms } from "@musterbell/server/db/schema/places"
 import { classes } from "@musterbell/server/db/schema/roster"
 import { users } from "@musterbell/server/db/schema/users"
-import { readRoster } from "@musterbell/server/features/imports/read/readRoster"
 import { and, eq, like, ne } from "drizzle-orm"
 import { zipSync } from "fflate"
 import { ok } from "../../harness/client"
@@ -21,12 +20,6 @@ export const fixtureSet = (folder: string) =>
 
 export const zipped = (files: Files) =>
 	Buffer.from(zipSync(Object.fromEntries(Object.entries(files).map(([name, content]) => [name, Buffer.from(content)]))))
-
-/** Reads in this process, which is far quicker than a call. */
-export function read(files: Files, mapping: ImportOptions["mapping"] = {}) {
-	const uploads = Object.entries(files).map(([name, content]) => ({ name, bytes: Buffer.from(content) }))
-	return readRoster(uploads, { mapping, remove: [], apply: false })
-}
 
 /** A school with nobody in it but its administrator, Morgan Hale. */
 export async function emptySchool(world: World) {

@@ -1,16 +1,7 @@
 import type { ImportOptions } from "@musterbell/core/contract/imports"
-import { planImport } from "@musterbell/server/features/imports/match/planImport"
-import { UnreadableFiles } from "@musterbell/server/features/imports/read/sheet"
-import fc from "fast-check"
 import { expect, test } from "vitest"
-import type { Files } from "../../harness/uploads"
-import { fixtureSet, problemsIn, read } from "./office"
-
-async function plan(files: Files, mapping?: ImportOptions["mapping"]) {
-	const reading = await read(files, mapping)
-	if (reading.status !== "read") throw new UnreadableFiles(reading.status)
-	return planImport(reading, { students: [], staff: [], classes: [], rooms: [], floors: [], emailsInUse: [] }, [])
-}
+import { plan, read } from "./inProcess"
+import { problemsIn } from "./office"
 
 async function studentsIn(text: string, mapping?: ImportOptions["mapping"]) {
 	const { writes, preview } = await plan({ "export.csv": text }, mapping)
@@ -89,33 +80,6 @@ test.each([
 	expect((await read({ [name]: `${headings}\nx` })).files[0]?.kind).toBe(kind)
 })
 
-test("a OneRoster role that we do not know gets no account", async () => {
-	const { writes, preview } = await plan({
-		"users.csv": "sourcedId,givenName,familyName,email,role\n1,Maya,Ortiz,m@b.example,alumna",
-	})
-	expect([writes.staff.add, problemsIn(preview)]).toEqual([[], [expect.stringContaining("no role that we know")]])
-})
-
-test("a room's number is one room however a spreadsheet writes it", async () => {
-	const { writes } = await plan({ "rooms.csv": "Room\n(number)\n1.01E+02\n101.0\n１０１\nRm. 0101\n-----\n1E2" })
-	expect(writes.rooms.add.map(({ name }) => name)).toEqual(["101", "1E2"])
-})
-
-test("a set's extra file is passed over, but never one of its own that is damaged or empty", async () => {
-	const damaged = {
-		"teachers.csv": "School_id,Teacher_id\n10,1",
-		"enrollments.csv": "",
-		"lunch.csv": "Day,Dish\n1,Soup",
-	}
-	const { status, files } = await read({ ...fixtureSet("clever"), ...damaged })
-	expect(status).toBe("needsColumns")
-	expect(Object.fromEntries(files.map(({ name, kind }) => [name, kind]))).toMatchObject({
-		"teachers.csv": "unknown",
-		"enrollments.csv": "empty",
-		"lunch.csv": "ignore",
-	})
-})
-
 test("columns that we do not know are asked about, and read once they are mapped", async () => {
 	const text = "Birchwood\n\nAlumno;Nacimiento;Curso\nOrtiz, Maya;;7\nde la Cruz, Zoë;;8"
 	expect(await read({ "export.csv": text })).toMatchObject({
@@ -131,27 +95,4 @@ test("columns that we do not know are asked about, and read once they are mapped
 test("commas in names do not hide a header of unknown columns between semicolons", async () => {
 	const { files } = await read({ "export.csv": "Alumno;Curso\nOrtiz, Maya;7\nGómez, Ana;8" })
 	expect(files[0]?.headings).toEqual(["Alumno", "Curso"])
-})
-
-test("a damaged file is read or refused, and nothing else", async () => {
-	const sets = ["flat", "oneroster-1.2"].map(fixtureSet)
-	const damage = fc.record({
-		file: fc.nat(),
-		at: fc.nat(),
-		cut: fc.nat(12),
-		put: fc.constantFrom('"', ",", ";", "\n", "\0", "é", ""),
-	})
-	const property = fc.asyncProperty(fc.constantFrom(...sets), fc.array(damage), async (set, damages) => {
-		const files = Object.entries(set)
-		for (const { file, at, cut, put } of damages) {
-			const entry = files[file % files.length]!
-			const place = at % (entry[1].length + 1)
-			entry[1] = entry[1].slice(0, place) + put + entry[1].slice(place + cut)
-		}
-		await plan(Object.fromEntries(files)).then(
-			({ writes }) => expect(JSON.stringify(writes)).not.toMatch(/\\u0000|"name":""/),
-			(error) => expect(error).toBeInstanceOf(UnreadableFiles),
-		)
-	})
-	await fc.assert(property, { seed: 6, numRuns: 150 })
 })

@@ -2,7 +2,8 @@ import { createLog } from "@musterbell/server/log"
 import { unzipSync } from "fflate"
 import { expect, test } from "vitest"
 import { suiteWorld } from "../../harness/suiteWorld"
-import { emptySchool, fixture, fixtureSet, nothing, read, zipped } from "./office"
+import { read } from "./inProcess"
+import { emptySchool, fixture, fixtureSet, nothing, zipped } from "./office"
 
 const world = await suiteWorld({ log: createLog("silent") })
 

@@ -5,7 +5,7 @@ import type { Upload } from "../../http/uploads"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { changeSetup } from "../setup/changeSetup"
-import { readSchoolRecords } from "./queries"
+import { readSchoolAsJson } from "./queries"
 import { withWorker } from "./withWorker"
 import { writePlan } from "./writePlan"
 
@@ -26,13 +26,12 @@ export async function importRoster(
 		if (reading.status !== "read") return reading
 
 		const plan = await changeSetup({ ...deps, db: deps.bulkDb }, actor, schoolId, async (change) => {
-			const plan = await worker.plan(await readSchoolRecords(change.tx, schoolId, reading.emails))
+			const plan = await worker.plan(await readSchoolAsJson(change.tx, schoolId, reading.emails))
 			if (options.apply) await writePlan(change, plan)
 			return plan
 		})
 		if (!options.apply) return plan.preview
-		const { change, remove } = plan.writes.staff
-		await deps.live.recheckAccess([...remove, ...change.filter(({ role }) => role).map(({ id }) => id)])
+		await deps.live.recheckAccess([...plan.writes.staff.remove, ...plan.staffWithNewRole])
 		return { ...plan.preview, status: "applied" }
 	})
 }

@@ -1,7 +1,8 @@
 // The entry point of the process that reads one import's files. See withWorker.ts.
 import type { ImportKind, ImportOptions, ImportQuestion } from "@musterbell/core/contract/imports"
 import type { Upload } from "../../http/uploads"
-import { planImport, type ImportPlan } from "./match/planImport"
+import { inBatches, type BatchedPlan } from "./batches"
+import { planImport } from "./match/planImport"
 import type { SchoolRecords } from "./match/records"
 import { readRoster, type Reading } from "./read/readRoster"
 import { UnreadableFiles } from "./read/sheet"
@@ -13,7 +14,7 @@ function receive<Message>(): Promise<Message> {
 	return new Promise((resolve) => process.once("message", (message) => resolve(message as Message)))
 }
 
-function answer(message: ReadAnswer | ImportPlan): void {
+function answer(message: ReadAnswer | BatchedPlan): void {
 	process.send?.(message)
 }
 
@@ -21,7 +22,8 @@ async function plan(reading: Reading, remove: ImportKind[]): Promise<void> {
 	const { staff, users } = reading.roster
 	const emails = new Set(staff.concat(users).map(({ email = "" }) => email.toLowerCase()))
 	answer({ status: "read", emails: [...emails] })
-	answer(planImport(reading, await receive<SchoolRecords>(), remove))
+	const school = JSON.parse(await receive<string>()) as SchoolRecords
+	answer(inBatches(planImport(reading, school, remove)))
 }
 
 try {

@@ -1,39 +1,66 @@
-import { and, isNull, sql } from "drizzle-orm"
+import { and, isNull, sql, type SQL } from "drizzle-orm"
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core"
 import type { Db } from "../../db/database"
 import { pick } from "../../db/pick"
 import { floors, rooms } from "../../db/schema/places"
 import { classes, students } from "../../db/schema/roster"
 import { users } from "../../db/schema/users"
+import { found } from "../../http/refusal"
 import { keptBy } from "../directory/queries"
+import type { Batch } from "./batches"
 import type { SchoolRecords } from "./match/records"
 
-export async function readSchoolRecords(db: Db, schoolId: string, emails: string[]): Promise<SchoolRecords> {
-	const holders = await db
-		.select(pick(users, "email"))
-		.from(users)
-		.where(and(sql`${users.email} = any(${sql.param(emails)}::text[])`, isNull(users.archivedAt)))
+type Kind = Exclude<keyof SchoolRecords, "emailsInUse">
 
-	return {
-		emailsInUse: holders.map(({ email }) => email),
-		floors: await db
-			.select(pick(floors, "id", "label"))
-			.from(floors)
-			.where(keptBy(floors, schoolId)),
-		rooms: await db
-			.select(pick(rooms, "id", "name", "floorId"))
-			.from(rooms)
-			.where(keptBy(rooms, schoolId)),
-		students: await db
-			.select(pick(students, "id", "sourceId", "name", "grade"))
-			.from(students)
-			.where(keptBy(students, schoolId)),
-		staff: await db
-			.select(pick(users, "id", "sourceId", "name", "email", "role", "homeRoomId", "lastSeenAt"))
-			.from(users)
-			.where(keptBy(users, schoolId)),
-		classes: await db
-			.select(pick(classes, "id", "sourceId", "name", "period", "roomId", "teacherId", "coTeacherIds", "studentIds"))
-			.from(classes)
-			.where(keptBy(classes, schoolId)),
-	}
+const fields = {
+	floors: pick(floors, "id", "label"),
+	rooms: pick(rooms, "id", "name", "floorId"),
+	students: pick(students, "id", "sourceId", "name", "grade"),
+	staff: pick(users, "id", "sourceId", "name", "email", "role", "homeRoomId", "lastSeenAt"),
+	classes: pick(classes, "id", "sourceId", "name", "period", "roomId", "teacherId", "coTeacherIds", "studentIds"),
+} satisfies { [Each in Kind]: Record<keyof SchoolRecords[Each][number], PgColumn> }
+
+/** `SchoolRecords` as JSON text. Only the worker parses it, since that would keep the server from its alerts. */
+export async function readSchoolAsJson(db: Db, schoolId: string, emails: string[]): Promise<string> {
+	const kept = (table: PgTable & Parameters<typeof keptBy>[0], kind: Kind): SQL =>
+		sql`array(select ${jsonObject(fields[kind])} from ${table} where ${keptBy(table, schoolId)})`
+	const hasEmail = and(sql`${users.email} = any(${sql.param(emails)}::text[])`, isNull(users.archivedAt))
+	const school = jsonObject({
+		floors: kept(floors, "floors"),
+		rooms: kept(rooms, "rooms"),
+		students: kept(students, "students"),
+		staff: kept(users, "staff"),
+		classes: kept(classes, "classes"),
+		emailsInUse: sql`array(select ${users.email} from ${users} where ${hasEmail})`,
+	} satisfies Record<keyof SchoolRecords, SQL>)
+	const { rows } = await db.execute<{ json: string }>(sql`select ${school}::text as json`)
+	return found(rows).json
+}
+
+/** Each row also gets the values in `shared`, by column name. */
+export async function insertBatch(tx: Db, table: PgTable, batch: Batch, shared: object): Promise<void> {
+	const columns = columnList([...batch.columns, ...Object.keys(shared)])
+	const base = sql`jsonb_populate_record(null::${table}, ${JSON.stringify(shared)})`
+	await tx.execute(sql`
+		insert into ${table} (${columns})
+		select ${columns} from jsonb_populate_recordset(${base}, ${batch.json})`)
+}
+
+/** A row keeps whatever its patch leaves out. */
+export async function patchBatch(tx: Db, table: PgTable, batch: Batch): Promise<void> {
+	const columns = columnList(batch.columns)
+	await tx.execute(sql`
+		update ${table} as stored
+		set (${columns}) = (select ${columns} from jsonb_populate_record(stored, patch))
+		from jsonb_array_elements(${batch.json}) as patch
+		where stored.id = (patch ->> 'id')::uuid`)
+}
+
+function jsonObject(values: Record<string, SQL | PgColumn>): SQL {
+	const pairs = Object.entries(values).map(([key, value]) => sql`${key}::text, ${value}`)
+	return sql`json_build_object(${sql.join(pairs, sql`, `)})`
+}
+
+function columnList(columns: string[]): SQL {
+	return sql.join(columns.map(sql.identifier), sql`, `)
 }

@@ -1,17 +1,17 @@
 import { fork } from "node:child_process"
 import { once } from "node:events"
 import { extname } from "node:path"
+import { text } from "node:stream/consumers"
 import type { ImportOptions } from "@musterbell/core/contract/imports"
 import pLimit from "p-limit"
 import { Refusal } from "../../http/refusal"
 import type { Upload } from "../../http/uploads"
+import type { BatchedPlan } from "./batches"
 import type { ReadAnswer, ReadRequest } from "./importWorker"
-import type { ImportPlan } from "./match/planImport"
-import type { SchoolRecords } from "./match/records"
 
 interface ImportWorker {
 	read(options: ImportOptions): Promise<ReadAnswer>
-	plan(school: SchoolRecords): Promise<ImportPlan>
+	plan(schoolJson: string): Promise<BatchedPlan>
 	stop(): void
 }
 
@@ -36,16 +36,19 @@ export function withWorker<Result>(
 
 function startWorker(uploads: Upload[]): ImportWorker {
 	const megabytes = uploads.reduce((total, { bytes }) => total + bytes.length, 0) / 2 ** 20
-	const heapMegabytes = Math.min(2048, Math.ceil(256 + 200 * megabytes))
+	// Ample for honest files of this size, so that a small one that is not fails early.
+	const heapMegabytes = Math.min(1536, Math.ceil(256 + 200 * megabytes))
 	const child = fork(workerFile, {
-		execArgv: [...process.execArgv, `--max-old-space-size=${heapMegabytes}`],
+		execArgv: [...process.execArgv, `--max-old-space-size=${heapMegabytes}`, "--max-semi-space-size=8"],
 		serialization: "advanced",
+		stdio: ["ignore", "ignore", "pipe", "ipc"],
 		timeout: PATIENCE_MS,
 	})
+	const lastWords = child.stderr && text(child.stderr)
 
-	const died = once(child, "exit").then(([code]) => {
+	const died = once(child, "exit").then(async ([code]) => {
 		// Node exits with 1 on an exception. Any other end is a lack of memory or time.
-		if (code === 1) throw new Error("The import's worker failed")
+		if (code === 1) throw new Error(`The import's worker failed: ${await lastWords}`)
 		throw new Refusal(
 			413,
 			"tooLarge",
@@ -53,7 +56,7 @@ function startWorker(uploads: Upload[]): ImportWorker {
 		)
 	})
 
-	async function ask<Answer>(message: ReadRequest | SchoolRecords): Promise<Answer> {
+	async function ask<Answer>(message: ReadRequest | string): Promise<Answer> {
 		child.send(message)
 		const [answer] = await Promise.race([once(child, "message"), died])
 		return answer as Answer

@@ -8,8 +8,8 @@ import { keptAmong } from "../setup/queries"
 import { archiveRooms } from "../setup/rooms"
 import { archiveStudents } from "../setup/students"
 import { archiveUsers, forgetSignIns } from "../setup/users"
-import { insertMany, patchMany } from "./bulkWrites"
-import type { ImportPlan } from "./match/planImport"
+import type { BatchedPlan } from "./batches"
+import { insertBatch, patchBatch } from "./queries"
 
 /** In the order in which they refer to one another. */
 const KINDS = [
@@ -19,22 +19,20 @@ const KINDS = [
 	{ kind: "classes", table: classes, archive: archiveClasses },
 ] as const
 
-export async function writePlan({ tx, schoolId, actor, at }: Change, plan: ImportPlan): Promise<void> {
+export async function writePlan({ tx, schoolId, actor, at }: Change, plan: BatchedPlan): Promise<void> {
 	const { writes } = plan
 	if (Object.values(writes).every(({ add, change, remove }) => add.length + change.length + remove.length === 0)) return
 
-	await insertMany(tx, floors, plan.floors, { schoolId })
+	const school = { school_id: schoolId }
+	for (const batch of plan.floors) await insertBatch(tx, floors, batch, school)
 	for (const { kind, table } of KINDS) {
-		await insertMany(tx, table, writes[kind].add, {
-			schoolId,
-			...(kind === "staff" && { districtId: actor.districtId }),
-		})
-		await patchMany(tx, table, writes[kind].change)
+		const shared = kind === "staff" ? { ...school, district_id: actor.districtId } : school
+		for (const batch of writes[kind].add) await insertBatch(tx, table, batch, shared)
+		for (const batch of writes[kind].change) await patchBatch(tx, table, batch)
 	}
 	for (const { kind, archive } of KINDS) {
 		if (writes[kind].remove.length > 0) await archive(tx, schoolId, writes[kind].remove, at)
 	}
-	const readdressed = writes.staff.change.flatMap(({ id, email }) => (email ? id : []))
-	await forgetSignIns(tx, keptAmong(users, schoolId, readdressed))
+	await forgetSignIns(tx, keptAmong(users, schoolId, plan.staffWithNewAddress))
 	await raiseDirectoryVersion(tx, schoolId)
 }

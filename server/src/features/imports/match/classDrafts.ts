@@ -20,6 +20,15 @@ export interface ClassDraft {
 
 export function draftClasses({ classes, students, enrolments }: Roster): ClassDraft[] {
 	const drafts = new Map<string, ClassDraft>()
+	const ids = new Set(classes.map(({ classId }) => classId))
+	const idsByKey = new Map([...ids].map((id) => [idKey(id), id]))
+
+	/** The id as the classes' own file writes it, or else what tells one class from another. */
+	function keyOf({ classId, className, period, teacherId, teacher }: Row): string {
+		if (!classId) return nameKey([className, period, teacherId, teacher].join("|"))
+		return ids.has(classId) ? classId : (idsByKey.get(idKey(classId)) ?? classId)
+	}
+
 	function draftOf(row: Row): ClassDraft {
 		const key = row.fault ? `${row.file}:${row.row}` : keyOf(row)
 		const draft = drafts.get(key) ?? { row, teachers: teachersOn(row), students: [] }
@@ -47,10 +56,6 @@ export function draftClasses({ classes, students, enrolments }: Roster): ClassDr
 	}
 	for (const { teachers } of drafts.values()) teachers.sort((one, other) => rank(one) - rank(other))
 	return [...drafts.values()]
-}
-
-function keyOf(row: Row): string {
-	return idKey(row.classId) || nameKey([row.className, row.period, row.teacherId, row.teacher].join("|"))
 }
 
 function rank({ row }: Mention): number {

@@ -86,6 +86,7 @@ function likenesses(teacherOfRow: Map<Row, string | undefined>): Likeness<ClassR
 		{ row: (each) => (each.classId ? undefined : row(each)), record },
 	]
 	return [
+		{ row: ({ classId }) => classId, record: ({ sourceId }) => sourceId },
 		{ row: ({ classId }) => idKey(classId), record: ({ sourceId }) => idKey(sourceId) },
 		...byName(
 			(row) => `${rowSlot(row)}|${teacherOfRow.get(row) ?? null}`,

@@ -1,5 +1,5 @@
 import { isUtf8 } from "node:buffer"
-import { pipeline } from "node:stream/promises"
+import { Readable } from "node:stream"
 import { CsvError, Parser, type Options } from "csv-parse"
 import { parse } from "csv-parse/sync"
 import type { Upload } from "../../../http/uploads"
@@ -30,9 +30,9 @@ export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
 		}
 		allowance.rows(Math.max(occurrences(bytes, "\n"), occurrences(bytes, "\r")))
 		let row = 0
-		const parser = new Parser({ ...AS_PEOPLE_SAVE_IT, delimiter }).on("data", (cells) => visit(cells, ++row))
+		const parser = new Parser({ ...AS_PEOPLE_SAVE_IT, delimiter })
 		try {
-			await pipeline(inChunks(bytes), parser)
+			for await (const cells of Readable.from(inChunks(bytes)).pipe(parser)) visit(cells, ++row)
 		} catch (error) {
 			if (!(error instanceof CsvError)) throw error
 			throw new UnreadableFiles(

@@ -11,10 +11,11 @@ const STAFF = /^(teacher|aide|counselor|principal|proctor|staff|\w*administrator
 /** Sorts OneRoster's users into students and staff, with a row for each school that they belong to. */
 export function sortUsers(users: Row[], roles: Row[]): Pick<Roster, "students" | "staff" | "users"> {
 	const sorted: ReturnType<typeof sortUsers> = { students: [], staff: [], users: [] }
-	const rolesByUser = groupBy(roles, (role) => idKey(role.personId))
+	const rolesById = groupBy(roles, (role) => role.personId)
+	const rolesByKey = groupBy(roles, (role) => idKey(role.personId))
 	for (const user of users) {
 		// Version 1.2 has a file of roles; 1.1 has the role on the user's own row.
-		const held = rolesByUser.get(idKey(user.id)) ?? [user]
+		const held = rolesById.get(user.id) ?? rolesByKey.get(idKey(user.id)) ?? [user]
 		const isStudent = held.some((role) => STUDENT.test(role.role ?? "") && !isDeleted(role))
 		for (const { role = "", school = "", status } of held) {
 			if (FAMILY.test(role)) continue

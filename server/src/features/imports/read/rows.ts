@@ -14,7 +14,7 @@ export interface Row extends Partial<Record<Field, string>> {
 
 /** A blank, a rule such as "-----", or a hint such as "(required)". */
 const FILLER = /^[^\p{L}\p{N}]*$|^\s*[([].*[)\]]\s*$/u
-const TOTAL = /^\s*(grand |sub-?)?totals?\b/i
+const TOTAL = /^\s*(grand |sub-?)?totals?( (students|staff|classes|rooms|rows|records))?[\s:]*\d*$/i
 
 export async function readRows(sheet: Sheet, header: Header, { columns }: Form): Promise<Row[]> {
 	const readers = Object.entries(columns).flatMap(([field, places = []]) =>
@@ -25,12 +25,12 @@ export async function readRows(sheet: Sheet, header: Header, { columns }: Form):
 	await sheet.eachRow((cells, number) => {
 		// A report repeats its header on each page.
 		if (number <= header.row || cells.every((cell, place) => FILLER.test(cell) || cell === headerCells[place])) return
+		if (TOTAL.test(cells[0] ?? "")) return
 		const row: Row = { file: sheet.name, row: number, fault: faultOf(cells, headerCells.length) }
 		for (const { field, read } of readers) {
 			const text = read(cells)
 			row[field] = row[field] && text ? `${row[field]};${text}` : row[field] || text
 		}
-		if (TOTAL.test(cells[0] ?? "") && !row.email && !row.teacher) return
 		rows.push(tidied(row))
 	})
 	return rows

@@ -25,12 +25,13 @@ export class SchoolsInFiles {
 	}
 
 	rosterOf({ id }: SchoolInFiles): Roster {
+		if (this.list.length === 1) return this.roster
 		const parts = Object.entries(this.roster) as [keyof Roster, Row[]][]
 		const chosen = { ...this.roster }
-		const key = idKey(id)
+		// A row whose cells have slipped names no school that we know. It stays, so that it is reported.
+		const others = new Set(this.list.filter((school) => school.id !== id).map((school) => idKey(school.id)))
 		for (const [part, rows] of parts) {
-			chosen[part] = rows.filter((row) => !row.school || idKey(this.schoolOf(row)) === key)
-			if (this.list.length === 1) continue
+			chosen[part] = rows.filter((row) => !others.has(idKey(this.schoolOf(row))))
 			for (const row of chosen[part])
 				if (row.school === "") row.fault ??= "This row does not say which school it is for."
 		}

@@ -12,7 +12,7 @@ export function tidyText(cell: string): string {
 		? cell
 		: stripVTControlCharacters(cell)
 				.normalize("NFC")
-				.replace(/[\s\p{Cc}\u200b]+/gu, " ")
+				.replace(/[\s\p{Cc}\p{Surrogate}\u200b]+/gu, " ")
 				.trim()
 				.replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
 				.replace(/^(\d+)\.0$/, "$1")
