@@ -62,6 +62,7 @@ export function HoldToSend({ subject, label, onSend, style, children }: Props): 
 			</Pressable>
 			<ConfirmSheet
 				destructive
+				immediate
 				visible={confirming}
 				title={`Send ${subject}?`}
 				message="Everyone at the school will be alerted at once."
