@@ -1,21 +1,31 @@
 import type { SheetAnswer, SheetBody } from "@musterbell/core/contract/attendance"
 import type { LiveEvent } from "@musterbell/core/contract/events"
 import { eventVisibleTo } from "@musterbell/core/live/visibleTo"
+import type { Alert } from "@musterbell/core/model/alert"
 import type { Deps } from "../../deps"
 import { Refusal } from "../../http/refusal"
 import { readAlert } from "../alerts/queries"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { readStudents } from "./queries"
+import { giveWayToAlerts, inSlowLane } from "./slowLane"
 import { storeSheet } from "./storeSheet"
 
 export async function sendSheet(deps: Deps, actor: Actor, alertId: string, sheet: SheetBody): Promise<SheetAnswer> {
-	const { db, live, receipts, clock } = deps
-	const alert = await readAlert(db, alertId)
-	const { schoolId } = alert
-	authorise(actor, "respond", schoolId)
+	const alert = await readAlert(deps.db, alertId)
+	authorise(actor, "respond", alert.schoolId)
 
+	const take = (): Promise<SheetAnswer> => takeSheet(deps, actor, alert, sheet)
+	return sheet.marks.some((mark) => mark.status === "missing") ? take() : inSlowLane(take)
+}
+
+async function takeSheet(deps: Deps, actor: Actor, alert: Alert, sheet: SheetBody): Promise<SheetAnswer> {
+	const { db, live, receipts, clock } = deps
+	const { id: alertId, schoolId } = alert
+	await giveWayToAlerts(deps)
 	await storeSheet(db, { alert, actor, sheet, at: clock.now().toISOString() })
+	await giveWayToAlerts(deps)
+
 	// Read after the commit: of two sheets at once, the later then sees both, and its entries have the higher version.
 	const studentIds = [...new Set(sheet.marks.map((mark) => mark.studentId))]
 	const entries = await readStudents(db, alert.incidentId, studentIds)
