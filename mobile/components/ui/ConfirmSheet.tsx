@@ -23,7 +23,7 @@ type Props = {
 
 export function ConfirmSheet(props: Props): ReactElement {
 	const { visible, title, message, confirmLabel, cancelLabel = "Cancel", destructive, busy, error, onClose } = props
-	const Confirm = props.immediate !== false ? Button : ConfirmButton
+	const Confirm = props.immediate ? Button : ConfirmButton
 	const buttons = (
 		<>
 			<Confirm
