@@ -8,7 +8,11 @@ import type { PlanCamera } from "./usePlanCamera"
 export type PlanHandlers = {
 	onTap?: (point: Point, scale: number) => void
 	/** When `start` answers true, one finger or the mouse drags for the caller instead of panning. */
-	drag?: { start: (point: Point, scale: number) => boolean; move: (point: Point) => void; end: () => void }
+	drag?: {
+		start: (point: Point, scale: number) => boolean
+		move: (point: Point) => void
+		end: (finished: boolean) => void
+	}
 }
 
 type Touch = { downAt: Point; between?: Point; dragging: boolean }
@@ -22,8 +26,8 @@ export function usePlanGestures(camera: PlanCamera, handlers: PlanHandlers): Com
 }
 
 function planGestures(camera: PlanCamera, { onTap, drag }: PlanHandlers, touch: Touch): ComposedGesture {
-	function endDrag(): void {
-		if (touch.dragging) drag?.end()
+	function endDrag(finished: boolean): void {
+		if (touch.dragging) drag?.end(finished)
 		touch.dragging = false
 	}
 
@@ -43,11 +47,11 @@ function planGestures(camera: PlanCamera, { onTap, drag }: PlanHandlers, touch: 
 			touch.dragging = numberOfPointers === 1 && !!drag?.start(toPlan(camera.now(), touch.downAt), camera.now().scale)
 		})
 		.onChange(({ x, y, changeX, changeY, numberOfPointers }) => {
-			if (numberOfPointers > 1) endDrag()
+			if (numberOfPointers > 1) endDrag(false)
 			if (touch.dragging) drag?.move(toPlan(camera.now(), { x, y }))
 			else camera.move({ from: { x: x - changeX, y: y - changeY }, to: { x, y } })
 		})
-		.onFinalize(endDrag)
+		.onFinalize((_event, success) => endDrag(success))
 
 	// In a browser the pinch measures its own focal point from the page's corner, and not from the plan's.
 	const pinch = Gesture.Pinch()
