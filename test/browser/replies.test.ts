@@ -115,6 +115,7 @@ test("a missing student is found by With me, or by saying so when the chip is wi
 	await expect(chip).toBeChecked()
 
 	await chip.click()
+	await expect(page.getByRole("button", { name: "Yes, found" })).toBeDisabled()
 	await page.getByRole("button", { name: "Withdraw the reply only" }).click()
 	await expect(chip).toHaveAccessibleName("Students missing")
 	expect(await missing()).toEqual(["Zoë Brandt"])

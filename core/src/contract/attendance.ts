@@ -2,7 +2,7 @@ import { z } from "zod"
 import { type AttendanceEntry, attendanceStatuses } from "../model/attendance"
 import { id, optionalText } from "./fields"
 
-export const longestLocation = 80
+const longestLocation = 80
 export const mostMarks = 5000
 
 /** What a person says of one student. */

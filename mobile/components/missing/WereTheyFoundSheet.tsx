@@ -21,8 +21,8 @@ type Props = {
 export function WereTheyFoundSheet({ alert, entries, onReportMore, onClose }: Props): ReactElement {
 	const { responder } = useStores()
 	const { details } = useRoster()
-	// Of several, each is ticked by hand: one tap must not find a child who is still out there.
-	const [ticked, setTicked] = useState(entries.length === 1 ? entries.map((entry) => entry.studentId) : [])
+	// Each is ticked by hand: a stray tap must not find a child who is still out there.
+	const [ticked, setTicked] = useState<string[]>([])
 	const found = entries.filter((entry) => ticked.includes(entry.studentId))
 
 	function handleWithdraw(): void {
@@ -45,7 +45,12 @@ export function WereTheyFoundSheet({ alert, entries, onReportMore, onClose }: Pr
 	)
 
 	return (
-		<Sheet title="Were they found?" subtitle="Anyone not found stays missing." onClose={onClose} footer={answers}>
+		<Sheet
+			title="Were they found?"
+			subtitle="Tick who was found. The rest stay missing."
+			onClose={onClose}
+			footer={answers}
+		>
 			{entries.map(({ studentId, studentName }) => {
 				const detail = details.get(studentId)
 				return (

@@ -27,16 +27,20 @@ export const replies = pgTable(
 	(table) => [uniqueIndex("replies_one_each").on(table.alertId, table.userId)],
 )
 
+const during = {
+	schoolId: uuid().notNull(),
+	incidentId: uuid().notNull(),
+	alertId: uuid()
+		.notNull()
+		.references(() => alerts.id),
+	isDrill: boolean().notNull(),
+}
+
 export const helpRequests = pgTable(
 	"help_requests",
 	{
 		id: uuid().primaryKey().defaultRandom(),
-		schoolId: uuid().notNull(),
-		incidentId: uuid().notNull(),
-		alertId: uuid()
-			.notNull()
-			.references(() => alerts.id),
-		isDrill: boolean().notNull(),
+		...during,
 		userId: uuid()
 			.notNull()
 			.references(() => users.id),
@@ -68,12 +72,7 @@ export const marks = pgTable(
 	{
 		id: uuid().primaryKey(),
 		position: bigint({ mode: "number" }).notNull().generatedAlwaysAsIdentity(),
-		schoolId: uuid().notNull(),
-		incidentId: uuid().notNull(),
-		alertId: uuid()
-			.notNull()
-			.references(() => alerts.id),
-		isDrill: boolean().notNull(),
+		...during,
 		classId: uuid(),
 		studentId: uuid().notNull(),
 		studentName: text().notNull(),
