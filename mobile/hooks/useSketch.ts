@@ -75,11 +75,11 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 		setDraft(drag.current.polygon)
 	}
 
-	function end(): void {
+	function end(finished: boolean): void {
 		const { polygon = [], room } = drag.current ?? {}
 		drag.current = null
 		if ((tool === "shape" || naming) && !room) return
-		if (!isOutline(polygon)) setDraft([])
+		if (!finished || !isOutline(polygon)) setDraft([])
 		else if (room) void reshape(room, polygon)
 		else setNaming(true)
 	}

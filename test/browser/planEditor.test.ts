@@ -109,4 +109,11 @@ test("with a finger, the office taps out an undrawn room, and drags another whil
 	await page.getByLabel("Room name").fill("Art")
 	await saveRoom(page)
 	expect(await outlines()).toEqual({ Library: "1,1 5,1 1,5", Art: "4,4 6,4 6,6 4,6" })
+
+	await tap(0.5, 0.5)
+	await press(page, "Rename")
+	await page.getByLabel("Room name").fill("Studio")
+	await saveRoom(page)
+	await press(page, "Erase the outline")
+	await expect.poll(outlines).toEqual({ Library: "1,1 5,1 1,5", Studio: "" })
 })

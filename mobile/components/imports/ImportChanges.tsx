@@ -7,6 +7,7 @@ import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
 import { SwitchRow } from "../ui/SwitchRow"
+import { Text } from "../ui/Text"
 import { ChangesSheet } from "./ChangesSheet"
 
 type Props = { outcome: ImportOutcome; removing: ImportKind[]; onRemoving: (kinds: ImportKind[]) => void }
@@ -37,7 +38,10 @@ export function ImportChanges({ outcome: { status, summary }, removing, onRemovi
 				{importKinds.map(renderKind)}
 			</Card>
 			{withAbsent.length > 0 && (
-				<Card rows title="Not in these files" count="Kept, unless you remove them">
+				<Card rows title="Not in these files">
+					<Text variant="small" muted style={styles.note}>
+						They stay unless you remove them.
+					</Text>
 					{withAbsent.map((kind) => (
 						<SwitchRow
 							key={kind}
@@ -66,5 +70,6 @@ function countsOf({ added, changed, unchanged, leftOut, removed }: KindSummary):
 }
 
 const styles = StyleSheet.create({
+	note: { paddingBottom: theme.spacing.xs },
 	counts: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xxs, paddingTop: theme.spacing.xxs },
 })

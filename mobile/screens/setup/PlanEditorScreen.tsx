@@ -1,5 +1,5 @@
 import { planLimits } from "@musterbell/core/contract/plans"
-import { useState, type ReactElement } from "react"
+import { useEffect, useState, type ReactElement } from "react"
 import { PlanEditor } from "../../components/planEditor/PlanEditor"
 import { SetupPage } from "../../components/setup/SetupPage"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
@@ -17,7 +17,7 @@ import type { PickedFile } from "../../services/device"
 import { formWith, UPLOAD_TIMEOUT } from "../../services/upload"
 import type { ScreenProps } from "../../types/navigation"
 
-export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactElement {
+export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor">): ReactElement {
 	const { floorId } = route.params
 	const { api, device } = useServices()
 	const stores = useStores()
@@ -26,6 +26,8 @@ export function PlanEditorScreen({ route }: ScreenProps<"PlanEditor">): ReactEle
 	const floor = directory?.floors.find(({ id }) => id === floorId)
 	const [replacement, setReplacement] = useState<PickedFile | null>(null)
 	useDroppedFiles(([picture]) => handlePicture(picture))
+	// On an iPhone, a drag to the right would otherwise go back a screen.
+	useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation])
 
 	const upload = useAction(async (picture: PickedFile) => {
 		setReplacement(null)

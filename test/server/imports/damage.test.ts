@@ -11,6 +11,12 @@ test("a OneRoster role that we do not know gets no account", async () => {
 	expect([writes.staff.add, problemsIn(preview)]).toEqual([[], [expect.stringContaining("no role that we know")]])
 })
 
+test("a guardian on a staff list gets no account, whatever their title", async () => {
+	const list = "Name,E-mail,Role,Title\nLucia Ortiz,l@b.example,Guardian,Nurse\nHana Cho,h@b.example,Parent liaison,Ms"
+	const { writes } = await plan({ "staff.csv": list })
+	expect(writes.staff.add.map(({ name }) => name)).toEqual(["Hana Cho"])
+})
+
 test("a room's number is one room however a spreadsheet writes it", async () => {
 	const { writes } = await plan({ "rooms.csv": "Room\n(number)\n1.01E+02\n101.0\n１０１\nRm. 0101\n-----\n1E2" })
 	expect(writes.rooms.add.map(({ name }) => name)).toEqual(["101", "1E2"])

@@ -43,7 +43,7 @@ const LIKENESSES = [
 	sharing(sourceId, lastName),
 ]
 
-const NOT_STAFF = /^(student|pupil|guardian|parent|relative|parent\W+guardian)s?$/i
+const NOT_STAFF = /(^|;)(student|pupil|guardian|parent|relative|parent\W+guardian)s?(;|$)/i
 
 export function matchStaff(rows: Row[], school: SchoolRecords, rooms: MatchedRooms, isDelta: boolean): MatchedStaff {
 	const ledger = new Ledger<StaffRecord>()
