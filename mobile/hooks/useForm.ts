@@ -27,27 +27,38 @@ export function useForm<Draft extends object>(
 	save: (draft: Draft, changes: Partial<Draft>) => Promise<void>,
 ): Form<Draft> {
 	const [changes, setChanges] = useState<Partial<Draft>>({})
+	const [submitted, setSubmitted] = useState(initial)
 	const draft = { ...initial, ...changes }
 	const { run, busy, error, fields } = useAction(() => save(draft, changes))
 
 	const setter = (name: string) => (value: unknown) => setChanges((earlier) => ({ ...earlier, [name]: value }))
 
 	function submit(): void {
-		if (!busy) void run()
+		if (busy) return
+		setSubmitted(draft)
+		void run()
 	}
+
+	/** A field's complaint goes as soon as the field is changed. */
+	function errorOf(name: keyof Draft & string): string | undefined {
+		return draft[name] === submitted[name] ? fields[name] : undefined
+	}
+
+	const marked = Object.keys(fields).filter((name): name is keyof Draft & string => name in draft)
+	const pointer = marked.some(errorOf) ? "Check what is marked, then save again." : null
 
 	return {
 		draft,
 		dirty: JSON.stringify(draft) !== JSON.stringify(initial),
 		busy,
-		error: Object.keys(fields).some((name) => name in draft) ? "Check what is marked, then save again." : error,
+		error: marked.length > 0 ? pointer : error,
 		submit,
-		field: (name) => ({ value: draft[name], onChange: setter(name), error: fields[name] }),
+		field: (name) => ({ value: draft[name], onChange: setter(name), error: errorOf(name) }),
 		text: (name) => ({
 			value: String(draft[name] ?? ""),
 			onChangeText: setter(name),
 			onSubmitEditing: submit,
-			error: fields[name],
+			error: errorOf(name),
 		}),
 	}
 }

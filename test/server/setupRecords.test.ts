@@ -1,3 +1,5 @@
+import { transaction } from "@musterbell/server/db/transaction"
+import { lockSetup } from "@musterbell/server/features/setup/changeSetup"
 import { expect, test } from "vitest"
 import { ok } from "../harness/client"
 import { records } from "../harness/records"
@@ -179,4 +181,14 @@ test("adding a substitute does not make every phone fetch the roster again", asy
 	await ok(records(admin, "users").add({ name: "Sub", email: "sub@roster.example" }))
 
 	expect(await admin.live()).toMatchObject({ directoryVersion })
+})
+
+test("while an import holds the school, an edit is told to wait and an alert is not", async () => {
+	const { id, admin, teacher } = await world.school()
+
+	await transaction(world.db, async (tx) => {
+		await lockSetup(tx, id)
+		const [edit, send] = await Promise.all([records(admin, "rooms").add({ name: "Gym" }), teacher.trySend("lockdown")])
+		expect([edit.body.error.code, send.body.outcome]).toEqual(["setupBusy", "started"])
+	})
 })

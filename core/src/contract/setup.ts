@@ -3,8 +3,8 @@ import type { Point } from "../model/room"
 import { schoolRoles } from "../model/user"
 import { email, id, optionalText, requiredText, text } from "./fields"
 
-export const longestName = 120
-export const longestLabel = 40
+const longestName = 120
+const longestLabel = 40
 const mostCorners = 200
 const largestClass = 5000
 const mostCoTeachers = 50

@@ -3,6 +3,7 @@ import type { User } from "./user"
 
 /** A user as their administrators see them. */
 export interface StaffMember extends User {
+	schoolId: string
 	/** The last day, at the school, on which a substitute's account works: 2031-06-30. */
 	endDate: string | null
 	hasEnded: boolean

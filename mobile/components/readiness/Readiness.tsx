@@ -9,6 +9,7 @@ import { useUser } from "../../hooks/useUser"
 import { Card } from "../ui/Card"
 import { ErrorState } from "../ui/ErrorState"
 import { LoadingState } from "../ui/LoadingState"
+import { Message } from "../ui/Message"
 import { Pill } from "../ui/Pill"
 import { ProgressBar } from "../ui/ProgressBar"
 import { Text } from "../ui/Text"
@@ -44,6 +45,7 @@ export function Readiness({ schoolId }: { schoolId: string }): ReactElement {
 					Staff set up to hear an alert, if it happened now.
 					{!hasPushRelay && " The app sounds only while it is open; everyone else is e-mailed."}
 				</Text>
+				{!!error && <Message kind="warning" text="This could not be updated, so it may be out of date." />}
 			</View>
 			{lines.map((line) => (
 				<GapRow key={line.gap} line={line} />

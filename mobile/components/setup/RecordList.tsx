@@ -1,3 +1,4 @@
+import { dotted } from "@musterbell/core/lib/words"
 import type { Gap } from "@musterbell/core/model/readiness"
 import { type ComponentProps, type ComponentType, type ReactElement, type ReactNode, useState } from "react"
 import { StyleSheet, View } from "react-native"
@@ -42,7 +43,8 @@ export function RecordList<Item extends { id: string }>(props: Props<Item>): Rea
 	}
 
 	function handleDone(verb: string, item: Item): void {
-		setEditing(null)
+		// A slow save may finish after another record has been opened.
+		setEditing((open) => (open === editing ? null : open))
 		setOutcome(`${verb} ${nameOf(item)}.`)
 		if (!editing?.record) onAdded?.(item)
 	}
@@ -59,8 +61,8 @@ export function RecordList<Item extends { id: string }>(props: Props<Item>): Rea
 	return (
 		<>
 			<SetupPage
-				title={gap ? gapLook[gap].label : title}
-				subtitle={countRecords(noun, items.length)}
+				title={title}
+				subtitle={dotted(gap && gapLook[gap].label, countRecords(noun, items.length))}
 				right={<Button compact icon="add" label="Add" accessibilityLabel={`Add ${one}`} onPress={() => handleEdit()} />}
 				strips={outcome ? <Message strip kind="success" text={outcome} /> : fix}
 				footer={footer}

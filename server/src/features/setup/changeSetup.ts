@@ -24,7 +24,7 @@ const lockNotAvailable = "55P03"
  * This is not the lock on the school's row: an alert never waits for it.
  */
 export async function lockSetup(tx: Db, schoolId: string): Promise<void> {
-	await tx.execute("set local lock_timeout = '4s'")
+	await tx.execute("set local lock_timeout = '3s'")
 	await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`setup ${schoolId}`}, 0))`).catch((error) => {
 		const cause = error instanceof DrizzleQueryError && error.cause
 		if (!(cause instanceof pg.DatabaseError && cause.code === lockNotAvailable)) throw error

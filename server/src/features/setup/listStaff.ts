@@ -16,8 +16,9 @@ export async function listStaff(db: Db, which: SQL | undefined, now: string): Pr
 		where ${sessions.userId} = ${users.id} and ${isOpenSession(now)}`
 	const rows = await db
 		.select({
-			...pick(users, "id", "schoolId", "districtId", "name", "email", "role", "homeRoomId"),
+			...pick(users, "id", "districtId", "name", "email", "role", "homeRoomId"),
 			...pick(users, "invitedAt", "lastSeenAt", "accessEndsAt"),
+			schoolId: schools.id,
 			timeZone: schools.timeZone,
 			hasEnded: not(isCurrentUser(now)).mapWith(Boolean),
 			hasDevice: hasDevice(now),

@@ -17,7 +17,8 @@ export interface RecordKind<Item> {
 	save(change: Change, sent: object, before?: Item): Promise<string>
 	/** Past alerts refer to these records, so none is ever deleted. */
 	archive(tx: Db, schoolId: string, ids: string[], at: string): Promise<void>
-	afterChange?(deps: Deps, id: string): Promise<void>
+	/** Once an edit, or with no `after` a removal, has been committed. */
+	afterChange?(deps: Deps, before: Item, after?: Item): Promise<void>
 }
 
 const anyFields = z.looseObject({}, "Send the record's fields as an object.")
@@ -32,23 +33,24 @@ export function recordRoutes<Item>(
 	}
 
 	async function save(deps: Deps, actor: Actor, schoolId: string, body: unknown, id?: string): Promise<Item> {
-		const saved = await changeSetup(deps, actor, schoolId, async (change) => {
+		const { before, after } = await changeSetup(deps, actor, schoolId, async (change) => {
 			const before = id ? await kind.read(change, id) : undefined
 			const after = await kind.read(change, await kind.save(change, anyFields.parse(body), before))
 			if (kind.inDirectory) await raiseDirectoryVersion(change.tx, schoolId)
-			return after
+			return { before, after }
 		})
-		if (id) await kind.afterChange?.(deps, id)
-		return saved
+		if (before) await kind.afterChange?.(deps, before, after)
+		return after
 	}
 
 	async function remove(deps: Deps, actor: Actor, schoolId: string, id: string): Promise<void> {
-		await changeSetup(deps, actor, schoolId, async (change) => {
-			await kind.read(change, id)
+		const removed = await changeSetup(deps, actor, schoolId, async (change) => {
+			const record = await kind.read(change, id)
 			await kind.archive(change.tx, schoolId, [id], change.at)
 			await raiseDirectoryVersion(change.tx, schoolId)
+			return record
 		})
-		await kind.afterChange?.(deps, id)
+		await kind.afterChange?.(deps, removed)
 	}
 
 	const path = `/schools/:schoolId/${noun}` as const

@@ -9,6 +9,7 @@ import { rooms } from "../../db/schema/places"
 import { classes } from "../../db/schema/roster"
 import { sessions } from "../../db/schema/sessions"
 import { users } from "../../db/schema/users"
+import type { Deps } from "../../deps"
 import { found, Refusal } from "../../http/refusal"
 import { keptBy, readSchool } from "../directory/queries"
 import type { Change } from "./changeSetup"
@@ -69,11 +70,17 @@ export async function archiveUsers(tx: Db, schoolId: string, ids: string[], at: 
 	await dropFromClasses(tx, schoolId, "coTeacherIds", ids)
 }
 
+async function tellDevices({ live }: Deps, before: StaffMember, after?: StaffMember): Promise<void> {
+	await live.recheckAccess([before.id])
+	// An app that stays open would otherwise send its next alert from the old room.
+	if (after && after.homeRoomId !== before.homeRoomId) live.publish({ name: "live:stale", schoolId: after.schoolId })
+}
+
 export const userRecords: RecordKind<StaffMember> = {
 	inDirectory: false,
 	list: (db, schoolId, now) => listStaff(db, keptBy(users, schoolId), now),
 	read: readUser,
 	save: saveUser,
 	archive: archiveUsers,
-	afterChange: ({ live }, id) => live.recheckAccess([id]),
+	afterChange: tellDevices,
 }
