@@ -88,19 +88,19 @@ export function findingsOf(report: Report): Record<"help" | "missing" | "unreach
 		},
 		unreached: {
 			title: "Staff not reached",
-			columns: ["Name", "Room", "Afterwards"],
+			columns: ["Name", "Room", "What followed"],
 			whenNone: "Everyone was reached.",
 			rows: report.unreached.map((person) => unreachedFinding(report, person)),
 		},
 		rooms: {
 			title: "Rooms that never replied",
-			columns: ["Room", "Staff", "Afterwards"],
+			columns: ["Room", "Staff", "What followed"],
 			whenNone: "Every room with staff in it replied.",
 			rows: report.silentRooms.map((room) => roomFinding(report, room)),
 		},
 		unmarked: {
 			title: "Students never marked",
-			columns: ["Student", "Grade", "Afterwards"],
+			columns: ["Student", "Grade", "What followed"],
 			whenNone: erased ?? "Nobody was left unmarked.",
 			rows: report.unmarked.map((student) => unmarkedFinding(report, student)),
 		},
