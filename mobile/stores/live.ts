@@ -5,6 +5,7 @@ import { eventVisibleTo, stateVisibleTo, type Viewer } from "@musterbell/core/li
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Connected } from "./base"
 import { cacheIn } from "./cache"
+import { gatherSheets } from "./gatherSheets"
 import { createListeners, type Listen } from "./listeners"
 
 interface LiveSchools {
@@ -83,8 +84,9 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 			if (cached?.userId === user.id && !store.getState().confirmed[ownSchoolId]) put(ownSchoolId, cached.state)
 		})
 	}
+	const receive = gatherSheets(user.id, apply)
 	connection.onEvent((event) => {
-		if (event.name !== "live:stale") apply(event)
+		if (event.name !== "live:stale") receive(event)
 		else if (event.schoolId === ownSchoolId || store.getState().confirmed[event.schoolId]) void refresh(event.schoolId)
 	})
 	onStop(() => (stopped = true))

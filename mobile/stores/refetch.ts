@@ -4,7 +4,7 @@ import type { Connection } from "./connection"
 
 const RETRY_MS = 1000
 
-/** Resolves after the first attempt, with whether it was answered. */
+/** Resolves after the first attempt, with whether an answer has been accepted. */
 export type Refetch = <Answer>(path: string, accept: (answer: Answer) => void) => Promise<boolean>
 
 /**
@@ -12,24 +12,28 @@ export type Refetch = <Answer>(path: string, accept: (answer: Answer) => void) =
  * once it is down, the next connect asks afresh.
  */
 export function createRefetch({ api, onStop }: SignIn, connection: Connection): Refetch {
-	const newest = new Map<string, symbol>()
+	const newest = new Map<string, Promise<boolean>>()
 	onStop(() => newest.clear())
 
-	return async function refetch<Answer>(path: string, accept: (answer: Answer) => void): Promise<boolean> {
-		const attempt = Symbol()
+	return function refetch<Answer>(path: string, accept: (answer: Answer) => void): Promise<boolean> {
+		const attempt: Promise<boolean> = api.get<Answer>(path).then(handleAnswer, handleFailure)
 		const isNewest = (): boolean => newest.get(path) === attempt
-		newest.set(path, attempt)
 
-		try {
-			const answer = await api.get<Answer>(path)
-			if (isNewest()) accept(answer)
+		function handleAnswer(answer: Answer): boolean | Promise<boolean> {
+			if (!isNewest()) return newest.get(path) ?? false
+			accept(answer)
 			return true
-		} catch (error) {
+		}
+
+		function handleFailure(error: unknown): boolean {
 			if (!(error instanceof ApiError)) throw error
 			if (!error.isRefusal && connection.getState().status === "live") {
 				setTimeout(() => isNewest() && refetch(path, accept), RETRY_MS * (1 + Math.random()))
 			}
 			return false
 		}
+
+		newest.set(path, attempt)
+		return attempt
 	}
 }

@@ -18,12 +18,25 @@ async function teacherOnAFixture() {
 test("a snapshot that crosses a newer event does not undo it", async () => {
 	const { school, realtime, app, shown } = await teacherOnAFixture()
 	const alert = await school.teacher.send("hold")
+	await app.live.refresh(school.id)
 
 	const refetching = app.live.refresh(school.id)
 	realtime.replay({ name: "alert:updated", schoolId: school.id, seq: 2, alert: { ...alert, type: "lockdown" } })
 	await refetching
 
 	expect(shown()?.alert?.type).toBe("lockdown")
+})
+
+test("a refetch that a newer one overtakes is not done until that one is", async () => {
+	const { school, app, shown } = await teacherOnAFixture()
+	vi.spyOn(app.api, "get").mockResolvedValueOnce(await school.teacher.live())
+	const alert = await school.colleague.send("secure")
+
+	const overtaken = app.live.refresh(school.id)
+	void app.live.refresh(school.id)
+	await overtaken
+
+	expect(shown()?.alert).toEqual(alert)
 })
 
 test("word that events were missed brings a fresh snapshot", async () => {

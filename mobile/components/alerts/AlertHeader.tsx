@@ -16,7 +16,8 @@ import { DrillPill } from "./DrillPill"
 /** The top of the banner. It stays while the rest scrolls, so Silence is always one tap away. */
 export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 	const insets = useSafeAreaInsets()
-	const narrow = useWindowDimensions().width < 375
+	const { width, fontScale } = useWindowDimensions()
+	const narrow = width / fontScale < 375
 	const focused = useIsFocused()
 	const { fill, ink, icon } = alertLook[alert.type]
 
@@ -31,8 +32,7 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 						role="heading"
 						aria-level={1}
 						color={ink}
-						numberOfLines={1}
-						adjustsFontSizeToFit
+						maxFontSizeMultiplier={1.5}
 					>
 						{alertNames[alert.type]}
 					</Text>
@@ -45,7 +45,14 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs, paddingBottom: theme.spacing.xxs },
+	// It wraps only under very large text: the alert's name is never cut short.
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: theme.spacing.xs,
+		paddingBottom: theme.spacing.xxs,
+	},
 	// As tall as Silence, so that the replies do not move under a finger when it goes.
-	words: { flex: 1, minHeight: theme.target, alignItems: "flex-start", justifyContent: "center" },
+	words: { flexGrow: 1, flexShrink: 1, minHeight: theme.target, alignItems: "flex-start", justifyContent: "center" },
 })
