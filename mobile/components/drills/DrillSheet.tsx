@@ -30,7 +30,7 @@ const typeOptions = alertTypes.map((type) => ({
 	tone: alertLook[type],
 }))
 
-const fieldNames = { type: "the type", scheduledAt: "the date and time", reminderMinutes: "the reminder" }
+const fieldNames = { type: "the type", scheduledAt: "the date or time", reminderMinutes: "the reminder" }
 
 export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 	const { DateField } = useServices().device
@@ -50,7 +50,9 @@ export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 	const atFault = Object.entries(fieldNames).flatMap(([field, name]) => (save.fields[field] ? name : []))
 	const footer = (
 		<>
-			{!!save.error && <Message kind="error" text={atFault.length > 0 ? `Check ${atFault.join(", ")}.` : save.error} />}
+			{!!save.error && (
+				<Message kind="error" text={atFault.length > 0 ? `Check ${atFault.join(" and ")}.` : save.error} />
+			)}
 			<Button label="Save drill" busy={save.busy} onPress={save.run} />
 		</>
 	)
