@@ -11,6 +11,12 @@ test("a Shelter names its hazard and strategy", () => {
 	expect(text).toContain("Hazard: Earthquake. Get under a desk.")
 })
 
+test("a Code Yellow's purpose, which may name a student, is shown but never spoken or sent", () => {
+	const { details, text } = announce(sampleAlert("codeYellow", { purpose: "Maya will not come in" }))
+	expect(details).toEqual(["Purpose: Maya will not come in"])
+	expect(text).toBe("Code Yellow. From Room 104. A colleague needs help.")
+})
+
 test("with no room, it names the sender", () => {
 	expect(announce(sampleAlert("hold", { originRoomName: null })).text).toContain("From Lee Tran, location not given.")
 })

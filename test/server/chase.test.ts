@@ -4,7 +4,9 @@ import { rooms } from "@musterbell/server/db/schema/places"
 import type { Mail } from "@musterbell/server/ports/mailer"
 import { eq } from "drizzle-orm"
 import { expect, test } from "vitest"
+import { ok } from "../harness/client"
 import type { Person } from "../harness/person"
+import { readReport } from "../harness/reports"
 import type { SeededSchool } from "../harness/seedSchool"
 import { suiteWorld } from "../harness/suiteWorld"
 import { allSent, givePhones } from "../harness/timedWork"
@@ -61,6 +63,22 @@ test("whoever is not reached after ten seconds is pushed again and e-mailed, onc
 	)
 	expect(deliveries).toMatchObject([{ userId: colleague.id }])
 	expect(deliveries.some(isReached)).toBe(false)
+})
+
+test("a change of room, or a late tap on the alert before, does not show that someone knows of this one", async () => {
+	const school = await world.school()
+	const { teacher, colleague, nurse, admin } = school
+	const first = await admin.send("hold")
+	const second = await admin.send("evacuate")
+	await teacher.reply(first, "injured")
+	await ok(colleague.patch("/me", { currentRoomId: teacher.homeRoomId }))
+	await nurse.reply(second, "injured")
+	await tenSecondsPass()
+
+	expect(emailedIn(school)).toEqual([teacher.name, colleague.name])
+	expect((await admin.live()).deliveries.filter(isReached)).toHaveLength(2)
+	await admin.end(second)
+	expect((await readReport(admin, second)).unreached).toMatchObject([{ userId: colleague.id }])
 })
 
 test("for a Code, only nurses and administrators are chased", async () => {

@@ -31,6 +31,14 @@ test.each(["jpeg", "png", "webp"] as const)("a %s plan is stored at its size, an
 	expect(await sharp(await download(floor.planImageUrl)).metadata()).toMatchObject({ width: 300, height: 200 })
 })
 
+test("a floor with a plan keeps the plan's size", async () => {
+	const { id, admin, upload } = await schoolWithFloor()
+	const floor = await ok(upload(await blank(300, 200).png().toBuffer()))
+	const edit = (fields: object) => admin.patch(`/schools/${id}/floors/${floor.id}`, fields)
+	expect((await edit({ width: 600 })).status).toBe(400)
+	expect(await ok(edit({ ...floor, label: "Annex" }))).toEqual({ ...floor, label: "Annex" })
+})
+
 test("a photo is turned upright and loses its metadata", async () => {
 	const { upload, download } = await schoolWithFloor()
 	const photo = blank(300, 200)

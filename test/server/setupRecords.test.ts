@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto"
 import { transaction } from "@musterbell/server/db/transaction"
 import { lockSetup } from "@musterbell/server/features/setup/changeSetup"
 import { expect, test } from "vitest"
@@ -28,6 +29,28 @@ test.each([
 	expect(await kind.find(added)).toBeUndefined()
 	expect((await kind.edit(added, change)).status).toBe(404)
 	expect((await kind.remove(added)).status).toBe(404)
+})
+
+test("a new record that is saved again after a lost answer is stored once, as last sent", async () => {
+	const [{ admin }, other] = await Promise.all([world.school(), world.school()])
+	const students = records(admin, "students")
+	const draftId = randomUUID()
+	await Promise.all([1, 2].map(() => ok(students.add({ draftId, name: "Ida Brandt" }))))
+	await ok(students.add({ draftId, name: "Ida Brandt", grade: "4" }))
+
+	expect((await records(other.admin, "students").add({ draftId, name: "Ida Brandt", grade: "9" })).status).toBe(409)
+	const idas = (await students.list()).filter(({ name }: { name: string }) => name === "Ida Brandt")
+	expect(idas).toMatchObject([{ grade: "4" }])
+})
+
+test("a floor with no plan can be resized, and its rooms keep their places", async () => {
+	const { admin } = await world.school()
+	const [floors, rooms] = [records(admin, "floors"), records(admin, "rooms")]
+	const floor = await ok(floors.add({ label: "Annex", width: 100, height: 100 }))
+	const room = await ok(rooms.add({ name: "Shed", floorId: floor.id, polygon: outline([0, 0], [100, 0], [50, 40]) }))
+
+	expect(await ok(floors.edit(floor, { width: 200 }))).toMatchObject({ width: 200, height: 100 })
+	expect(await rooms.find(room)).toMatchObject({ polygon: outline([0, 0], [200, 0], [100, 40]) })
 })
 
 test("another school's id is not found, in a path or in a body, and nothing is stored", async () => {

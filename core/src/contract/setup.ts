@@ -59,12 +59,18 @@ export interface TimeZone {
 	name: string
 }
 
-export const floorBody = z.object({ label: name("Name the floor, such as Ground floor.") })
+/** Any record's fields, before they are laid over the stored ones and checked. */
+export const recordBody = z.looseObject(
+	{
+		/** Made by the client for a new record, so that saving it again after a lost answer adds no second one. */
+		draftId: id.optional(),
+	},
+	"Send the record's fields as an object.",
+)
 
 const side = z.int("This needs a whole number.").min(1).max(20_000).optional()
 
-/** After this, only a new picture changes a floor's size. */
-export const newFloorBody = floorBody.extend({ width: side, height: side })
+export const floorBody = z.object({ label: name("Name the floor, such as Ground floor."), width: side, height: side })
 
 function enclosesSpace([first, ...rest]: Point[]): boolean {
 	const second = rest.find(({ x, y }) => x !== first?.x || y !== first.y)

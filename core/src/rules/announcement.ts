@@ -39,7 +39,7 @@ export interface Announcement {
 	/** "Go to: the north field" */
 	details: string[]
 	instruction: string
-	/** All of it, in sentences. */
+	/** What is spoken, pushed and e-mailed, in sentences. */
 	text: string
 }
 
@@ -81,15 +81,16 @@ export function announce(alert: Alert, schoolName?: string): Announcement {
 		}
 	}
 
-	const details = detailLines(alert)
+	// A purpose is often about a child, so it stays on the screen and out of speech, pushes and e-mail.
+	const publicDetails = detailLines({ ...alert, purpose: null })
 	const warning = alert.brokeDrill ? ["This is not a drill."] : []
 	const origin = alert.originRoomName ? `From ${place}` : `From ${alert.senderName}, location not given`
 	return {
 		name,
 		headline: prefix + subject,
 		place,
-		details,
+		details: detailLines(alert),
 		instruction: [...warning, instructions[alert.type]].join(" "),
-		text: sentences(alert, [...warning, subject, origin, instructions[alert.type], ...details]),
+		text: sentences(alert, [...warning, subject, origin, instructions[alert.type], ...publicDetails]),
 	}
 }

@@ -86,6 +86,19 @@ test("purge leaves a school's archived students while its alert is in force", as
 	expect((await admin.mark(alert, students.slice(0, 1), "missing")).attendance).toHaveLength(1)
 })
 
+test("purge spares an archived student who is missing in an incident that it keeps, so they can still be found", async () => {
+	const { id, admin, students } = await seedSchool(world.db, world.url, new Date(now))
+	const maya = students.slice(0, 1)
+	const alert = await admin.send("evacuate")
+	const [report] = (await admin.mark(alert, maya, "missing")).attendance
+	await admin.end(alert)
+	await Promise.all(students.slice(0, 2).map((student) => ok(admin.delete(`/schools/${id}/students/${student.id}`))))
+
+	expect((await purge("", "--before", "2031-01-01", "--yes")).stdout).toContain("and 1 archived student.")
+	const { attendance } = await admin.mark(alert, maya, "present", { resolves: [report.id] })
+	expect(attendance).toMatchObject([{ status: "present" }])
+})
+
 test.each(["2031-02-30", "03/02/2031"])("purge refuses the date %s", async (date) => {
 	await expect(purge("", "--before", date, "--yes")).rejects.toThrow("YYYY-MM-DD")
 })

@@ -8,7 +8,7 @@ import { found } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { appendToLog } from "../incidents/appendToLog"
-import { listOwnReplies, lockPerson, readNewestAlert, saveReply } from "../replies/queries"
+import { listOwnReplies, lockPerson, saveReply } from "../replies/queries"
 import { replyEvent } from "../replies/replyEvent"
 import { readRequest, updateRequests } from "./queries"
 import { requestEvent } from "./requestEvent"
@@ -26,7 +26,7 @@ export async function clearHelpRequest(deps: Deps, actor: Actor, id: string): Pr
 
 		const at = deps.clock.now().toISOString()
 		const event = { kind: "helpCleared", help: request.kind, forName: request.userName } as const
-		await appendToLog(tx, { alert: await readNewestAlert(tx, incidentId), actor, at, event })
+		await appendToLog(tx, { alert: { id: alertId, incidentId }, actor, at, event })
 		return {
 			request: found(await updateRequests(tx, [request], { status: "cleared", clearedBy: actor.id, clearedAt: at })),
 			reply: reply && (await turnChipOff(tx, reply, request, at)),

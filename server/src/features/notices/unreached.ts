@@ -10,6 +10,7 @@ import { users } from "../../db/schema/users"
 import type { Deps } from "../../deps"
 import { publishDeliveries } from "../deliveries/publishDeliveries"
 import { listDeliveries, markReached, takeRoll } from "../deliveries/queries"
+import { showsAwareness } from "../incidents/showsAwareness"
 
 interface Chased {
 	id: string
@@ -22,7 +23,7 @@ export async function firstActs(db: Db, alert: Alert): Promise<Map<string, strin
 	const acts = await db
 		.select({ userId: incidentLog.actorId, at: min(incidentLog.at) })
 		.from(incidentLog)
-		.where(and(eq(incidentLog.incidentId, alert.incidentId), eq(incidentLog.alertId, alert.id)))
+		.where(and(eq(incidentLog.incidentId, alert.incidentId), eq(incidentLog.alertId, alert.id), showsAwareness))
 		.groupBy(incidentLog.actorId)
 	return new Map(acts.map(({ userId, at }) => [userId, at]))
 }

@@ -3,7 +3,7 @@ import pLimit from "p-limit"
 import sharp from "sharp"
 import { invalid } from "../../http/refusal"
 
-export interface Picture {
+interface Picture {
 	image: Buffer
 	width: number
 	height: number

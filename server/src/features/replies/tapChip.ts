@@ -37,7 +37,7 @@ export async function tapChip(deps: Deps, actor: Actor, alertId: string, tap: Ta
 	const { reply, requests } = await transaction(deps.db, async (tx) => {
 		await lockPerson(tx, { schoolId, userId: actor.id })
 		const alert = tellsOfTrouble(tap.kind) ? await readNewestAlert(tx, named.incidentId) : named
-		return storeTap(tx, tap, { alert, actor, at: deps.clock.now().toISOString() })
+		return storeTap(tx, tap, named, { alert, actor, at: deps.clock.now().toISOString() })
 	})
 
 	requests.map(requestEvent).forEach(deps.live.publish)
@@ -46,7 +46,8 @@ export async function tapChip(deps: Deps, actor: Actor, alertId: string, tap: Ta
 	return reply
 }
 
-async function storeTap(tx: Db, tap: Tap, { alert, actor: caller, at }: Occasion): Promise<Tapped> {
+/** It is logged under the alert that it `named`, since its sender may know of no later one. */
+async function storeTap(tx: Db, tap: Tap, named: Alert, { alert, actor: caller, at }: Occasion): Promise<Tapped> {
 	const person = { incidentId: alert.incidentId, userId: caller.id }
 	const replies = await listOwnReplies(tx, person)
 	const before = replies.find((reply) => reply.alertId === alert.id)
@@ -54,7 +55,7 @@ async function storeTap(tx: Db, tap: Tap, { alert, actor: caller, at }: Occasion
 
 	const { assistanceType } = applyTap(noChips, tap)
 	const event = { kind: "replied", reply: tap.kind, selected: tap.selected, assistanceType } as const
-	if (!(await appendToLog(tx, { id: tap.id, alert, actor, at, event }))) {
+	if (!(await appendToLog(tx, { id: tap.id, alert: named, actor, at, event }))) {
 		// A replay is published again, since the server that stored it may have died before it could tell anyone.
 		const reply = before ?? replies[0]
 		if (!reply) throw new Refusal(409, "duplicate", "This id has been used for something else.")

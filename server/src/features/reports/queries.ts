@@ -13,6 +13,7 @@ import { incidentLog } from "../../db/schema/incidentLog"
 import { incidents } from "../../db/schema/incidents"
 import { helpRequests } from "../../db/schema/responses"
 import { schools } from "../../db/schema/schools"
+import { showsAwareness } from "../incidents/showsAwareness"
 
 export const noteFields = pick(incidents, "conditions", "weather", "problems")
 
@@ -55,7 +56,7 @@ export function readRoll(db: Db, incidentId: string): Promise<RollEntry[]> {
 	const acts = db
 		.select({ actorId: incidentLog.actorId, firstAt: min(incidentLog.at).as("first_at") })
 		.from(incidentLog)
-		.where(eq(incidentLog.incidentId, incidentId))
+		.where(and(eq(incidentLog.incidentId, incidentId), showsAwareness))
 		.groupBy(incidentLog.actorId)
 		.as("acts")
 	const atStart = <Value>(column: SQLWrapper): SQL<Value> => sql`(array_agg(${column} order by ${alerts.startedAt}))[1]`

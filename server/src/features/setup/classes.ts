@@ -8,7 +8,7 @@ import { found } from "../../http/refusal"
 import { classFields } from "../directory/fields"
 import { listClasses } from "../directory/queries"
 import type { Change } from "./changeSetup"
-import { checkKept, keptAmong, store } from "./queries"
+import { checkKept, type Draft, keptAmong, store } from "./queries"
 import type { RecordKind } from "./recordRoutes"
 
 async function readClass({ tx, schoolId }: Change, id: string): Promise<SchoolClass> {
@@ -20,7 +20,8 @@ async function readClass({ tx, schoolId }: Change, id: string): Promise<SchoolCl
 	)
 }
 
-async function saveClass(change: Change, sent: object, before?: SchoolClass): Promise<string> {
+async function saveClass(change: Change, draft: Draft<SchoolClass>): Promise<void> {
+	const { sent, before } = draft
 	const schoolClass = classBody.parse({ ...before, ...sent })
 	schoolClass.coTeacherIds = schoolClass.coTeacherIds.filter((id) => id !== schoolClass.teacherId)
 
@@ -28,7 +29,7 @@ async function saveClass(change: Change, sent: object, before?: SchoolClass): Pr
 	await checkKept(change, "coTeacherIds", users, schoolClass.coTeacherIds)
 	await checkKept(change, "roomId", rooms, schoolClass.roomId)
 	await checkKept(change, "studentIds", students, schoolClass.studentIds)
-	return store(change, classes, schoolClass, before)
+	await store(change, classes, draft, schoolClass)
 }
 
 export async function archiveClasses(tx: Db, schoolId: string, ids: string[], at: string): Promise<void> {
@@ -39,6 +40,7 @@ export async function archiveClasses(tx: Db, schoolId: string, ids: string[], at
 }
 
 export const classRecords: RecordKind<SchoolClass> = {
+	table: classes,
 	inDirectory: true,
 	list: listClasses,
 	read: readClass,

@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto"
 import { and, eq, ne, sql, type SQL } from "drizzle-orm"
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core"
 import { isAnyOf } from "../../db/anyOf"
@@ -10,24 +9,34 @@ import { Refusal } from "../../http/refusal"
 import { keptBy } from "../directory/queries"
 import type { Change } from "./changeSetup"
 
-type RecordTable = typeof floors | typeof rooms | typeof users | typeof classes | typeof students
+export type RecordTable = typeof floors | typeof rooms | typeof users | typeof classes | typeof students
 
 /** Those of these rows that the school has now. */
 export function keptAmong(table: RecordTable, schoolId: string, ids: string[]): SQL | undefined {
 	return and(keptBy(table, schoolId), isAnyOf(table.id, ids))
 }
 
-/** Rewrites `before`, or adds a row to the school. Returns its id. */
+/** A record on its way to the database. */
+export interface Draft<Item> {
+	id: string
+	/** The fields that the caller gave, not yet checked. */
+	sent: object
+	/** The record as it was, unless it is new. */
+	before?: Item
+}
+
 export async function store<Table extends RecordTable>(
 	{ tx, schoolId }: Change,
 	table: Table,
+	{ id, before }: Draft<object>,
 	values: Omit<Table["$inferInsert"], "id" | "schoolId">,
-	before?: { id: string },
-): Promise<string> {
-	const id = before?.id ?? randomUUID()
+): Promise<void> {
 	const row = { ...values, id, schoolId }
 	await (before ? tx.update<PgTable>(table).set(row).where(eq(table.id, id)) : tx.insert<PgTable>(table).values(row))
-	return id
+}
+
+export async function areKept({ tx, schoolId }: Change, table: RecordTable, ids: string[]): Promise<boolean> {
+	return ids.length === 0 || (await tx.$count(table, keptAmong(table, schoolId, ids))) === ids.length
 }
 
 /** In any letter case. With `exceptId`, the row that is being renamed does not count. */
@@ -41,13 +50,12 @@ export function inUse(field: string, message: string): Refusal {
 
 /** An id in a body must be this school's, like one in a path. Another school's reads the same as a removed one. */
 export async function checkKept(
-	{ tx, schoolId }: Change,
+	change: Change,
 	field: string,
 	table: RecordTable,
 	chosen: string[] | string | null,
 ): Promise<void> {
-	const ids = [chosen ?? []].flat()
-	if (ids.length === 0 || (await tx.$count(table, keptAmong(table, schoolId, ids))) === ids.length) return
+	if (await areKept(change, table, [chosen ?? []].flat())) return
 	const message = "What you chose is not at this school. It may have been removed, so choose again."
 	throw new Refusal(404, "notFound", message, { [field]: message })
 }

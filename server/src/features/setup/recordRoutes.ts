@@ -1,4 +1,5 @@
-import { z } from "zod"
+import { randomUUID } from "node:crypto"
+import { recordBody } from "@musterbell/core/contract/setup"
 import type { Db } from "../../db/database"
 import type { Deps } from "../../deps"
 import { route, type Route } from "../../http/route"
@@ -6,22 +7,22 @@ import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { raiseDirectoryVersion } from "../directory/queries"
 import { type Change, changeSetup } from "./changeSetup"
+import { areKept, type Draft, type RecordTable } from "./queries"
 
 /** What differs between floors, rooms, users, classes and students. */
 export interface RecordKind<Item> {
+	table: RecordTable
 	/** Every device keeps a copy, so everyone may list them. The others are for administrators. */
 	inDirectory: boolean
 	list(db: Db, schoolId: string, now: string): Promise<Item[]>
 	read(change: Change, id: string): Promise<Item>
-	/** Lays what was sent over the record as it was, if there was one, then checks and stores the whole. Returns its id. */
-	save(change: Change, sent: object, before?: Item): Promise<string>
+	/** Lays what was sent over the record as it was, if there was one, then checks and stores the whole. */
+	save(change: Change, draft: Draft<Item>): Promise<void>
 	/** Past alerts refer to these records, so none is ever deleted. */
 	archive(tx: Db, schoolId: string, ids: string[], at: string): Promise<void>
 	/** Once an edit, or with no `after` a removal, has been committed. */
 	afterChange?(deps: Deps, before: Item, after?: Item): Promise<void>
 }
-
-const anyFields = z.looseObject({}, "Send the record's fields as an object.")
 
 export function recordRoutes<Item>(
 	noun: "floors" | "rooms" | "users" | "classes" | "students",
@@ -32,10 +33,13 @@ export function recordRoutes<Item>(
 		return kind.list(db, schoolId, clock.now().toISOString())
 	}
 
-	async function save(deps: Deps, actor: Actor, schoolId: string, body: unknown, id?: string): Promise<Item> {
+	async function save(deps: Deps, actor: Actor, schoolId: string, body: unknown, editedId?: string): Promise<Item> {
 		const { before, after } = await changeSetup(deps, actor, schoolId, async (change) => {
-			const before = id ? await kind.read(change, id) : undefined
-			const after = await kind.read(change, await kind.save(change, anyFields.parse(body), before))
+			const { draftId = randomUUID(), ...sent } = recordBody.parse(body)
+			const id = editedId ?? draftId
+			const before = editedId || (await areKept(change, kind.table, [id])) ? await kind.read(change, id) : undefined
+			await kind.save(change, { id, sent, before })
+			const after = await kind.read(change, id)
 			if (kind.inDirectory) await raiseDirectoryVersion(change.tx, schoolId)
 			return { before, after }
 		})

@@ -11,7 +11,7 @@ import { roomFields } from "../directory/fields"
 import { keptBy, listRooms } from "../directory/queries"
 import type { Change } from "./changeSetup"
 import { readFloor } from "./floors"
-import { checkKept, inUse, isNamed, keptAmong, store } from "./queries"
+import { checkKept, type Draft, inUse, isNamed, keptAmong, store } from "./queries"
 import type { RecordKind } from "./recordRoutes"
 
 async function readRoom({ tx, schoolId }: Change, id: string): Promise<Room> {
@@ -32,7 +32,8 @@ async function checkOutline(change: Change, { floorId, polygon }: Pick<Room, "fl
 	}
 }
 
-async function saveRoom(change: Change, sent: object, before?: Room): Promise<string> {
+async function saveRoom(change: Change, draft: Draft<Room>): Promise<void> {
+	const { sent, before } = draft
 	const { tx, schoolId } = change
 	const room = roomBody.parse({ ...before, ...sent })
 	// An outline means nothing on another floor's picture.
@@ -44,7 +45,7 @@ async function saveRoom(change: Change, sent: object, before?: Room): Promise<st
 	if (room.name !== before?.name && (await tx.$count(rooms, namesakes)) > 0) {
 		throw inUse("name", "Another room has this name. An alert names its room, so each needs its own.")
 	}
-	return store(change, rooms, room, before)
+	await store(change, rooms, draft, room)
 }
 
 /** The people and classes that had one of these rooms are left with none. */
@@ -68,6 +69,7 @@ export async function archiveRooms(tx: Db, schoolId: string, ids: string[], at: 
 }
 
 export const roomRecords: RecordKind<Room> = {
+	table: rooms,
 	inDirectory: true,
 	list: listRooms,
 	read: readRoom,

@@ -8,7 +8,7 @@ import { found } from "../../http/refusal"
 import { studentFields } from "../directory/fields"
 import { keptBy, listStudents } from "../directory/queries"
 import type { Change } from "./changeSetup"
-import { checkKept, dropFromClasses, keptAmong, store } from "./queries"
+import { checkKept, type Draft, dropFromClasses, keptAmong, store } from "./queries"
 import type { RecordKind } from "./recordRoutes"
 
 async function readStudent({ tx, schoolId }: Change, id: string): Promise<Student> {
@@ -35,11 +35,11 @@ async function enrol(change: Change, studentId: string, classIds: string[]): Pro
 		.where(and(keptAmong(classes, schoolId, classIds), not(hasStudent)))
 }
 
-async function saveStudent(change: Change, sent: object, before?: Student): Promise<string> {
+async function saveStudent(change: Change, draft: Draft<Student>): Promise<void> {
+	const { id, sent, before } = draft
 	const { classIds, ...student } = studentBody.parse({ ...before, ...sent })
-	const id = await store(change, students, student, before)
+	await store(change, students, draft, student)
 	if (classIds) await enrol(change, id, classIds)
-	return id
 }
 
 /** Their marks stay, so a student who is missing now is still looked for. */
@@ -52,6 +52,7 @@ export async function archiveStudents(tx: Db, schoolId: string, ids: string[], a
 }
 
 export const studentRecords: RecordKind<Student> = {
+	table: students,
 	inDirectory: true,
 	list: listStudents,
 	read: readStudent,

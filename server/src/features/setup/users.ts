@@ -14,7 +14,7 @@ import { found, Refusal } from "../../http/refusal"
 import { keptBy, readSchool } from "../directory/queries"
 import type { Change } from "./changeSetup"
 import { listStaff } from "./listStaff"
-import { checkKept, dropFromClasses, inUse, keptAmong, store } from "./queries"
+import { checkKept, type Draft, dropFromClasses, inUse, keptAmong, store } from "./queries"
 import type { RecordKind } from "./recordRoutes"
 
 async function readUser({ tx, schoolId, at }: Change, id: string): Promise<StaffMember> {
@@ -40,21 +40,21 @@ export async function forgetSignIns(tx: Db, which: SQL | undefined): Promise<voi
 	await tx.delete(sessions).where(inArray(sessions.userId, tx.select({ id: users.id }).from(users).where(which)))
 }
 
-async function saveUser(change: Change, sent: object, before?: StaffMember): Promise<string> {
+async function saveUser(change: Change, draft: Draft<StaffMember>): Promise<void> {
+	const { id, sent, before } = draft
 	const { tx, schoolId, actor } = change
 	const { endDate, ...person } = staffBody.parse({ ...before, ...sent })
 	await checkKept(change, "homeRoomId", rooms, person.homeRoomId)
 
 	const { districtId, timeZone } = await readSchool(tx, schoolId)
 	const user = { ...person, districtId, accessEndsAt: endDate && accessEndOf(endDate, timeZone) }
-	const id = await store(change, users, user, before).catch(refuseTakenEmail)
+	await store(change, users, draft, user).catch(refuseTakenEmail)
 	await checkAdministratorStays(tx, schoolId)
 
 	// The old address may have been a stranger's, who used the invitation.
 	if (before && before.email !== user.email && id !== actor.id) await forgetSignIns(tx, eq(users.id, id))
 	// A substitute who returns was signed out meanwhile, so their old devices must not count as ready.
 	if (before?.hasEnded) await tx.delete(sessions).where(eq(sessions.userId, id))
-	return id
 }
 
 /** Their classes stay, without them. Call `live.recheckAccess` after the commit. */
@@ -77,6 +77,7 @@ async function tellDevices({ live }: Deps, before: StaffMember, after?: StaffMem
 }
 
 export const userRecords: RecordKind<StaffMember> = {
+	table: users,
 	inDirectory: false,
 	list: (db, schoolId, now) => listStaff(db, keptBy(users, schoolId), now),
 	read: readUser,
