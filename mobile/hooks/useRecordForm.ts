@@ -1,5 +1,7 @@
+import { useState } from "react"
 import type { z } from "zod"
 import type { RecordNoun } from "../helpers/recordNouns"
+import { newId } from "../lib/newId"
 import type { RecordSheetProps } from "../types/setup"
 import { type Form, useForm } from "./useForm"
 import { useSetupChange } from "./useSetupChange"
@@ -18,13 +20,16 @@ export function useRecordForm<Item extends { id: string }, Draft extends object>
 	{ record, onSaved, onDeleted, onClose }: RecordSheetProps<Item>,
 ): RecordForm<Draft> {
 	const change = useSetupChange()
+	// Saving again with the same id, after an answer was lost, adds no twin.
+	const [draftId, setDraftId] = useState(newId)
 	const path = record ? `/${noun}/${record.id}` : `/${noun}`
 
 	const form = useForm(initial, async (draft, changes) => {
 		schema.parse(draft)
 		const saved = await change((api, school) =>
-			record ? api.patch<Item>(school + path, changes) : api.post<Item>(school + path, draft),
+			record ? api.patch<Item>(school + path, changes) : api.post<Item>(school + path, { ...draft, draftId }),
 		)
+		setDraftId(newId())
 		onSaved(saved)
 	})
 

@@ -18,10 +18,6 @@ export class ApiError extends Error {
 		this.fields = refusal?.fields ?? {}
 	}
 
-	get isOffline(): boolean {
-		return this.status === null
-	}
-
 	/** The server understood and said no, so the same call would fail again. */
 	get isRefusal(): boolean {
 		return this.code !== null && this.status !== null && this.status < 500

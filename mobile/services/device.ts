@@ -20,7 +20,7 @@ export interface Device {
 	isHandheld(): boolean
 	/** A nudge under the finger. A browser gives none. */
 	haptic(moment: "press" | "success"): void
-	/** Calls back when the app returns to the front, and when the network returns. */
+	/** Calls back when the app returns to the front, and when the network returns or changes. */
 	onForeground(listener: () => void): Unsubscribe
 	/** Calls back with the address that opened the app, and with each that arrives later. */
 	onLink(listener: (url: string) => void): Unsubscribe
@@ -33,6 +33,8 @@ export interface KeyValueStorage {
 }
 
 export interface TokenStore {
+	/** False where the next person at the device could read it, as in a browser. */
+	isPrivate: boolean
 	/** Null means signed out. A rejection does not: the keychain may only be locked, so ask again. */
 	read(): Promise<string | null>
 	write(token: string): Promise<void>

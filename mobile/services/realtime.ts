@@ -3,6 +3,8 @@ import type { Acknowledgement, LiveEvent } from "@musterbell/core/contract/event
 export interface RealtimeListener {
 	/** Events sent while there was no link are gone, so this is the moment to refetch. */
 	onConnect(): void
+	/** The server was heard from. A phone that sleeps learns only on waking that its link died, so this dates the loss. */
+	onHeartbeat(): void
 	/** The link dropped, or an attempt to make it failed. More attempts follow. */
 	onDisconnect(): void
 	/** The session is over. No more attempts follow. */

@@ -45,6 +45,7 @@ function openLink(socket: Socket, token: string, listener: RealtimeListener): Re
 	socket.auth = { token }
 	socket.io.opts.extraHeaders = { Authorization: `Bearer ${token}` }
 	socket.on("connect", listener.onConnect).on("disconnect", handleDisconnect).on("connect_error", handleRefusal)
+	socket.io.on("ping", listener.onHeartbeat)
 	socket.onAny(handleEvent).connect()
 
 	return {
@@ -59,6 +60,7 @@ function openLink(socket: Socket, token: string, listener: RealtimeListener): Re
 		close() {
 			clearTimeout(retry)
 			socket.off("connect", listener.onConnect).off("disconnect", handleDisconnect).off("connect_error", handleRefusal)
+			socket.io.off("ping", listener.onHeartbeat)
 			socket.offAny(handleEvent).disconnect()
 		},
 	}

@@ -11,14 +11,18 @@ export function systemSpeech(): Speech {
 	return {
 		async say(text, stop) {
 			const hush = (): void => void stopSpeaking().catch(() => {})
+			let isOver = false
 			const start = async (done: () => void): Promise<void> => {
 				// `speak` queues behind whatever is being said.
 				await stopSpeaking()
-				if (stop.aborted) return
+				if (isOver || stop.aborted) return
 				speak(text, {
-					language: "en-US",
+					// Android's module does not understand a region, and would fall back on the phone's own language.
+					language: "en",
 					// On a session of its own, the ringer switch would mute the voice.
 					useApplicationAudioSession: true,
+					// Android holds words back while its voice loads, where `stop` cannot reach them.
+					onStart: () => void (isOver && hush()),
 					onDone: done,
 					onStopped: done,
 					onError: done,
@@ -27,6 +31,9 @@ export function systemSpeech(): Speech {
 			stop.addEventListener("abort", hush)
 			await untilDone(start, stop, TIMEOUT_MS_TO_START + text.length * TIMEOUT_MS_PER_CHARACTER)
 			stop.removeEventListener("abort", hush)
+			isOver = true
+			// A voice that stalled must not come back to life once Silence has left the screen.
+			if (!stop.aborted) hush()
 		},
 	}
 }

@@ -37,8 +37,13 @@ export function createAlarm({ sounds, speech }: Pick<Device, "sounds" | "speech"
 	let chimeOwed = false
 	let touched = false
 
+	/** A player that throws must not leave the speaker taken for ever. */
+	function play(tone: Tone, stop: AbortSignal): Promise<void> {
+		return sounds.play(tone, stop).catch(() => {})
+	}
+
 	async function announce({ tone, words }: Call, stop: AbortSignal): Promise<void> {
-		if (!stop.aborted) await sounds.play(tone, stop)
+		if (!stop.aborted) await play(tone, stop)
 		if (!stop.aborted) await speech.say(words, stop)
 	}
 
@@ -72,7 +77,7 @@ export function createAlarm({ sounds, speech }: Pick<Device, "sounds" | "speech"
 		chimeOwed = current !== null
 		if (current || chiming) return
 		chiming = new AbortController()
-		await sounds.play("chime", chiming.signal)
+		await play("chime", chiming.signal)
 		chiming = null
 		if (!current) await sounds.release()
 	}

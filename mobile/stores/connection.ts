@@ -35,19 +35,24 @@ export function startConnection({ session, storage, token, onStop }: SignIn, rea
 
 	function noteContact(): void {
 		lastContact = new Date().toISOString()
-		cache.write("lastContact", lastContact)
+	}
+
+	function keepContact(): void {
+		if (lastContact) cache.write("lastContact", lastContact)
 	}
 
 	const link = realtime.open(token, {
 		onConnect() {
 			clearTimeout(grace)
 			noteContact()
+			keepContact()
 			store.setState({ status: "live", offlineSince: null })
 			catchUps.tell()
 		},
+		onHeartbeat: noteContact,
 		onDisconnect() {
 			if (store.getState().status !== "live") return
-			noteContact()
+			keepContact()
 			store.setState({ status: "connecting" })
 			grace = setTimeout(goOffline, GRACE_MS)
 		},

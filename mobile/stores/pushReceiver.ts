@@ -16,16 +16,18 @@ export function startPushReceiver(
 ): void {
 	const { live } = base
 
-	function cameBySocket({ key, schoolId }: Notice): boolean {
+	/** A device that knows of an alert's end has no use for word of its start. */
+	function isOldNews({ key, schoolId }: Notice): boolean {
 		const school = live.getState().schools[schoolId]
 		const latest = school?.alert ?? school?.lastEnded
-		return notices.hasShown(key) || (!!latest && alertKey(latest) === key)
+		const known = latest ? [alertKey(latest), alertKey({ ...latest, status: "active" })] : []
+		return notices.hasShown(key) || known.includes(key)
 	}
 
 	/** A push may be stale, so the server is asked first. If it is out of reach, the push is all that we have. */
 	async function receive(notice: Notice): Promise<void> {
 		if (notice.kind === "drillReminder") return notices.show(notice)
-		if (cameBySocket(notice) || (await within(SERVER_TIMEOUT_MS, live.refresh(notice.schoolId), false))) return
+		if (isOldNews(notice) || (await within(SERVER_TIMEOUT_MS, live.refresh(notice.schoolId), false))) return
 		if (notice.kind !== "alert" || trigger.soundOnce(notice)) notices.show(notice)
 	}
 

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Device } from "../services/device"
 import type { PushPermission } from "../services/pushGateway"
 import type { BaseStores } from "./base"
+import { confirmedSchools } from "./confirmedSchools"
 
 export interface PushStore extends StoreApi<{ permission: PushPermission | null }> {
 	askPermission(): Promise<void>
@@ -10,8 +11,9 @@ export interface PushStore extends StoreApi<{ permission: PushPermission | null 
 
 /** Keeps the server told of this device's token, and of whether it may show notifications. */
 export function startPushRegistration(base: BaseStores, device: Pick<Device, "kind" | "push">): PushStore {
-	const { session, live, connection } = base
+	const { session, live, district, connection } = base
 	const store = createStore<ReturnType<PushStore["getState"]>>(() => ({ permission: null }))
+	let hasAsked = false
 
 	async function reportPermission(): Promise<void> {
 		const permission = await device.push.permission()
@@ -41,14 +43,21 @@ export function startPushRegistration(base: BaseStores, device: Pick<Device, "ki
 		await report()
 	}
 
+	function isKnownToBeQuiet(): boolean {
+		const schools = [...confirmedSchools(live), ...(district.getState().schools ?? [])]
+		return schools.length > 0 && schools.every(({ alert }) => !alert)
+	}
+
+	function askOnceQuiet(): void {
+		if (hasAsked || !isKnownToBeQuiet()) return
+		hasAsked = true
+		void askPermission()
+	}
+
 	// A browser may ask only after a tap, in Settings. A phone asks at once, though never over an alert.
 	if (device.kind === "phone") {
-		const stopWaiting = live.subscribe(({ schools, confirmed }) => {
-			if (Object.keys(confirmed).length === 0 || Object.values(schools).some(({ alert }) => alert)) return
-			stopWaiting()
-			void askPermission()
-		})
-		base.onStop(stopWaiting)
+		base.onStop(live.subscribe(askOnceQuiet))
+		base.onStop(district.subscribe(askOnceQuiet))
 	}
 	base.onStop(connection.onCatchUp(() => void report()))
 	void device.push.permission().then((permission) => store.setState({ permission }))

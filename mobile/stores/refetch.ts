@@ -25,8 +25,9 @@ export function createRefetch({ api, onStop }: SignIn, connection: Connection): 
 			return true
 		}
 
-		function handleFailure(error: unknown): boolean {
+		function handleFailure(error: unknown): boolean | Promise<boolean> {
 			if (!(error instanceof ApiError)) throw error
+			if (!isNewest()) return newest.get(path) ?? false
 			if (!error.isRefusal && connection.getState().status === "live") {
 				setTimeout(() => isNewest() && refetch(path, accept), RETRY_MS * (1 + Math.random()))
 			}

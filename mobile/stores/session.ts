@@ -4,6 +4,7 @@ import type { Me } from "@musterbell/core/model/user"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { type Api, createApi } from "../services/api"
 import type { KeyValueStorage, TokenStore } from "../services/device"
+import { sessionToken } from "../services/sessionToken"
 import { cacheIn } from "./cache"
 
 const KEYCHAIN_RETRY_MS = 1000
@@ -35,15 +36,11 @@ interface SessionParts {
 
 export function createSession({ serverUrl, tokens, storage }: SessionParts): Session {
 	const cache = cacheIn(storage)
+	const stored = sessionToken(serverUrl, tokens)
 	const signedOut = { restoring: false, user: null, token: null, api: createApi(serverUrl), expired: false }
 	const store = createStore<SessionState>(() => ({ ...signedOut, restoring: true }))
 
 	const apiFor = (token: string): Api => createApi(serverUrl, { token, onExpired: () => expire(token) })
-
-	/** A browser's tabs share one storage, and another tab may have signed someone else in since. */
-	async function ownsStorage(token: string | null): Promise<boolean> {
-		return token === (await tokens.read().catch(() => token))
-	}
 
 	function enter({ token, user }: SignedIn): void {
 		store.setState({ ...signedOut, token, user, api: apiFor(token) })
@@ -52,7 +49,11 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 	async function leave({ expired }: { expired: boolean }): Promise<void> {
 		const { token } = store.getState()
 		store.setState({ ...signedOut, expired })
-		if (await ownsStorage(token)) await Promise.allSettled([tokens.clear(), cache.wipe()])
+		if (!token) return
+		if (await stored.isKept(token)) {
+			await Promise.allSettled([expired ? tokens.clear() : stored.discard(token), cache.wipe()])
+		}
+		if (!expired) await stored.revoke(token)
 	}
 
 	function expire(token: string): void {
@@ -61,7 +62,7 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 
 	async function restore(): Promise<void> {
 		try {
-			const [token, user] = await Promise.all([tokens.read(), cache.read("user")])
+			const [token, user] = await Promise.all([stored.restore(), cache.read("user")])
 			if (token && user && !store.getState().user) enter({ token, user })
 		} catch {
 			// The keychain may only be locked. Signing in stays possible, in case it never opens.
@@ -70,15 +71,14 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 		store.setState({ restoring: false })
 	}
 
-	async function signOut(): Promise<void> {
-		const { api } = store.getState()
-		await Promise.allSettled([api.post("/auth/logout"), leave({ expired: false })])
+	function signOut(): Promise<void> {
+		return leave({ expired: false })
 	}
 
 	async function signInAt(path: string, body: object): Promise<void> {
 		const signedIn = await signedOut.api.post<SignedIn>(path, body)
 		await (store.getState().user ? signOut() : cache.wipe())
-		await tokens.write(signedIn.token)
+		await stored.keep(signedIn.token)
 		cache.write("user", signedIn.user)
 		enter(signedIn)
 	}
@@ -86,7 +86,7 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 	async function setUser(user: Me): Promise<void> {
 		const isSignedIn = (): boolean => user.id === store.getState().user?.id
 		if (isSignedIn()) store.setState({ user })
-		if ((await ownsStorage(store.getState().token)) && isSignedIn()) cache.write("user", user)
+		if ((await stored.isKept(store.getState().token)) && isSignedIn()) cache.write("user", user)
 	}
 
 	return {

@@ -117,3 +117,15 @@ test("a burst of notices is one chime", async () => {
 
 	expect(heard).toEqual(["chime"])
 })
+
+test("a player that throws costs neither the words nor the next alarm", async () => {
+	const { alarm, heard, sounds } = setUp()
+	vi.spyOn(sounds, "play").mockRejectedValueOnce(new Error("Released"))
+	alarm.sound(lockdown)
+	alarm.noteTouch()
+	await vi.runAllTimersAsync()
+	alarm.sound(evacuate)
+	await vi.runAllTimersAsync()
+
+	expect(heard.slice(0, 3)).toEqual(["Lockdown.", "alarm", "Evacuate."])
+})

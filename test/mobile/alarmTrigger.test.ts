@@ -63,6 +63,19 @@ test("an ended alert never sounds, from the cache or from a late push", async ()
 	expect(restarted.heard).toEqual([])
 })
 
+test("a late push does not sound an alert that is known to be over, even with the server out of reach", async () => {
+	const { school, phone, lockdown } = await colleagueListening()
+	phone.deafen()
+	const alert = await lockdown()
+	await school.admin.end(alert)
+	await phone.catchUp()
+
+	vi.spyOn(phone.live, "refresh").mockResolvedValueOnce(false)
+	phone.receive(pushOf(alert))
+	await phone.catchUp()
+	expect(phone.heard).toEqual([])
+})
+
 test("End stops an alarm that is still sounding", async () => {
 	const { school, phone, lockdown } = await colleagueListening()
 	const endlessTone = vi.spyOn(phone.sounds, "play")

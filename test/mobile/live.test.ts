@@ -1,3 +1,4 @@
+import { ApiError } from "@musterbell/mobile/services/apiError"
 import { raiseDirectoryVersion } from "@musterbell/server/features/directory/queries"
 import { expect, onTestFinished, test, vi } from "vitest"
 import { proxyToServer } from "../harness/proxy"
@@ -37,6 +38,34 @@ test("a refetch that a newer one overtakes is not done until that one is", async
 	await overtaken
 
 	expect(shown()?.alert).toEqual(alert)
+})
+
+test("a refetch that fails after a newer one has answered is no failure", async () => {
+	const { school, app } = await teacherOnAFixture()
+	let timeOut = () => {}
+	vi.spyOn(app.api, "get").mockReturnValueOnce(new Promise((_, fail) => (timeOut = () => fail(new ApiError(null)))))
+
+	const overtaken = app.live.refresh(school.id)
+	await app.live.refresh(school.id)
+	timeOut()
+
+	expect(await overtaken).toBe(true)
+})
+
+test("a phone that wakes to a dead link is offline since it last heard the server, not since it woke", async () => {
+	const { teacher } = await world.school()
+	const proxy = await proxyToServer(world.url)
+	onTestFinished(proxy.close)
+	const { connection } = await signedInStores(proxy.url, { login: teacher })
+	await until("the link", () => connection.getState().status === "live")
+	const fellAsleepAt = Date.now()
+
+	proxy.refuse()
+	vi.useFakeTimers({ toFake: ["Date"], now: fellAsleepAt + 3_600_000 })
+	onTestFinished(() => void vi.useRealTimers())
+
+	const since = await until("the app to say that it is offline", () => connection.getState().offlineSince)
+	expect(Date.parse(since)).toBeLessThanOrEqual(fellAsleepAt)
 })
 
 test("word that events were missed brings a fresh snapshot", async () => {

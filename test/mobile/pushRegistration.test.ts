@@ -39,6 +39,16 @@ test("a phone does not put its permission question over an alert, and asks at th
 	expect(phone.gateway.requestPermission).toHaveBeenCalledTimes(1)
 })
 
+test("a district administrator's phone asks for permission while every school is quiet, and not over an alert", async () => {
+	const { districtAdmin, teacher } = await world.school()
+	const inQuiet = await warnedDevice(world.url, districtAdmin)
+	expect(inQuiet.gateway.requestPermission).toHaveBeenCalledTimes(1)
+
+	await teacher.send("lockdown")
+	const inAlert = await warnedDevice(world.url, districtAdmin)
+	expect(inAlert.gateway.requestPermission).not.toHaveBeenCalled()
+})
+
 test("the app says that it can be woken only on a phone with a relay, its own token and the permission", () => {
 	const ready = { kind: "phone", hasPushRelay: true, pushToken: "ios:1", permission: "granted" } as const
 	const lacks = [

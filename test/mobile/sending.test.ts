@@ -22,7 +22,7 @@ async function sendWithLostAnswer() {
 	await app.sending.send(school.id, { type: "lockdown", seenAlertId: null })
 	void proxy.withholdAnswerTo(/$nothing/)
 
-	expect(app.sending.getState().attempt?.error?.isOffline).toBe(true)
+	expect(app.sending.getState().attempt?.error?.status).toBeNull()
 	return { ...app, school, realtime, sent, stored: (await school.admin.live()).alert! }
 }
 

@@ -8,7 +8,7 @@ import { apiClient } from "../harness/client"
 import { proxyToServer } from "../harness/proxy"
 import { suiteWorld } from "../harness/suiteWorld"
 import { until } from "../harness/until"
-import { signedInStores } from "./signedInStores"
+import { deviceMemory, signedInStores } from "./signedInStores"
 
 const world = await suiteWorld()
 
@@ -47,6 +47,45 @@ test("signing out ends the session and leaves nothing of the school on the devic
 
 	expect([...memory.items.keys()]).toEqual([])
 	expect((await apiClient(world.url, token).get("/me")).status).toBe(401)
+})
+
+async function signedOutOffline({ isPrivate }: { isPrivate: boolean }) {
+	const { teacher, colleague } = await world.school()
+	const proxy = await proxyToServer(world.url)
+	onTestFinished(proxy.close)
+	const memory = deviceMemory()
+	memory.tokens.isPrivate = isPrivate
+	const { session, token } = await signedInStores(proxy.url, { login: teacher, memory })
+	proxy.refuse()
+	await session.signOut()
+
+	const statusOfSession = async () => (await apiClient(world.url, token).get("/me")).status
+	expect(await statusOfSession()).toBe(200)
+	return { proxy, memory, session, colleague, statusOfSession }
+}
+
+test("a sign-out made offline ends the session when the link returns, and spares the next person's", async () => {
+	const { proxy, memory, session, colleague, statusOfSession } = await signedOutOffline({ isPrivate: true })
+	proxy.restore()
+	await session.signIn({ email: colleague.email, password: colleague.password })
+
+	await expect.poll(statusOfSession, { timeout: 10_000 }).toBe(401)
+	expect((await signedInStores(world.url, { memory })).user.id).toBe(colleague.id)
+})
+
+test("a phone that was closed after an offline sign-out stays signed out, and ends the session at its next start", async () => {
+	const { memory, statusOfSession } = await signedOutOffline({ isPrivate: true })
+	const restarted = createSession({ serverUrl: world.url, ...memory })
+	await restarted.restore()
+
+	expect(restarted.getState().user).toBeNull()
+	await until("the token to go", () => memory.items.size === 0)
+	expect(await statusOfSession()).toBe(401)
+})
+
+test("a browser that signs out offline leaves no token for the next person at the desk", async () => {
+	const { memory } = await signedOutOffline({ isPrivate: false })
+	expect([...memory.items.keys()]).toEqual([])
 })
 
 test("a session that the server ends signs the device out, and says so", async () => {
@@ -101,7 +140,13 @@ test("a 503 is no refusal, and signs nobody out", async () => {
 	expect(onExpired).not.toHaveBeenCalled()
 })
 
-test("a wifi's own sign-in page is no connection, not a success", async () => {
-	const api = createApi(await answeringWithAPage(200))
-	await expect(api.post("/schools/any/alerts", {})).rejects.toMatchObject({ isOffline: true })
-})
+test.each([200, 401])(
+	"a wifi's own page with status %d is no connection: no success, and no sign-out",
+	async (status) => {
+		const onExpired = vi.fn()
+		const api = createApi(await answeringWithAPage(status), { token: "any", onExpired })
+
+		await expect(api.post("/schools/any/alerts", {})).rejects.toMatchObject({ status: null })
+		expect(onExpired).not.toHaveBeenCalled()
+	},
+)

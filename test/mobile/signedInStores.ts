@@ -16,6 +16,7 @@ export function deviceMemory() {
 		removeItem: async (key) => void items.delete(key),
 	}
 	const tokens: TokenStore = {
+		isPrivate: true,
 		read: () => storage.getItem("token"),
 		write: (token) => storage.setItem("token", token),
 		clear: () => storage.removeItem("token"),

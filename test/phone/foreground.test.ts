@@ -25,3 +25,12 @@ test("the app catches up when it returns to the front and when the network retur
 	setNetwork({ isConnected: true } as never)
 	expect(catchUp).toHaveBeenCalledTimes(2)
 })
+
+test("the app catches up when the phone steps from wifi to mobile data, as in an evacuation", () => {
+	const catchUp = jest.fn()
+	onPhoneForeground(catchUp)
+	const setNetwork = jest.mocked(NetInfo.addEventListener).mock.calls[0]![0]
+
+	for (const type of ["wifi", "wifi", "cellular"]) setNetwork({ isConnected: true, type } as never)
+	expect(catchUp).toHaveBeenCalledTimes(1)
+})

@@ -4,6 +4,7 @@ const KEY = "musterbell.session"
 
 export function browserTokenStore(): TokenStore {
 	return {
+		isPrivate: false,
 		read: async () => localStorage.getItem(KEY),
 		write: async (token) => localStorage.setItem(KEY, token),
 		clear: async () => localStorage.removeItem(KEY),

@@ -1,4 +1,4 @@
-import NetInfo from "@react-native-community/netinfo"
+import NetInfo, { type NetInfoState } from "@react-native-community/netinfo"
 import { AppState } from "react-native"
 import type { Unsubscribe } from "../device"
 
@@ -9,10 +9,11 @@ export function onPhoneForeground(listener: () => void): Unsubscribe {
 	const appState = AppState.addEventListener("change", (state) => {
 		if (state === "active") listener()
 	})
-	let wasConnected: boolean | null = null
-	const stopWatchingNetwork = NetInfo.addEventListener(({ isConnected }) => {
-		if (isConnected && wasConnected === false) listener()
-		wasConnected = isConnected
+	let before: NetInfoState | undefined
+	const stopWatchingNetwork = NetInfo.addEventListener((now) => {
+		// A step from wifi to mobile data kills the socket too, with no gap between the two.
+		if (before && now.isConnected && (!before.isConnected || before.type !== now.type)) listener()
+		before = now
 	})
 	return () => {
 		appState.remove()
