@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { useStore } from "zustand"
 import { ServicesContext } from "./contexts/ServicesContext"
+import { TextScaleProvider } from "./contexts/TextScale"
 import { newId } from "./lib/newId"
 import { Entrance } from "./navigation/Entrance"
 import type { Device } from "./services/device"
@@ -37,7 +38,11 @@ export function createApp({ serverUrl, realtime, device }: AppParts): ComponentT
 			<GestureHandlerRootView>
 				<SafeAreaProvider>
 					<StatusBar style="dark" />
-					<ServicesContext value={services}>{(fontsLoaded || !!fontsFailed) && <Entrance signedIn={signedIn} />}</ServicesContext>
+					<TextScaleProvider>
+						<ServicesContext value={services}>
+							{(fontsLoaded || !!fontsFailed) && <Entrance signedIn={signedIn} />}
+						</ServicesContext>
+					</TextScaleProvider>
 				</SafeAreaProvider>
 			</GestureHandlerRootView>
 		)

@@ -53,6 +53,8 @@ export const theme = {
 	disabled: { opacity: 0.45 },
 	/** The least side of anything that can be tapped. */
 	target: 48,
+	/** How far the text of a pinned heading grows, so that it leaves room for what scrolls. */
+	pinnedTextScale: 1.4,
 	readableWidth: 720,
 	wideFrom: 1000,
 } as const

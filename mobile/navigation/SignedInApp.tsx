@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native"
 import type { ReactElement } from "react"
+import { SheetNotices } from "../components/notices/SheetNotices"
 import { TouchWatch } from "../components/notices/TouchWatch"
 import { OpenSheetsProvider } from "../components/ui/OpenSheets"
 import { ListsProvider } from "../contexts/ListsProvider"
@@ -7,6 +8,7 @@ import { SchoolContext } from "../contexts/SchoolContext"
 import { StoresContext } from "../contexts/StoresContext"
 import { theme } from "../helpers/theme"
 import type { Stores } from "../stores/signedIn"
+import { linking } from "./browserHistory"
 import { navigationRef } from "./navigationRef"
 import { RootStack } from "./RootStack"
 
@@ -17,8 +19,13 @@ export function SignedInApp({ stores }: { stores: Stores }): ReactElement {
 		<StoresContext value={stores}>
 			<SchoolContext value={stores.user.schoolId}>
 				<ListsProvider>
-					<OpenSheetsProvider>
-						<NavigationContainer ref={navigationRef} theme={navigationTheme} documentTitle={{ enabled: false }}>
+					<OpenSheetsProvider Dock={SheetNotices}>
+						<NavigationContainer
+							ref={navigationRef}
+							linking={linking}
+							theme={navigationTheme}
+							documentTitle={{ enabled: false }}
+						>
 							<TouchWatch>
 								<RootStack />
 							</TouchWatch>

@@ -4,9 +4,15 @@ import { BrokenScreen } from "../components/BrokenScreen"
 import { WithNotices } from "../components/notices/WithNotices"
 import { useLive } from "../hooks/useLive"
 
-/** Every screen shows the notices, and one that throws takes no other with it. */
+/** Every screen shows the notices, even one that has thrown. Neither takes another screen with it. */
 export function screenLayout({ route, children }: { route: { name: string }; children: ReactElement }): ReactElement {
-	return <Guarded>{route.name === "Tabs" ? children : <WithNotices>{children}</WithNotices>}</Guarded>
+	const screen = <Guarded>{children}</Guarded>
+	if (route.name === "Tabs") return screen
+	return (
+		<Guarded>
+			<WithNotices>{screen}</WithNotices>
+		</Guarded>
+	)
 }
 
 /** A screen that broke before an alert began gets another try, since the alert may need it. */

@@ -1,31 +1,36 @@
+import type { StaffGap } from "@musterbell/core/model/readiness"
 import type { NavigatorScreenParams } from "@react-navigation/native"
 import type { NativeStackScreenProps } from "@react-navigation/native-stack"
-import type { ComponentType } from "react"
-import type { AlertParams } from "../navigation/alertScreens"
-import type { CountingParams } from "../navigation/countingScreens"
-import type { DrillParams } from "../navigation/drillScreens"
-import type { ImportParams } from "../navigation/importScreens"
-import type { OfficeParams } from "../navigation/officeScreens"
-import type { ReportParams } from "../navigation/reportScreens"
-import type { SettingsParams } from "../navigation/settingsScreens"
-import type { SetupParams } from "../navigation/setupScreens"
+import type { Opening } from "../helpers/sendDraft"
 
 export type TabName = "Alert" | "Map" | "Overview" | "Schools" | "Drills" | "Activity" | "Settings" | "More"
-export type TabParams = Record<TabName, undefined>
 
-export type StackParams = { Tabs: NavigatorScreenParams<TabParams> | undefined } & AlertParams &
-	CountingParams &
-	DrillParams &
-	ImportParams &
-	OfficeParams &
-	ReportParams &
-	SettingsParams &
-	SetupParams
+type OfSchool = { schoolId: string; schoolName: string }
+
+export type StackParams = {
+	Tabs: NavigatorScreenParams<Record<TabName, undefined>> | undefined
+	SendAlert: Opening
+	Attendance: undefined
+	School: { schoolId: string }
+	// An administrator has no tab for these two, and opens them from More.
+	MyActivity: undefined
+	MySettings: undefined
+	History: OfSchool
+	DrillLog: OfSchool
+	Report: { incidentId: string }
+	Setup: undefined
+	SchoolDetails: undefined
+	Floors: undefined
+	PlanEditor: { floorId: string }
+	Classes: undefined
+	Import: undefined
+	// With a `gap`, a list shows only the records that this line of Readiness is about.
+	Rooms: { gap: "roomsNotDrawn" } | undefined
+	Staff: { gap: StaffGap | "noNurse" } | undefined
+	Students: { gap: "studentsInNoClass" } | undefined
+}
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
-
-/** A feature's screens, by route name. */
-export type ScreenList<Params> = { [Name in keyof Params & keyof StackParams]: ComponentType<ScreenProps<Name>> }
 
 declare global {
 	// React Navigation reads its route names from this interface, which can only be filled by merging.

@@ -1,5 +1,6 @@
 import { expect, jest, test } from "@jest/globals"
 import { HoldButton } from "@musterbell/mobile/components/send/HoldButton"
+import { OpenSheetsProvider } from "@musterbell/mobile/components/ui/OpenSheets"
 import { ServicesContext } from "@musterbell/mobile/contexts/ServicesContext"
 import { StoresContext } from "@musterbell/mobile/contexts/StoresContext"
 import { NavigationContainer } from "@react-navigation/native"
@@ -19,7 +20,9 @@ function showButton() {
 			<StoresContext value={{ sending: { hold() {} } } as never}>
 				<SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
 					<NavigationContainer>
-						<HoldButton type="lockdown" subject="Lockdown" onSend={onSend} />
+						<OpenSheetsProvider Dock={() => null}>
+							<HoldButton type="lockdown" subject="Lockdown" onSend={onSend} />
+						</OpenSheetsProvider>
 					</NavigationContainer>
 				</SafeAreaInsetsContext>
 			</StoresContext>

@@ -5,6 +5,7 @@ import { StatusBar } from "expo-status-bar"
 import type { ReactElement } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useTextScale } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { SilenceButton } from "../notices/SilenceButton"
@@ -16,8 +17,7 @@ import { DrillPill } from "./DrillPill"
 /** The top of the banner. It stays while the rest scrolls, so Silence is always one tap away. */
 export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 	const insets = useSafeAreaInsets()
-	const { width, fontScale } = useWindowDimensions()
-	const narrow = width / fontScale < 375
+	const narrow = useWindowDimensions().width / useTextScale() < 375
 	const focused = useIsFocused()
 	const { fill, ink, icon } = alertLook[alert.type]
 
@@ -32,7 +32,7 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 						role="heading"
 						aria-level={1}
 						color={ink}
-						maxFontSizeMultiplier={1.5}
+						maxFontSizeMultiplier={theme.pinnedTextScale}
 					>
 						{alertNames[alert.type]}
 					</Text>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Icon } from "../ui/Icon"
 import { Text } from "../ui/Text"
@@ -7,15 +7,13 @@ import { Touchable } from "../ui/Touchable"
 
 const { fill, ink } = theme.tones.red
 
-export function SendAlertDisc({ onPress }: { onPress: () => void }): ReactElement {
-	const size = useWindowDimensions().height < 700 ? 176 : 240
-
+export function SendAlertDisc({ size, onPress }: { size: number; onPress: () => void }): ReactElement {
 	return (
 		<View style={styles.stage}>
 			<View style={styles.halo}>
 				<Touchable aria-label="Send alert" onPress={onPress} style={[styles.disc, { width: size, minHeight: size }]}>
 					<Icon name="megaphone" size={size / 4} color={ink} />
-					<Text variant="display" center color={ink}>
+					<Text variant="display" center color={ink} maxFontSizeMultiplier={theme.pinnedTextScale}>
 						Send alert
 					</Text>
 				</Touchable>

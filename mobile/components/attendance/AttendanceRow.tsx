@@ -7,7 +7,8 @@ import {
 } from "@musterbell/core/rules/attendanceSheet"
 import type { AttendanceStatus } from "@musterbell/core/model/attendance"
 import { type ReactElement, useState } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { attendanceLook } from "../../helpers/alertLook"
 import { progressOf } from "../../helpers/countingWords"
 import { theme } from "../../helpers/theme"
@@ -25,7 +26,7 @@ type Props = {
 }
 
 export function AttendanceRow({ row, detail, first, last, onEdit }: Props): ReactElement {
-	const { fontScale } = useWindowDimensions()
+	const textScale = useTextScale()
 	const [justChanged, setJustChanged] = useState(false)
 	const { student, status } = row
 	const look = status && attendanceLook[status]
@@ -41,7 +42,7 @@ export function AttendanceRow({ row, detail, first, last, onEdit }: Props): Reac
 	return (
 		<View style={[styles.paper, first && styles.first, last && styles.last]}>
 			<View style={[styles.row, !first && styles.divider]}>
-				<View style={[styles.words, { flexBasis: 100 * fontScale }]}>
+				<View style={[styles.words, { flexBasis: 100 * textScale }]}>
 					<Text bold>{student.name}</Text>
 					{!!detail && (
 						<Text variant="caption" muted>

@@ -1,6 +1,7 @@
 import { announce } from "@musterbell/core/rules/announcement"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useLargeText } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
@@ -12,6 +13,7 @@ import { Elapsed } from "./Elapsed"
 /** Keeps the alert in force in sight on a screen that is about something else. */
 export function AlertStrip(): ReactElement | null {
 	const alert = useAlert()
+	const largeText = useLargeText()
 	if (!alert) return null
 	const { fill, ink, icon } = alertLook[alert.type]
 	const { name, place } = announce(alert)
@@ -19,11 +21,16 @@ export function AlertStrip(): ReactElement | null {
 	return (
 		<View style={[styles.strip, { backgroundColor: fill }]}>
 			<Icon name={icon} size={18} color={ink} />
-			<Text bold color={ink} numberOfLines={2} style={styles.words}>
+			<Text
+				bold
+				color={ink}
+				maxFontSizeMultiplier={theme.pinnedTextScale}
+				style={[styles.words, largeText && styles.wholeLine]}
+			>
 				{name} · {place}
 			</Text>
 			{alert.isDrill && <DrillPill />}
-			<Text bold color={ink}>
+			<Text bold color={ink} maxFontSizeMultiplier={theme.pinnedTextScale}>
 				<Elapsed since={alert.startedAt} />
 			</Text>
 		</View>
@@ -33,10 +40,13 @@ export function AlertStrip(): ReactElement | null {
 const styles = StyleSheet.create({
 	strip: {
 		flexDirection: "row",
+		flexWrap: "wrap",
 		alignItems: "center",
-		gap: theme.spacing.xs,
+		justifyContent: "flex-end",
+		columnGap: theme.spacing.xs,
 		paddingHorizontal: 20,
 		paddingVertical: 10,
 	},
 	words: { flex: 1 },
+	wholeLine: { flexBasis: "80%" },
 })

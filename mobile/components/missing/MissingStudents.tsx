@@ -75,7 +75,6 @@ export function MissingStudents(): ReactElement | null {
 					message={underGradeAndClass(claimed, "Everyone will stop looking.")}
 					confirmLabel="Yes, with me"
 					cancelLabel="No"
-					immediate={false}
 					onConfirm={() => handleConfirm(claimed)}
 					onClose={() => setClaimed(null)}
 				/>

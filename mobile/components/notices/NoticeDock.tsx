@@ -1,19 +1,52 @@
-import type { ReactElement, ReactNode } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import type { ReactElement } from "react"
+import { ScrollView, StyleSheet, View, type ViewStyle } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useStore } from "zustand"
+import { useServices } from "../../contexts/ServicesContext"
+import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
-import { useBottomInset } from "../../hooks/useBottomInset"
 import { useWide } from "../../hooks/useWide"
+import { Button } from "../ui/Button"
+import { NoticeBanners } from "./NoticeBanners"
 
-export function NoticeDock({ children }: { children: ReactNode }): ReactElement {
+type Docked = { blocked: boolean; sounding: boolean; hasBanners: boolean }
+
+/** What the dock has to show, if anything. */
+export function useDocked(hasOwnSilence = false): Docked | null {
+	const { alarm, notices } = useStores()
+	const blocked = useStore(useServices().device.sounds.blocked)
+	const sounding = useStore(alarm, (state) => state.sounding === "alert") && !hasOwnSilence
+	const hasBanners = useStore(notices, (state) => state.banners.length > 0)
+	return blocked || sounding || hasBanners ? { blocked, sounding, hasBanners } : null
+}
+
+export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { style: ViewStyle }): ReactElement {
+	const { alarm } = useStores()
+	const { sounds } = useServices().device
 	const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets()
-	const paddingBottom = useBottomInset()
 	const wide = useWide()
 
 	return (
-		<View role="region" aria-label="Notices" style={[styles.dock, { paddingLeft, paddingRight, paddingBottom }]}>
-			<ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, wide && styles.row]}>
-				{children}
+		<View role="region" aria-label="Notices" style={[styles.dock, { paddingLeft, paddingRight }, style]}>
+			<ScrollView
+				alwaysBounceVertical={false}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={[styles.content, wide && styles.row]}
+			>
+				{blocked && (
+					<Button
+						compact
+						label="Tap to turn sound on"
+						icon="volume-high"
+						tone={theme.tones.amberSoft}
+						onPress={sounds.unblock}
+						style={styles.prompt}
+					/>
+				)}
+				{sounding && (
+					<Button compact label="Silence" icon="volume-mute" tone={theme.tones.brandSoft} onPress={alarm.silence} />
+				)}
+				{hasBanners && <NoticeBanners />}
 			</ScrollView>
 		</View>
 	)
@@ -29,4 +62,5 @@ const styles = StyleSheet.create({
 	},
 	content: { gap: theme.spacing.xs, padding: theme.spacing.xs },
 	row: { flexDirection: "row", justifyContent: "center" },
+	prompt: { flexGrow: 1 },
 })

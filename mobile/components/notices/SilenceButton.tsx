@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { useWindowDimensions } from "react-native"
 import { useStore } from "zustand"
 import { useStores } from "../../contexts/StoresContext"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Button } from "../ui/Button"
 import { IconButton } from "../ui/IconButton"
@@ -14,13 +15,9 @@ const WORD_FITS_FROM = 370
 export function SilenceButton(): ReactElement | null {
 	const { alarm } = useStores()
 	const sounding = useStore(alarm, (state) => state.sounding === "alert")
-	const { width, fontScale } = useWindowDimensions()
+	const width = useWindowDimensions().width / useTextScale()
 	if (!sounding) return null
 
 	const button = { label: "Silence", icon: "volume-mute", onPress: alarm.silence } as const
-	return width / fontScale < WORD_FITS_FROM ? (
-		<IconButton outlined {...button} />
-	) : (
-		<Button compact tone={tone} {...button} />
-	)
+	return width < WORD_FITS_FROM ? <IconButton outlined {...button} /> : <Button compact tone={tone} {...button} />
 }

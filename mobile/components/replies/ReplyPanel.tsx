@@ -1,9 +1,11 @@
 import type { Alert } from "@musterbell/core/model/alert"
-import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useCramped } from "../../hooks/useCramped"
 import { useOpenAttendance } from "../../hooks/useOpenAttendance"
+import { ChangeAlertButton } from "../alerts/ChangeAlertButton"
 import { UnsentSheets } from "../attendance/UnsentSheets"
 import { NurseRequests } from "../help/NurseRequests"
 import { OwnRequests } from "../help/OwnRequests"
@@ -13,13 +15,11 @@ import { Button } from "../ui/Button"
 import { PendingItems } from "./PendingItems"
 import { ReplyChips } from "./ReplyChips"
 
-type Props = { alert: Alert; changeAlert: ReactNode }
-
 /** For a teacher, whatever comes and goes is below the chips, so that none moves from under a finger. */
-export function ReplyPanel({ alert, changeAlert }: Props): ReactElement {
+export function ReplyPanel({ alert }: { alert: Alert }): ReactElement {
 	const openAttendance = useOpenAttendance(alert)
 	const cramped = useCramped()
-	const half = { flexGrow: 1, flexBasis: 160 * useWindowDimensions().fontScale }
+	const half = { flexGrow: 1, flexBasis: 160 * useTextScale() }
 
 	return (
 		<>
@@ -31,7 +31,9 @@ export function ReplyPanel({ alert, changeAlert }: Props): ReactElement {
 			<UnsentSheets alert={alert} />
 			<View style={styles.pair}>
 				<Button label="Attendance" icon="clipboard-outline" variant="secondary" onPress={openAttendance} style={half} />
-				<View style={half}>{changeAlert}</View>
+				<View style={half}>
+					<ChangeAlertButton alert={alert} />
+				</View>
 			</View>
 			<MissingStudents />
 		</>

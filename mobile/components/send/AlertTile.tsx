@@ -1,7 +1,8 @@
 import type { AlertType } from "@musterbell/core/model/alert"
 import { alertNames } from "@musterbell/core/rules/announcement"
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
+import { useLargeText } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { useSendWords } from "../../hooks/useSendWords"
@@ -26,11 +27,11 @@ const tiles: Record<AlertType, { caption: string; asks?: true }> = {
 /** A type with questions is tapped, and one with none is held directly. */
 export function AlertTile({ type, isDrill, onAsk, onSend }: Props): ReactElement {
 	const { subject, where } = useSendWords({ type, isDrill })
-	const { fontScale } = useWindowDimensions()
+	const largeText = useLargeText()
 	const { fill, ink, icon } = alertLook[type]
 	const { caption, asks } = tiles[type]
 	const leads = type === "lockdown"
-	const style = [styles.tile, (leads || fontScale > 1.3) && styles.fullWidth, { backgroundColor: fill }]
+	const style = [styles.tile, (leads || largeText) && styles.fullWidth, { backgroundColor: fill }]
 
 	const face = (line: string): ReactElement => (
 		<>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
+import { useLargeText } from "../../contexts/TextScale"
 import { theme, type Tone } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { IconDisc } from "./IconDisc"
@@ -24,11 +25,11 @@ type Props = {
 export function ListRow(props: Props): ReactElement {
 	const { title, overline, subtitle, icon, tone, right, onPress, divider, accessibilityLabel, children } = props
 	// With large text a button goes under the words, which would otherwise break in the middle.
-	const largeText = useWindowDimensions().fontScale > 1.3
+	const largeText = useLargeText()
 	const main = [styles.main, largeText && styles.mostOfLine]
 	const content = (
 		<>
-			{icon && <IconDisc icon={icon} tone={tone} />}
+			{icon && <IconDisc icon={icon} tone={tone} size={largeText ? 28 : undefined} />}
 			<View style={styles.words}>
 				{!!overline && (
 					<Text variant="small" muted>

@@ -44,12 +44,16 @@ export function Screen(props: Props): ReactElement {
 					children
 				)}
 			</View>
-			{!!footer && (
-				<View style={[styles.footer, { paddingBottom }]}>
-					<View style={[screenStyles.content, styles.footerContent]}>{footer}</View>
-				</View>
-			)}
+			{!!footer && <Footer paddingBottom={paddingBottom}>{footer}</Footer>}
 		</KeyboardSafe>
+	)
+}
+
+export function Footer({ paddingBottom, children }: { paddingBottom?: number; children: ReactNode }): ReactElement {
+	return (
+		<View style={[styles.footer, { paddingBottom }]}>
+			<View style={[screenStyles.content, styles.footerContent]}>{children}</View>
+		</View>
 	)
 }
 

@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native"
-import { useState, type ReactElement, type ReactNode } from "react"
+import { useIsFocused, useNavigation } from "@react-navigation/native"
+import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Button } from "./Button"
@@ -27,11 +27,22 @@ export function Sheet({ visible = true, ...props }: Props & { visible?: boolean 
 }
 
 function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, children }: Props): ReactElement {
+	const navigation = useNavigation()
 	const [asking, setAsking] = useState(false)
 	// A sheet that holds typed text is spared: it goes out of sight with its screen, and comes back with it.
-	useOpenSheet(() => {
+	const Dock = useOpenSheet(() => {
 		if (!dirty) onClose()
 	})
+
+	// A browser's Back button reaches past the sheet, to its screen.
+	useEffect(() => {
+		if (!dirty) return
+		return navigation.addListener("beforeRemove", (event) => {
+			if (event.data.action.type !== "GO_BACK") return
+			event.preventDefault()
+			setAsking(true)
+		})
+	}, [navigation, dirty])
 
 	function handleDismiss(): void {
 		if (dirty) setAsking(true)
@@ -47,14 +58,14 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 	)
 
 	return (
-		<SheetFrame label={title} tall={!scroll} onDismiss={handleDismiss}>
+		<SheetFrame label={title} tall={!scroll} Dock={Dock} onDismiss={handleDismiss}>
 			<View style={styles.head}>
 				<View style={styles.fill}>
-					<Text variant="title" role="heading" aria-level={2}>
+					<Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={theme.pinnedTextScale}>
 						{title}
 					</Text>
 					{!!subtitle && (
-						<Text variant="small" muted>
+						<Text variant="small" muted maxFontSizeMultiplier={theme.pinnedTextScale}>
 							{subtitle}
 						</Text>
 					)}

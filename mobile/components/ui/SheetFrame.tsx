@@ -4,17 +4,20 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { useWide } from "../../hooks/useWide"
 import { KeyboardSafe } from "./KeyboardSafe"
+import type { Dock } from "./OpenSheets"
 
-type Props = { label: string; tall?: boolean; onDismiss: () => void; children: ReactNode }
+type Props = { label: string; tall: boolean; Dock: Dock | null; onDismiss: () => void; children: ReactNode }
 
 /** The scrim and the white panel: along the bottom of a phone, in the middle of a desk's screen. */
-export function SheetFrame({ label, tall, onDismiss, children }: Props): ReactElement {
+export function SheetFrame({ label, tall, Dock, onDismiss, children }: Props): ReactElement {
 	const wide = useWide()
 	const insets = useSafeAreaInsets()
 
+	// The dock takes the edge where it moves least: a short sheet stands on the bottom, and a list hangs from the top.
 	return (
 		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
 			<KeyboardSafe style={styles.scrim}>
+				{Dock && !tall && <Dock edge="top" />}
 				<View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + theme.spacing.lg }]}>
 					<View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
 					<View
@@ -29,6 +32,7 @@ export function SheetFrame({ label, tall, onDismiss, children }: Props): ReactEl
 						{children}
 					</View>
 				</View>
+				{Dock && tall && <Dock edge="bottom" />}
 			</KeyboardSafe>
 		</Modal>
 	)

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 
 type Props = TextProps & {
@@ -10,11 +11,16 @@ type Props = TextProps & {
 	center?: boolean
 }
 
-export function Text({ variant = "body", color, muted, bold, center, style, ...rest }: Props): ReactElement {
+export function Text(props: Props): ReactElement {
+	const { variant = "body", color, muted, bold, center, maxFontSizeMultiplier, style, ...rest } = props
+	const type = variants[variant]
+	// A browser knows no limit to the size of text, so the limit is worked out here for every platform.
+	const excess = useTextScale() / (maxFontSizeMultiplier ?? Infinity)
+	const limited = excess > 1 && { fontSize: type.fontSize / excess, lineHeight: type.lineHeight / excess }
 	const ink = color ?? (muted ? theme.colors.muted : theme.colors.text)
 	return (
 		<NativeText
-			style={[variants[variant], { color: ink }, bold && styles.bold, center && styles.center, style]}
+			style={[type, limited, { color: ink }, bold && styles.bold, center && styles.center, style]}
 			{...rest}
 		/>
 	)

@@ -5,7 +5,6 @@ import type { ReactElement } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
 import { AlertFacts } from "../../components/alerts/AlertFacts"
 import { AlertHeader } from "../../components/alerts/AlertHeader"
-import { ChangeAlertButton } from "../../components/alerts/ChangeAlertButton"
 import { EndAlertButton } from "../../components/alerts/EndAlertButton"
 import { Escalation } from "../../components/alerts/Escalation"
 import { PurposeButton } from "../../components/alerts/PurposeButton"
@@ -14,6 +13,7 @@ import { PendingItems } from "../../components/replies/PendingItems"
 import { ReplyPanel } from "../../components/replies/ReplyPanel"
 import { Button } from "../../components/ui/Button"
 import { Screen, screenStyles } from "../../components/ui/Screen"
+import { useTextScale } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
@@ -26,10 +26,10 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 	useMarkOpened(alert.id)
 	useAnnouncement(announce(alert).text)
 
-	const { height, fontScale } = useWindowDimensions()
+	const height = useWindowDimensions().height / useTextScale()
 	const escalation = <Escalation alert={alert} />
 	// Real emergency is always in sight. The emergency number is too, where that hides no reply.
-	const pinned = alert.isDrill || height / fontScale >= 800
+	const pinned = alert.isDrill || height >= 800
 
 	// The strips are at the foot, so that a link that comes and goes moves no reply from under a finger.
 	return (
@@ -45,7 +45,7 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 					{can(user.role, "monitor") && (
 						<Button label="See who needs help" icon="people" onPress={() => openTab("Overview")} />
 					)}
-					<ReplyPanel alert={alert} changeAlert={<ChangeAlertButton alert={alert} />} />
+					<ReplyPanel alert={alert} />
 					{can(user.role, "endAlert") && <EndAlertButton alert={alert} />}
 					{!pinned && escalation}
 				</View>

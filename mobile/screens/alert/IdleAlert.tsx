@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { useStore } from "zustand"
 import { EndedCard } from "../../components/alerts/EndedCard"
 import { NoAlertCard } from "../../components/alerts/NoAlertCard"
-import { SendAlertDisc } from "../../components/alerts/SendAlertDisc"
+import { SendAlertStage } from "../../components/alerts/SendAlertStage"
 import { UnsentSheets } from "../../components/attendance/UnsentSheets"
 import { NextDrillCard } from "../../components/drills/NextDrillCard"
 import { NurseRequests } from "../../components/help/NurseRequests"
@@ -30,13 +30,8 @@ export function IdleAlert(): ReactElement {
 	const lastEnded = useLive((live) => live.lastEnded)
 	const now = useNow(60_000)
 
-	return (
-		<Screen
-			title="Alert"
-			subtitle={school?.name}
-			right={<LivePill />}
-			strips={<OfflineStrip note="Alerts cannot reach this device." />}
-		>
+	const news = (
+		<>
 			{lastEnded && endIsNews(lastEnded, now) && (
 				<>
 					<EndedCard alert={lastEnded} />
@@ -47,11 +42,23 @@ export function IdleAlert(): ReactElement {
 			<PendingItems />
 			<NurseRequests />
 			<OwnRequests />
-			<SendAlertDisc onPress={() => navigation.navigate("SendAlert", { schoolId })} />
-			<MissingStudents />
-			<CurrentRoomCard />
-			<NextDrillCard />
-			<FirstSteps />
+		</>
+	)
+
+	return (
+		<Screen
+			title="Alert"
+			subtitle={school?.name}
+			right={<LivePill />}
+			strips={<OfflineStrip note="Alerts cannot reach this device." />}
+			scroll={false}
+		>
+			<SendAlertStage above={news} onSend={() => navigation.navigate("SendAlert", { schoolId })}>
+				<MissingStudents />
+				<CurrentRoomCard />
+				<NextDrillCard />
+				<FirstSteps />
+			</SendAlertStage>
 		</Screen>
 	)
 }

@@ -4,12 +4,12 @@ import { FlatList } from "react-native"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { NoAlertCard } from "../../components/alerts/NoAlertCard"
-import { SendAlertDisc } from "../../components/alerts/SendAlertDisc"
+import { SendAlertButton } from "../../components/alerts/SendAlertButton"
+import { SendAlertStage } from "../../components/alerts/SendAlertStage"
 import { SchoolAlertCard } from "../../components/district/SchoolAlertCard"
 import { LivePill } from "../../components/live/LivePill"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
 import { FirstSteps } from "../../components/setup/FirstSteps"
-import { Button } from "../../components/ui/Button"
 import { PickerSheet } from "../../components/ui/PickerSheet"
 import { Screen, screenStyles } from "../../components/ui/Screen"
 import { useStores } from "../../contexts/StoresContext"
@@ -41,17 +41,13 @@ export function DistrictAlertScreen(): ReactElement {
 			subtitle={districtName}
 			right={<LivePill />}
 			strips={<OfflineStrip note="Alerts cannot reach this device." />}
-			footer={
-				!calm && <Button label="Send alert" icon="megaphone" variant="danger" onPress={() => setChoosing(true)} />
-			}
-			scroll={calm}
+			footer={!calm && <SendAlertButton onPress={() => setChoosing(true)} />}
+			scroll={false}
 		>
 			{calm ? (
-				<>
-					<NoAlertCard confirmed={confirmed} />
-					<SendAlertDisc onPress={() => setChoosing(true)} />
+				<SendAlertStage above={<NoAlertCard confirmed={confirmed} />} onSend={() => setChoosing(true)}>
 					<FirstSteps />
-				</>
+				</SendAlertStage>
 			) : (
 				<FlatList
 					data={alerts}
