@@ -1,11 +1,11 @@
 // Two spellings of the same thing have the same key.
 
-const IN_THOUSANDS = /^\d{1,3}([ ,.]\d{3})+$/
+const inThousands = /^\d{1,3}([ ,.]\d{3})+$/
 
 /** A spreadsheet drops an id's leading zeros, and may group its digits. */
 export function idKey(id: string | null | undefined): string {
 	const key = (id ?? "").toLowerCase().replace(/^0{1,20}(?=\d+\b)/, "")
-	return IN_THOUSANDS.test(key) ? key.replace(/\D/g, "") : key
+	return inThousands.test(key) ? key.replace(/\D/g, "") : key
 }
 
 export function nameKey(name: string | null | undefined): string {

@@ -1,6 +1,6 @@
 import type { LiveState } from "../live/liveState"
 import type { Reply, ReplyKind } from "../model/reply"
-import { standingMarks } from "./studentStatus"
+import { missingMarks } from "./studentStatus"
 
 /** Worst first: red, orange, purple, green, grey. */
 export const roomStates = ["medical", "admin", "missing", "secured", "noReply"] as const
@@ -35,8 +35,6 @@ export function statesByPlace(
 		if (request.status === "open")
 			raise(request.roomId ?? request.userId, request.kind === "admin" ? "admin" : "medical")
 	}
-	for (const mark of live.attendance.filter((entry) => entry.status === "missing").flatMap(standingMarks)) {
-		if (mark.status === "missing") raise(mark.roomId ?? mark.markedBy, "missing")
-	}
+	for (const mark of live.attendance.flatMap(missingMarks)) raise(mark.roomId ?? mark.markedBy, "missing")
 	return states
 }

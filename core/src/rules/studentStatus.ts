@@ -1,3 +1,4 @@
+import { groupBy } from "../lib/groupBy"
 import type { AttendanceEntry, AttendanceStatus, Mark } from "../model/attendance"
 
 const precedence: AttendanceStatus[] = ["missing", "present", "elsewhere", "absent"]
@@ -34,14 +35,7 @@ export function studentStatus(marks: Mark[]): AttendanceEntry | null {
 
 /** One entry for each student in each incident that these marks speak of. */
 export function attendanceFrom(marks: Mark[]): AttendanceEntry[] {
-	const byStudent = new Map<string, Mark[]>()
-	for (const mark of marks) {
-		const key = entryKey(mark)
-		const earlier = byStudent.get(key)
-		if (earlier) earlier.push(mark)
-		else byStudent.set(key, [mark])
-	}
-	return [...byStudent.values()].flatMap((own) => studentStatus(own) ?? [])
+	return [...groupBy(marks, entryKey).values()].flatMap((own) => studentStatus(own) ?? [])
 }
 
 export function entryKey(mark: Mark): string {

@@ -1,9 +1,9 @@
 import { and, inArray } from "drizzle-orm"
+import { byName } from "../db/byName"
 import { pick } from "../db/pick"
 import { districts, schools } from "../db/schema/schools"
 import { users } from "../db/schema/users"
 import { isCurrentUser } from "../db/userFacts"
-import { byName } from "../features/directory/queries"
 import type { OperatorParts } from "./withParts"
 
 export async function listEverything({ db, clock }: OperatorParts): Promise<void> {

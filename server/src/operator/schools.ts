@@ -25,7 +25,7 @@ export async function addSchool(parts: OperatorParts, options: NewSchool): Promi
 			throw new Error(`${district.name} already has a school named "${options.school}".`)
 		}
 
-		// This machine's zone is only a guess, which the school's office confirms in Setup.
+		// The operator's zone is only a guess, which the school's office confirms in Setup.
 		const { timeZone } = new Intl.DateTimeFormat().resolvedOptions()
 		const school = found(
 			await tx.insert(schools).values({ districtId: district.id, name: options.school, timeZone }).returning(),

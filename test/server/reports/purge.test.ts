@@ -75,6 +75,7 @@ test("purge asks first, erases students from older incidents alone, and keeps ev
 		accountedFor: 2,
 	})
 	expect(await ok(admin.get(`/schools/${id}/students`))).toMatchObject([{ name: "Kofi Darko" }])
+	expect((await admin.patch(notesPath(drill), { problems: "Kofi Darko was slow" })).status).toBe(400)
 	expect((await purge("", "--before", "2031-03-02", "--yes")).stdout).toContain("nothing to erase")
 })
 

@@ -5,6 +5,7 @@ import type { SchoolClass } from "@musterbell/core/model/schoolClass"
 import type { Student } from "@musterbell/core/model/student"
 import { and, eq, isNull, sql, type SQL } from "drizzle-orm"
 import type { PgColumn } from "drizzle-orm/pg-core"
+import { byName } from "../../db/byName"
 import type { Db } from "../../db/database"
 import { floors, rooms } from "../../db/schema/places"
 import { classes, students } from "../../db/schema/roster"
@@ -16,13 +17,6 @@ import { classFields, floorFields, roomFields, schoolFields, studentFields } fro
 /** The rows that a school has now: its own, less the archived. */
 export function keptBy(table: { schoolId: PgColumn; archivedAt: PgColumn }, schoolId: string): SQL | undefined {
 	return and(eq(table.schoolId, schoolId), isNull(table.archivedAt))
-}
-
-/** Room 2 comes before Room 10, whatever the database's collation. */
-const collator = new Intl.Collator("en", { numeric: true })
-
-export function byName<Row extends { name: string }>(rows: Row[]): Row[] {
-	return rows.sort((a, b) => collator.compare(a.name, b.name))
 }
 
 export async function readSchool(db: Db, schoolId: string): Promise<School> {

@@ -16,7 +16,7 @@ export interface BatchedPlan {
 	staffWithNewRole: string[]
 }
 
-const BATCH_ROWS = 1000
+const rowsPerBatch = 1000
 
 export function inBatches({ preview, floors, writes }: ImportPlan): BatchedPlan {
 	const batched = (kind: ImportKind): BatchedPlan["writes"][ImportKind] => ({
@@ -39,8 +39,8 @@ export function inBatches({ preview, floors, writes }: ImportPlan): BatchedPlan 
 }
 
 function batchesOf(rows: object[]): Batch[] {
-	return Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index) => {
-		const batch = rows.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS)
+	return Array.from({ length: Math.ceil(rows.length / rowsPerBatch) }, (_, index) => {
+		const batch = rows.slice(index * rowsPerBatch, (index + 1) * rowsPerBatch)
 		const columnOf = new Map([...new Set(batch.flatMap(Object.keys))].map((field) => [field, toSnakeCase(field)]))
 		const records = batch.map((row) =>
 			Object.fromEntries(Object.entries(row).map(([field, value]) => [columnOf.get(field), value])),

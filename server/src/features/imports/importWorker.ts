@@ -6,6 +6,7 @@ import { planImport } from "./match/planImport"
 import type { SchoolRecords } from "./match/records"
 import { readRoster, type Reading } from "./read/readRoster"
 import { UnreadableFiles } from "./read/sheet"
+import { withoutMessage } from "./withoutMessage"
 
 export type ReadRequest = { uploads: Upload[]; options: ImportOptions }
 export type ReadAnswer = ImportQuestion | { status: "read"; emails: string[] } | { status: "refused"; message: string }
@@ -32,6 +33,6 @@ try {
 	if (reading.status === "read") await plan(reading, options.remove)
 	else answer(reading)
 } catch (error) {
-	if (!(error instanceof UnreadableFiles)) throw error
+	if (!(error instanceof UnreadableFiles)) throw withoutMessage(error)
 	answer({ status: "refused", message: error.message })
 }

@@ -17,7 +17,7 @@ interface ImportWorker {
 
 /** It lies beside this code, as source and as a bundle. */
 const workerFile = new URL(`./importWorker${extname(import.meta.url)}`, import.meta.url)
-const PATIENCE_MS = 120_000
+const patienceMs = 120_000
 const twoAtATime = pLimit(2)
 
 /**
@@ -42,7 +42,7 @@ function startWorker(uploads: Upload[]): ImportWorker {
 		execArgv: [...process.execArgv, `--max-old-space-size=${heapMegabytes}`, "--max-semi-space-size=8"],
 		serialization: "advanced",
 		stdio: ["ignore", "ignore", "pipe", "ipc"],
-		timeout: PATIENCE_MS,
+		timeout: patienceMs,
 	})
 	const lastWords = child.stderr && text(child.stderr)
 

@@ -12,7 +12,7 @@ import type { BatchedPlan } from "./batches"
 import { insertBatch, patchBatch } from "./queries"
 
 /** In the order in which they refer to one another. */
-const KINDS = [
+const kinds = [
 	{ kind: "students", table: students, archive: archiveStudents },
 	{ kind: "rooms", table: rooms, archive: archiveRooms },
 	{ kind: "staff", table: users, archive: archiveUsers },
@@ -25,12 +25,12 @@ export async function writePlan({ tx, schoolId, actor, at }: Change, plan: Batch
 
 	const school = { school_id: schoolId }
 	for (const batch of plan.floors) await insertBatch(tx, floors, batch, school)
-	for (const { kind, table } of KINDS) {
+	for (const { kind, table } of kinds) {
 		const shared = kind === "staff" ? { ...school, district_id: actor.districtId } : school
 		for (const batch of writes[kind].add) await insertBatch(tx, table, batch, shared)
 		for (const batch of writes[kind].change) await patchBatch(tx, table, batch)
 	}
-	for (const { kind, archive } of KINDS) {
+	for (const { kind, archive } of kinds) {
 		if (writes[kind].remove.length > 0) await archive(tx, schoolId, writes[kind].remove, at)
 	}
 	await forgetSignIns(tx, keptAmong(users, schoolId, plan.staffWithNewAddress))

@@ -13,14 +13,14 @@ import { readAlert } from "../alerts/queries"
 import { publishDeliveries } from "../deliveries/publishDeliveries"
 import { listDeliveries } from "../deliveries/queries"
 import { readSchool } from "../directory/queries"
-import type { Plan } from "./errand"
+import type { ListErrands } from "./errand"
 import { listChased } from "./unreached"
 
 async function wordsFor({ db, publicUrl }: Deps, alert: Alert): Promise<Omit<Mail, "to">> {
 	return alertMail(alert, (await readSchool(db, alert.schoolId)).timeZone, publicUrl)
 }
 
-export const chaseMail: Plan = async (deps, { subjectId }) => {
+export const chaseMail: ListErrands = async (deps, { subjectId }) => {
 	const alert = await readAlert(deps.db, subjectId)
 	const words = await wordsFor(deps, alert)
 	return (await listChased(deps, alert))
@@ -43,7 +43,7 @@ async function chase(deps: Deps, alertId: string, userId: string, mail: Mail): P
 }
 
 /** To whoever was e-mailed about any alert of the incident. */
-export const endMail: Plan = async (deps, { subjectId }) => {
+export const endMail: ListErrands = async (deps, { subjectId }) => {
 	const { db, clock, mailer } = deps
 	const alert = await readAlert(db, subjectId)
 	const words = await wordsFor(deps, alert)

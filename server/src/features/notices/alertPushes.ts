@@ -3,7 +3,7 @@ import { roles } from "@musterbell/core/model/user"
 import { alertNotice } from "@musterbell/core/rules/notices"
 import { readAlert } from "../alerts/queries"
 import { listDevices, pushErrand } from "./devices"
-import type { Errand, Plan, TimedDeps } from "./errand"
+import type { Errand, ListErrands, TimedDeps } from "./errand"
 import { firstActs, listChased } from "./unreached"
 
 async function pushToAll(deps: TimedDeps, alert: Alert, isQuietFor: (userId: string) => boolean): Promise<Errand[]> {
@@ -14,7 +14,7 @@ async function pushToAll(deps: TimedDeps, alert: Alert, isQuietFor: (userId: str
 	})
 }
 
-export const alertPush: Plan = async (deps, { subjectId, attempt }) => {
+export const alertPush: ListErrands = async (deps, { subjectId, attempt }) => {
 	const alert = await readAlert(deps.db, subjectId)
 	if (alert.status === "ended") return []
 	// A relay that comes back minutes later must not set off the phone of someone who has replied and is hiding.
@@ -22,7 +22,7 @@ export const alertPush: Plan = async (deps, { subjectId, attempt }) => {
 	return pushToAll(deps, alert, (userId) => acted.has(userId))
 }
 
-export const chasePush: Plan = async (deps, { subjectId }) => {
+export const chasePush: ListErrands = async (deps, { subjectId }) => {
 	const alert = await readAlert(deps.db, subjectId)
 	const chased = new Set((await listChased(deps, alert)).map(({ id }) => id))
 	const devices = await listDevices(deps, alert.schoolId, roles)
@@ -31,5 +31,5 @@ export const chasePush: Plan = async (deps, { subjectId }) => {
 		.map((device) => pushErrand(deps, device, alertNotice(alert, device.role), alert))
 }
 
-export const endPush: Plan = async (deps, { subjectId }) =>
+export const endPush: ListErrands = async (deps, { subjectId }) =>
 	pushToAll(deps, await readAlert(deps.db, subjectId), () => false)

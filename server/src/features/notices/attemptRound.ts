@@ -4,8 +4,8 @@ import { isDatabaseAway } from "../../db/failures"
 import type { Round } from "../../db/schema/rounds"
 import { repeat } from "../../repeat"
 import type { Errand, TimedDeps } from "./errand"
+import { errandsOf } from "./errandsOf"
 import { releaseLease, renewLease } from "./leases"
-import { plans } from "./plans"
 
 /** Each round has its own allowance, so one that hangs holds up no other notice and no other school. */
 const atOnce = { push: 2000, mail: 10 }
@@ -16,7 +16,7 @@ interface Shared {
 	stopping: AbortSignal
 }
 
-/** One try at a claimed round: plan it, send what has not been sent, and give the lease back. */
+/** One try at a claimed round: list its errands, run those not yet done, and give the lease back. */
 export async function attemptRound(deps: TimedDeps, round: Round, { mailConnection, stopping }: Shared): Promise<void> {
 	const { db, clock, log, inTurn } = deps
 	const failures: unknown[] = []
@@ -45,7 +45,7 @@ export async function attemptRound(deps: TimedDeps, round: Round, { mailConnecti
 	}
 
 	const renewing = repeat(1000, keepLease, log)
-	await inTurn(() => plans[round.kind](deps, round)).then(runAll, (error) => failures.push(error))
+	await inTurn(() => errandsOf[round.kind](deps, round)).then(runAll, (error) => failures.push(error))
 	await renewing.stop()
 
 	if (failures.length > 0) {

@@ -19,4 +19,4 @@ export interface Errand {
 }
 
 /** Reads from the records what a round has to send, and to whom. */
-export type Plan = (deps: TimedDeps, round: Round) => Promise<Errand[]>
+export type ListErrands = (deps: TimedDeps, round: Round) => Promise<Errand[]>

@@ -3,10 +3,10 @@ import { reminderNotice } from "@musterbell/core/rules/drillReminder"
 import { readSchool } from "../directory/queries"
 import { readDrill } from "../drills/queries"
 import { listDevices, pushErrand } from "./devices"
-import type { Plan } from "./errand"
+import type { ListErrands } from "./errand"
 
 /** Devices schedule the reminder themselves. This is for those that have not heard of the drill. */
-export const reminderPush: Plan = async (deps, { subjectId, version }) => {
+export const reminderPush: ListErrands = async (deps, { subjectId, version }) => {
 	const drill = await readDrill(deps.db, subjectId)
 	if (drill.version !== version) return []
 	const notice = reminderNotice(drill, (await readSchool(deps.db, drill.schoolId)).timeZone)

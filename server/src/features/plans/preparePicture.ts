@@ -10,8 +10,8 @@ interface Picture {
 }
 
 /** libvips reads many more formats, SVG among them, so an upload must open as one of our three does. */
-const JPEG_PNG_OR_WEBP = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s
-const NOT_A_PICTURE = "This is not a JPEG, PNG or WebP picture, or it is damaged. Save it as one of those."
+const jpegPngOrWebp = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s
+const notAPicture = "This is not a JPEG, PNG or WebP picture, or it is damaged. Save it as one of those."
 
 sharp.cache(false)
 
@@ -26,7 +26,7 @@ export async function preparePicture(bytes: Buffer): Promise<Picture> {
 			plan: "This is a PDF. Open it, export the page as PNG or JPEG or take a screenshot of it, and upload that picture.",
 		})
 	}
-	if (!JPEG_PNG_OR_WEBP.test(opening)) throw invalid({ plan: NOT_A_PICTURE })
+	if (!jpegPngOrWebp.test(opening)) throw invalid({ plan: notAPicture })
 	const { width, height } = await readable(() => sharp(bytes, { limitInputPixels: false }).metadata())
 	if (width * height > planLimits.megapixels * 1e6) {
 		throw invalid({ plan: `This picture has more than ${planLimits.megapixels} megapixels. Save a smaller copy.` })
@@ -45,6 +45,6 @@ async function readable<Result>(read: () => Promise<Result>): Promise<Result> {
 	try {
 		return await read()
 	} catch {
-		throw invalid({ plan: NOT_A_PICTURE })
+		throw invalid({ plan: notAPicture })
 	}
 }

@@ -1,15 +1,16 @@
+import { groupBy } from "@musterbell/core/lib/groupBy"
 import type { Readiness } from "@musterbell/core/model/readiness"
 import { readinessOf } from "@musterbell/core/rules/readiness"
 import { and, count, isNull, sql, type SQL } from "drizzle-orm"
 import type { PgColumn } from "drizzle-orm/pg-core"
 import { isAnyOf } from "../../db/anyOf"
+import { byName } from "../../db/byName"
 import type { Db } from "../../db/database"
 import { pick } from "../../db/pick"
 import { rooms } from "../../db/schema/places"
 import { classes, students } from "../../db/schema/roster"
 import { schools } from "../../db/schema/schools"
 import { users } from "../../db/schema/users"
-import { byName } from "../directory/queries"
 import { listStaff } from "../setup/listStaff"
 
 function keptByAny(table: { schoolId: PgColumn; archivedAt: PgColumn }, schoolIds: string[]): SQL | undefined {
@@ -32,8 +33,7 @@ function countStudentsInNoClass(db: Db, schoolIds: string[]): Promise<{ schoolId
 }
 
 function bySchool<Row extends { schoolId: string | null }>(rows: Row[]): (schoolId: string) => Row[] {
-	const groups = new Map(rows.map((row) => [row.schoolId, [] as Row[]]))
-	for (const row of rows) groups.get(row.schoolId)?.push(row)
+	const groups = groupBy(rows, (row) => row.schoolId)
 	return (schoolId) => groups.get(schoolId) ?? []
 }
 

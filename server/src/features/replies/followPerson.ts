@@ -1,11 +1,10 @@
 import type { LiveEvent } from "@musterbell/core/contract/events"
 import type { Db } from "../../db/database"
-import { found } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { listOwnLateRequests, listOwnRequests, moveOpenRequests } from "../help/queries"
 import { requestEvent } from "../help/requestEvent"
+import { alertInForce } from "../incidents/alertInForce"
 import { appendToLog } from "../incidents/appendToLog"
-import { latestAlerts } from "../live/queries"
 import { listOwnReplies, lockPerson, saveReply } from "./queries"
 import { replyEvent } from "./replyEvent"
 
@@ -21,11 +20,11 @@ interface Move {
 export async function followPerson(tx: Db, { schoolId, actor, at, dayBegan }: Move): Promise<LiveEvent[]> {
 	const { id: userId, roomId } = actor
 	await lockPerson(tx, { schoolId, userId })
-	const { alert } = found(await latestAlerts(tx).execute({ schoolIds: [schoolId] }))
+	const alert = await alertInForce(tx, schoolId)
 	const requests = await listOwnLateRequests(tx, { schoolId, userId }, dayBegan)
 	const events: LiveEvent[] = []
 
-	if (alert?.status === "active") {
+	if (alert) {
 		const person = { incidentId: alert.incidentId, userId }
 		await appendToLog(tx, { alert, actor, at, event: { kind: "moved" } })
 		requests.push(...(await listOwnRequests(tx, person)))

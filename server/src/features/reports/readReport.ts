@@ -1,16 +1,12 @@
 import type { Report } from "@musterbell/core/model/report"
 import { silentRooms, staffFigures, wasReached } from "@musterbell/core/reports/staffFigures"
 import { missingReports, neverMarked } from "@musterbell/core/reports/studentFigures"
+import { byName, sortedBy } from "../../db/byName"
 import type { Deps } from "../../deps"
 import type { Actor } from "../auth/authenticate"
-import { byName } from "../directory/queries"
 import { endedIncident } from "./endedIncident"
 import { listRequests, readRoll, readTimeline } from "./queries"
 import { figuresOf, readStudentRecord } from "./studentRecord"
-
-function sortedBy<Row>(rows: Row[], nameOf: (row: Row) => string): Row[] {
-	return byName(rows.map((row) => ({ row, name: nameOf(row) }))).map(({ row }) => row)
-}
 
 /** It reads nothing of today's staff, rooms or roster, so it is the same whatever has become of them. */
 export async function readReport({ bulkDb: db }: Deps, actor: Actor, incidentId: string): Promise<Report> {

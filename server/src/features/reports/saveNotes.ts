@@ -6,6 +6,7 @@ import { incidents } from "../../db/schema/incidents"
 import type { Deps } from "../../deps"
 import { found, invalid } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
+import { listStudents } from "../directory/queries"
 import { endedIncident } from "./endedIncident"
 import { noteFields } from "./queries"
 import { readStudentRecord, studentNames } from "./studentRecord"
@@ -13,7 +14,11 @@ import { readStudentRecord, studentNames } from "./studentRecord"
 export async function saveNotes({ bulkDb: db }: Deps, actor: Actor, id: string, changes: NotesBody): Promise<Notes> {
 	const incident = await endedIncident(db, actor, "manageSchool", id)
 	if (Object.keys(changes).length === 0) return incident.notes
-	if (incident.isDrill) refuseNames(changes, studentNames(await readStudentRecord(db, id)))
+	if (incident.isDrill) {
+		// After a purge the drill itself knows no names, so today's roster counts too.
+		const roster = await listStudents(db, incident.schoolId)
+		refuseNames(changes, [...studentNames(await readStudentRecord(db, id)), ...roster.map(({ name }) => name)])
+	}
 	return found(await db.update(incidents).set(changes).where(eq(incidents.id, id)).returning(noteFields))
 }
 

@@ -5,10 +5,10 @@ import { users } from "../../db/schema/users"
 import { transaction } from "../../db/transaction"
 import { isCurrentUser } from "../../db/userFacts"
 import type { Deps } from "../../deps"
-import { found, Refusal } from "../../http/refusal"
+import { Refusal } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise, forbidden } from "../auth/authorise"
-import { latestAlerts } from "../live/queries"
+import { alertInForce } from "../incidents/alertInForce"
 
 export interface Change {
 	tx: Db
@@ -51,9 +51,9 @@ export async function changeSetup<Result>(
 		await lockSetup(tx, schoolId)
 		await checkStillInRole(change)
 		const result = await work(change)
-		return { result, alert: found(await latestAlerts(tx).execute({ schoolIds: [schoolId] })).alert }
+		return { result, alert: await alertInForce(tx, schoolId) }
 	})
 	// While the school is idle, devices catch up when they connect and when an alert starts.
-	if (alert?.status === "active") live.publish({ name: "live:stale", schoolId })
+	if (alert) live.publish({ name: "live:stale", schoolId })
 	return result
 }

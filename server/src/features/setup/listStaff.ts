@@ -2,13 +2,13 @@ import type { StaffMember } from "@musterbell/core/model/staffMember"
 import { endDateOf } from "@musterbell/core/rules/endDate"
 import { hearingGapOf } from "@musterbell/core/rules/readiness"
 import { eq, not, sql, type SQL } from "drizzle-orm"
+import { byName } from "../../db/byName"
 import type { Db } from "../../db/database"
 import { pick } from "../../db/pick"
 import { schools } from "../../db/schema/schools"
 import { sessions } from "../../db/schema/sessions"
 import { users } from "../../db/schema/users"
 import { hasDevice, isCurrentUser, isOpenSession } from "../../db/userFacts"
-import { byName } from "../directory/queries"
 
 /** The one way in which other people's accounts leave the server: with no password hash and no push token. */
 export async function listStaff(db: Db, which: SQL | undefined, now: string): Promise<StaffMember[]> {

@@ -6,7 +6,7 @@ interface Person {
 	email?: string
 }
 
-const TITLE = /^(mr|mrs|ms|mx|miss|dr|coach) /
+const honorific = /^(mr|mrs|ms|mx|miss|dr|coach) /
 
 /** Finds the person whom a class refers to. A name that two people share finds nobody. */
 export class Finder {
@@ -31,7 +31,7 @@ export class Finder {
 	/** By an e-mail address, a full name or, for staff, a name such as "Ms. Reyes". */
 	byName(text: string): string | undefined {
 		const name = nameKey(text)
-		const untitled = name.replace(TITLE, "")
+		const untitled = name.replace(honorific, "")
 		const keys = [`email ${text.toLowerCase()}`, `name ${name}`, `name ${untitled}`, `surname ${untitled}`]
 		return keys.map((key) => this.ids.get(key)).find((id) => id !== undefined) ?? undefined
 	}

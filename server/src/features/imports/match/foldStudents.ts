@@ -3,7 +3,7 @@ import type { Row } from "../read/rows"
 import { quoted } from "./ledger"
 
 /** Above this many rows for each name, a file is a timetable, and a repeated name is the same child. */
-const TIMETABLE_ROWS_PER_NAME = 1.4
+const timetableRowsPerName = 1.4
 
 export function nameAndGrade({ name, grade }: { name?: string; grade?: string }): string {
 	return `${nameKey(name)}|${idKey(grade)}`
@@ -34,7 +34,7 @@ export function foldStudents(rows: Row[], report: (row: Row, message: string) =>
 	}
 
 	const withoutId = rows.filter((row) => !row.id)
-	const isTimetable = withoutId.length > new Set(withoutId.map(nameAndGrade)).size * TIMETABLE_ROWS_PER_NAME
+	const isTimetable = withoutId.length > new Set(withoutId.map(nameAndGrade)).size * timetableRowsPerName
 	const timesListed = new Map<string, number>()
 	for (const row of withoutId) {
 		const key = nameAndGrade(row)

@@ -33,7 +33,7 @@ function sharing(...traits: Trait[]): Likeness<StaffRecord> {
 }
 
 /** Two traits must agree: one reused id or mistyped address must not hand an account to someone else. */
-const LIKENESSES = [
+const likenesses = [
 	sharing(sourceId, address),
 	sharing(sourceId, fullName),
 	sharing(address, fullName),
@@ -43,13 +43,13 @@ const LIKENESSES = [
 	sharing(sourceId, lastName),
 ]
 
-const NOT_STAFF = /(^|;)(student|pupil|guardian|parent|relative|parent\W+guardian)s?(;|$)/i
+const notStaff = /(^|;)(student|pupil|guardian|parent|relative|parent\W+guardian)s?(;|$)/i
 
 export function matchStaff(rows: Row[], school: SchoolRecords, rooms: MatchedRooms, isDelta: boolean): MatchedStaff {
 	const ledger = new Ledger<StaffRecord>()
 	const finder = new Finder()
 	const current = rows.filter((row) => !isDeleted(row) && !hasLeft(row))
-	const pairs = pairUp(current, school.staff, LIKENESSES)
+	const pairs = pairUp(current, school.staff, likenesses)
 	const inUse = new Set(school.emailsInUse)
 	const entered = new Map<string, { id: string; row: Row }>()
 	for (const row of rows.filter(hasLeft)) ledger.leaveOut(row, `${quoted(row.name)} is marked as no longer here.`)
@@ -97,7 +97,7 @@ function keepsAddress({ role, lastSeenAt }: StaffRecord): boolean {
 function faultInStaff(row: Row): string | undefined {
 	const fault = faultInPerson(row, staffBody.shape.name)
 	if (fault) return fault
-	if (NOT_STAFF.test(row.role ?? "")) return `${quoted(row.name)} has the role ${quoted(row.role)}, and is not staff.`
+	if (notStaff.test(row.role ?? "")) return `${quoted(row.name)} has the role ${quoted(row.role)}, and is not staff.`
 	if (!row.email) return `${quoted(row.name)} has no e-mail address, which staff need to sign in.`
 	return faultIn("address", emailSchema, row.email)
 }

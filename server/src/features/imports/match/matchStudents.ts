@@ -18,7 +18,7 @@ export interface MatchedStudents {
 }
 
 /** Two students with different ids are never the same, whatever their names. */
-const LIKENESSES: Likeness<StudentRecord>[] = [
+const likenesses: Likeness<StudentRecord>[] = [
 	{ row: ({ id }) => id, record: ({ sourceId }) => sourceId },
 	{ row: ({ id }) => idKey(id), record: ({ sourceId }) => idKey(sourceId) },
 	{ row: nameAndGrade, record: (student) => (student.sourceId ? null : nameAndGrade(student)) },
@@ -32,7 +32,7 @@ export function matchStudents(rows: Row[], records: StudentRecord[], isDelta: bo
 	for (const row of rows.filter(hasLeft)) ledger.leaveOut(row, `${quoted(row.name)} is marked as no longer enrolled.`)
 	const enrolled = rows.filter((row) => !isDeleted(row) && !hasLeft(row))
 	const folded = foldStudents(enrolled, (row, message) => ledger.report(row, message))
-	const pairs = pairUp([...folded.keys()], records, LIKENESSES)
+	const pairs = pairUp([...folded.keys()], records, likenesses)
 	for (const student of records) finder.add(student.id, student)
 
 	for (const [row, ownRows] of folded) {

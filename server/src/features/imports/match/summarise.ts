@@ -1,9 +1,9 @@
 import type { KindSummary, Listing } from "@musterbell/core/contract/imports"
 import type { Ledger } from "./ledger"
 
-const MOST_LISTED = 200
+const mostListed = 200
 
-const FIELD_NAMES: Record<string, string> = {
+const fieldNames: Record<string, string> = {
 	sourceId: "linked to its id",
 	homeRoomId: "home room",
 	roomId: "room",
@@ -14,7 +14,7 @@ const FIELD_NAMES: Record<string, string> = {
 }
 
 export function listing<Item, Shown>(items: Item[], show: (item: Item) => Shown): Listing<Shown> {
-	return { count: items.length, first: items.slice(0, MOST_LISTED).map(show) }
+	return { count: items.length, first: items.slice(0, mostListed).map(show) }
 }
 
 export function summarise<Item extends { id: string; name: string }>(
@@ -33,6 +33,6 @@ export function summarise<Item extends { id: string; name: string }>(
 
 function differences<Item>(before: Item, patch: Partial<Item>): string {
 	return (Object.keys(patch) as (keyof Item & string)[])
-		.map((field) => FIELD_NAMES[field] ?? `${field} from ${before[field] || "blank"} to ${patch[field]}`)
+		.map((field) => fieldNames[field] ?? `${field} from ${before[field] || "blank"} to ${patch[field]}`)
 		.join(", ")
 }

@@ -10,12 +10,12 @@ export interface Allowance {
 	rows: Spend
 }
 
-const MAX_ZIP_ENTRIES = 2000
+const mostZipEntries = 2000
 
 export function createAllowance(): Allowance {
 	const { unzippedMegabytes, rows } = importLimits
 	return {
-		zipEntries: upTo(MAX_ZIP_ENTRIES, `hold more than ${MAX_ZIP_ENTRIES.toLocaleString("en")} zipped files`),
+		zipEntries: upTo(mostZipEntries, `hold more than ${mostZipEntries.toLocaleString("en")} zipped files`),
 		unzippedBytes: upTo(unzippedMegabytes * 2 ** 20, `come to more than ${unzippedMegabytes} MB when unzipped`),
 		rows: upTo(rows, `have more than ${rows.toLocaleString("en")} rows`),
 	}

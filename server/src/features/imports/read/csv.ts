@@ -5,11 +5,11 @@ import { parse } from "csv-parse/sync"
 import type { Upload } from "../../../http/uploads"
 import type { Allowance } from "./allowance"
 import { findHeader } from "./header"
-import { TOP_ROWS, UnreadableFiles, type Sheet } from "./sheet"
+import { topRows, UnreadableFiles, type Sheet } from "./sheet"
 
-const DELIMITERS = [",", ";", "\t", "|"]
-const CHUNK_BYTES = 64 * 1024
-const AS_PEOPLE_SAVE_IT: Options = {
+const delimiters = [",", ";", "\t", "|"]
+const chunkBytes = 64 * 1024
+const asPeopleSaveIt: Options = {
 	bom: true,
 	record_delimiter: ["\r\n", "\n", "\r"],
 	relax_column_count: true,
@@ -18,9 +18,9 @@ const AS_PEOPLE_SAVE_IT: Options = {
 }
 
 export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
-	const { delimiter, top } = DELIMITERS.map((candidate) => peek(bytes, candidate)).reduce((best, next) =>
-		next.fit > best.fit ? next : best,
-	)
+	const { delimiter, top } = delimiters
+		.map((candidate) => peek(bytes, candidate))
+		.reduce((best, next) => (next.fit > best.fit ? next : best))
 
 	async function eachRow(visit: (cells: string[], row: number) => void): Promise<void> {
 		if (!isUtf8(bytes)) {
@@ -30,7 +30,7 @@ export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
 		}
 		allowance.rows(Math.max(occurrences(bytes, "\n"), occurrences(bytes, "\r")))
 		let row = 0
-		const parser = new Parser({ ...AS_PEOPLE_SAVE_IT, delimiter })
+		const parser = new Parser({ ...asPeopleSaveIt, delimiter })
 		try {
 			for await (const cells of Readable.from(inChunks(bytes)).pipe(parser)) visit(cells, ++row)
 		} catch (error) {
@@ -46,15 +46,15 @@ export function openCsv({ name, bytes }: Upload, allowance: Allowance): Sheet {
 
 /** The right delimiter is the one that splits out the most headings we know, and then the most rows of that width. */
 function peek(bytes: Buffer, delimiter: string): { delimiter: string; top: string[][]; fit: number } {
-	const options = { ...AS_PEOPLE_SAVE_IT, delimiter, to: TOP_ROWS, skip_records_with_error: true }
-	const top = parse(bytes.subarray(0, CHUNK_BYTES), options)
+	const options = { ...asPeopleSaveIt, delimiter, to: topRows, skip_records_with_error: true }
+	const top = parse(bytes.subarray(0, chunkBytes), options)
 	const { known, headings } = findHeader(top)
 	const asWide = top.filter((cells) => cells.length === headings.length).length
-	return { delimiter, top, fit: headings.length > 1 ? known * TOP_ROWS + asWide : 0 }
+	return { delimiter, top, fit: headings.length > 1 ? known * topRows + asWide : 0 }
 }
 
 function* inChunks(bytes: Buffer): Generator<Buffer> {
-	for (let start = 0; start < bytes.length; start += CHUNK_BYTES) yield bytes.subarray(start, start + CHUNK_BYTES)
+	for (let start = 0; start < bytes.length; start += chunkBytes) yield bytes.subarray(start, start + chunkBytes)
 }
 
 function occurrences(bytes: Buffer, character: string): number {

@@ -14,17 +14,17 @@ export interface Header {
 /** The places of each field's cells in a row. Only co-teachers, and a role beside a job title, have more than one. */
 export type Columns = Partial<Record<Field, number[]>>
 
-const KNOWN = new Set(Object.values(spellings).flatMap((layout) => Object.values(layout).flat()))
-const MAX_HEADING = 100
-const MAX_COLUMNS = 1000
+const knownHeadings = new Set(Object.values(spellings).flatMap((layout) => Object.values(layout).flat()))
+const longestHeading = 100
+const mostColumns = 1000
 /** Real headings that are one slip away from one of ours. */
-const LOOKALIKES = /^(state|race|block|grad|title\d|level\d|.*(dob|pin|ssn|pw))$/
+const lookalikes = /^(state|race|block|grad|title\d|level\d|.*(dob|pin|ssn|pw))$/
 
 /** Finds the header under any titles: the row with the most headings that we know, or else the first full row. */
 export function findHeader(top: string[][]): Header {
 	const rows = top.map((cells, index) => {
-		const written = cells.slice(0, MAX_COLUMNS).map((cell) => tidyText(cell).slice(0, MAX_HEADING))
-		const known = new Set(written.map(squeeze).filter((key) => KNOWN.has(key))).size
+		const written = cells.slice(0, mostColumns).map((cell) => tidyText(cell).slice(0, longestHeading))
+		const known = new Set(written.map(squeeze).filter((key) => knownHeadings.has(key))).size
 		return { row: index + 1, written, known, width: written.filter(Boolean).length }
 	})
 	const widest = Math.max(...rows.map(({ width }) => width))
@@ -55,8 +55,8 @@ function squeeze(heading: string): string {
 
 function keyOf(heading: string, _place: number, headings: string[]): string {
 	const key = squeeze(heading)
-	if (KNOWN.has(key) || key.length < 5 || LOOKALIKES.test(key)) return key
-	const meant = [...KNOWN].find((known) => isOneSlipApart(key, known))
+	if (knownHeadings.has(key) || key.length < 5 || lookalikes.test(key)) return key
+	const meant = [...knownHeadings].find((known) => isOneSlipApart(key, known))
 	return meant && !headings.some((other) => squeeze(other) === meant) ? meant : key
 }
 

@@ -4,9 +4,9 @@ import { idKey } from "@musterbell/core/rules/matchKeys"
 import type { Deltas, Roster } from "./roster"
 import { isDeleted, type Row } from "./rows"
 
-const FAMILY = /^(guardian|parent|relative)\b/i
-const STUDENT = /^student\W*$/i
-const STAFF = /^(teacher|aide|counselor|principal|proctor|staff|\w*administrator)\b/i
+const familyRole = /^(guardian|parent|relative)\b/i
+const studentRole = /^student\W*$/i
+const staffRole = /^(teacher|aide|counselor|principal|proctor|staff|\w*administrator)\b/i
 
 /** Sorts OneRoster's users into students and staff, with a row for each school that they belong to. */
 export function sortUsers(users: Row[], roles: Row[]): Pick<Roster, "students" | "staff" | "users"> {
@@ -16,11 +16,12 @@ export function sortUsers(users: Row[], roles: Row[]): Pick<Roster, "students" |
 	for (const user of users) {
 		// Version 1.2 has a file of roles; 1.1 has the role on the user's own row.
 		const held = rolesById.get(user.id) ?? rolesByKey.get(idKey(user.id)) ?? [user]
-		const isStudent = held.some((role) => STUDENT.test(role.role ?? "") && !isDeleted(role))
+		const isStudent = held.some((role) => studentRole.test(role.role ?? "") && !isDeleted(role))
 		for (const { role = "", school = "", status } of held) {
-			if (FAMILY.test(role)) continue
+			if (familyRole.test(role)) continue
 			// A student who helps as an aide gets no account, and nor does someone whose role we do not know.
-			const list = isStudent || STUDENT.test(role) ? sorted.students : STAFF.test(role) ? sorted.staff : sorted.users
+			const list =
+				isStudent || studentRole.test(role) ? sorted.students : staffRole.test(role) ? sorted.staff : sorted.users
 			for (const org of school.split(",")) {
 				const row = { ...user, role: undefined, school: org.trim(), status: isDeleted(user) ? user.status : status }
 				// Two roles at one school are one person.

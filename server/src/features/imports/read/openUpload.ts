@@ -6,16 +6,16 @@ import { UnreadableFiles, type Sheet } from "./sheet"
 import { openXlsx } from "./xlsx"
 import { unzip } from "./zip"
 
-const TEXT = [".csv", ".tsv", ".tab", ".txt", ".text", ""]
-const OTHER_SPREADSHEETS = [".xls", ".xlsb", ".xlsm", ".ods", ".numbers"]
+const textExtensions = [".csv", ".tsv", ".tab", ".txt", ".text", ""]
+const otherSpreadsheets = [".xls", ".xlsb", ".xlsm", ".ods", ".numbers"]
 
 /** The sheets in a file. Anything that is no kind of table has none. */
 export async function openUpload(upload: Upload, allowance: Allowance): Promise<Sheet[]> {
 	const extension = extname(upload.name).toLowerCase()
-	if (TEXT.includes(extension)) return [openCsv(upload, allowance)]
+	if (textExtensions.includes(extension)) return [openCsv(upload, allowance)]
 	if (extension === ".xlsx") return orRefuse(openXlsx(upload, allowance), `${upload.name} is not an XLSX workbook`)
 	if (extension === ".zip") return orRefuse(openZip(upload, allowance), `${upload.name} is not a zip file`)
-	if (OTHER_SPREADSHEETS.includes(extension)) {
+	if (otherSpreadsheets.includes(extension)) {
 		throw new UnreadableFiles(`${upload.name} is in a format that we cannot read. Save it as XLSX or CSV UTF-8.`)
 	}
 	return []

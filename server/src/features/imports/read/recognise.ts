@@ -11,7 +11,7 @@ export interface Form {
 }
 
 /** The files of the two standards, each known by headings that no other has together. */
-const STANDARD_FILES: { standard: Form["standard"]; layout: Layout; has: string[] }[] = [
+const standardFiles: { standard: Form["standard"]; layout: Layout; has: string[] }[] = [
 	{ standard: "oneRoster", layout: "users", has: ["sourcedid", "givenname", "familyname"] },
 	{ standard: "oneRoster", layout: "enrolments", has: ["classsourcedid", "usersourcedid", "role"] },
 	{ standard: "oneRoster", layout: "roles", has: ["usersourcedid", "role", "orgsourcedid"] },
@@ -32,7 +32,7 @@ export function recognise(name: string, header: Header): Form | "ignore" | "unkn
 
 	// OneRoster's gradebook files have a title and a school too, but they belong to a class.
 	const isGradebook = has("classsourcedid") && has("title")
-	const standardFile = STANDARD_FILES.find((file) => file.has.every(has))
+	const standardFile = standardFiles.find((file) => file.has.every(has))
 	if (standardFile && !isGradebook) return read(standardFile.layout, standardFile.standard)
 	if (has("sourcedid") && /^(users|classes|enrollments|roles)\.csv$/i.test(basename(name))) {
 		throw new UnreadableFiles(`${name} lacks a column that OneRoster requires. Export it again.`)
@@ -46,36 +46,36 @@ export function recognise(name: string, header: Header): Form | "ignore" | "unkn
 
 	const enrolments = read("enrolments", "clever")
 	if (enrolments.columns.classId && enrolments.columns.personId) return enrolments
-	const listsSchools = has("schoolid") && has("schoolname") && !KIND_WORDS.students.test(header.keys.join())
+	const listsSchools = has("schoolid") && has("schoolname") && !kindWords.students.test(header.keys.join())
 	return listsSchools ? read("schools", "clever") : "unknown"
 }
 
-const KIND_WORDS: Record<ImportKind, RegExp> = {
+const kindWords: Record<ImportKind, RegExp> = {
 	students: /student|pupil|learner/,
 	staff: /staff|teacher|employee|faculty/,
 	classes: /class(?!room)|section|course/,
 	rooms: /room/,
 }
-const FAMILY_WORDS = /guardian|parent|relationship|contacts/
+const familyWords = /guardian|parent|relationship|contacts/
 
 function fitOf(kind: ImportKind, header: Header, fileName: string): number {
 	const columns = findColumns(header, kind)
 	if (missingColumn(kind, columns)) return 0
-	const isNamedSo = KIND_WORDS[kind].test(fileName)
+	const isNamedSo = kindWords[kind].test(fileName)
 	const isLikely = isNamedSo || looksLike(kind, columns, header)
-	return isLikely && !FAMILY_WORDS.test(fileName) ? Object.keys(columns).length + (isNamedSo ? 2 : 0) : 0
+	return isLikely && !familyWords.test(fileName) ? Object.keys(columns).length + (isNamedSo ? 2 : 0) : 0
 }
 
 /** A name alone could be anyone's, and a guess must not give accounts to children or their parents. */
 function looksLike(kind: ImportKind, columns: Columns, header: Header): boolean {
 	const headings = header.keys.join()
 	const hasGrades = !!findColumns(header, "students").grade
-	const mentions = (other: ImportKind): boolean => KIND_WORDS[other].test(headings)
+	const mentions = (other: ImportKind): boolean => kindWords[other].test(headings)
 	switch (kind) {
 		case "students":
 			return hasGrades || (mentions("students") && !mentions("classes"))
 		case "staff":
-			if (mentions("students") || FAMILY_WORDS.test(headings)) return false
+			if (mentions("students") || familyWords.test(headings)) return false
 			return !hasGrades || !!columns.role || mentions("staff")
 		case "classes":
 			return mentions("classes") || !!columns.period

@@ -13,8 +13,8 @@ export interface Row extends Partial<Record<Field, string>> {
 }
 
 /** A blank, a rule such as "-----", or a hint such as "(required)". */
-const FILLER = /^[^\p{L}\p{N}]*$|^\s*[([].*[)\]]\s*$/u
-const TOTAL = /^\s*(grand |sub-?)?totals?( (students|staff|classes|rooms|rows|records))?[\s:]*\d*$/i
+const filler = /^[^\p{L}\p{N}]*$|^\s*[([].*[)\]]\s*$/u
+const totalsLabel = /^\s*(grand |sub-?)?totals?( (students|staff|classes|rooms|rows|records))?[\s:]*\d*$/i
 
 export async function readRows(sheet: Sheet, header: Header, { columns }: Form): Promise<Row[]> {
 	const readers = Object.entries(columns).flatMap(([field, places = []]) =>
@@ -24,8 +24,8 @@ export async function readRows(sheet: Sheet, header: Header, { columns }: Form):
 	const rows: Row[] = []
 	await sheet.eachRow((cells, number) => {
 		// A report repeats its header on each page.
-		if (number <= header.row || cells.every((cell, place) => FILLER.test(cell) || cell === headerCells[place])) return
-		if (TOTAL.test(cells[0] ?? "")) return
+		if (number <= header.row || cells.every((cell, place) => filler.test(cell) || cell === headerCells[place])) return
+		if (totalsLabel.test(cells[0] ?? "")) return
 		const row: Row = { file: sheet.name, row: number, fault: faultOf(cells, headerCells.length) }
 		for (const { field, read } of readers) {
 			const text = read(cells)

@@ -4,8 +4,8 @@ import type { Roster } from "./roster"
 import { hasLeft, isDeleted, type Row } from "./rows"
 import { UnreadableFiles } from "./sheet"
 
-const ABOVE_A_SCHOOL = /^(district|local|state|national)$/i
-const MAX_SCHOOLS = 5000
+const aboveASchool = /^(district|local|state|national)$/i
+const mostSchools = 5000
 
 /** The schools that the files speak of, and which of them each row belongs to. */
 export class SchoolsInFiles {
@@ -53,13 +53,13 @@ export class SchoolsInFiles {
 				const id = this.schoolOf(row)
 				const key = idKey(id)
 				const org = this.orgs.get(key)
-				if (!id || row.fault || ABOVE_A_SCHOOL.test(org?.type ?? "")) continue
+				if (!id || row.fault || aboveASchool.test(org?.type ?? "")) continue
 				if (!found.has(key)) found.set(key, { id, name: org?.name || id, students: new Set() })
 				if (rows === students && !isDeleted(row) && !hasLeft(row)) found.get(key)?.students.add(row.id || row)
 			}
 		}
-		if (found.size > MAX_SCHOOLS) {
-			throw new UnreadableFiles(`The files name more than ${MAX_SCHOOLS} schools. Export this school alone.`)
+		if (found.size > mostSchools) {
+			throw new UnreadableFiles(`The files name more than ${mostSchools} schools. Export this school alone.`)
 		}
 		return [...found.values()]
 			.map((school) => ({ ...school, students: school.students.size }))

@@ -6,7 +6,7 @@ export interface Sheet {
 }
 
 /** How far down a sheet its header may be. */
-export const TOP_ROWS = 30
+export const topRows = 30
 
 /** The files cannot be imported. The message tells their owner why, and what to do. */
 export class UnreadableFiles extends Error {}

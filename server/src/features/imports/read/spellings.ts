@@ -14,10 +14,10 @@ const joined = (starts: string, ends: string): string[] =>
 	words(starts).flatMap((start) => words(ends).map((end) => start + end))
 const withOrWithout = (starts: string, ends: string): string[] => [...joined(starts, ends), ...words(ends)]
 
-const ID = "id number no num idnumber code"
-const EMAIL = "email emailaddress mail emailaddr"
-const STUDENT = "student pupil learner child students"
-const STAFF = "teacher staff employee admin"
+const idWords = "id number no num idnumber code"
+const emailWords = "email emailaddress mail emailaddr"
+const studentWords = "student pupil learner child students"
+const staffWords = "teacher staff employee admin"
 
 const personNames = (owners: string): Spellings => ({
 	firstName: withOrWithout(`${owners} legal`, "firstname givenname forename first fname namefirst"),
@@ -28,17 +28,17 @@ const personNames = (owners: string): Spellings => ({
 	],
 })
 
-const studentNames = personNames(STUDENT)
+const studentNames = personNames(studentWords)
 const school = words("schoolid schoolsourcedid schoolnumber schoolcode school schoolname campusid campus")
 const status = words("status enrollmentstatus enrolmentstatus")
 const room = [...withOrWithout("class", "room roomnumber roomname roomno roomnum"), "rm", "location"]
 const className = [...joined("class section", "name title"), "class"]
 const classId = ["classsourcedid", ...joined("section class", "id")]
-const studentId = joined("student pupil learner", `${ID} ids`)
+const studentId = joined("student pupil learner", `${idWords} ids`)
 const teaching: Spellings = {
-	teacherId: joined("teacher staff", ID),
+	teacherId: joined("teacher staff", idWords),
 	teacher: [
-		...joined("teacher", `${EMAIL} name`),
+		...joined("teacher", `${emailWords} name`),
 		...words("teacher homeroomteacher classteacher primaryteacher instructor teachers"),
 	],
 	period: words("period periods classperiod block hour"),
@@ -57,9 +57,9 @@ export const spellings: Record<Layout, Spellings> = {
 		enrollStatus: ["enrollstatus"],
 	},
 	staff: {
-		id: [...joined(STAFF, ID), "id"],
+		id: [...joined(staffWords, idWords), "id"],
 		...personNames("teacher staff employee staffmember"),
-		email: withOrWithout(`${STAFF} work school`, EMAIL),
+		email: withOrWithout(`${staffWords} work school`, emailWords),
 		role: words("role staffrole position jobtitle job title"),
 		room: ["homeroom", ...room],
 		school,

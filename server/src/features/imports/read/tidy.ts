@@ -1,38 +1,38 @@
 import { stripVTControlCharacters } from "node:util"
 
-const PLAIN = /^[\w-]*$/
-const FULL_WIDTH = /[！-～]/g
-const NOTHING = /^(#[A-Z/0]+[!?]|#N\/A|[Nn]\/[Aa]|NULL|NaN|-+)$/
-const NUMBER = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i
-const NAME_SUFFIX = /^([JS][Rr]|II|III|IV|RN|LPN|Ph\.?D|Ed\.?D)\.?$/
+const needsNoTidying = /^[\w-]*$/
+const fullWidth = /[！-～]/g
+const meansNothing = /^(#[A-Z/0]+[!?]|#N\/A|[Nn]\/[Aa]|NULL|NaN|-+)$/
+const numeral = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i
+const nameSuffix = /^([JS][Rr]|II|III|IV|RN|LPN|Ph\.?D|Ed\.?D)\.?$/
 
 /** A cell as it looks: one line, no stray spaces or invisible characters, and blank where it says "nothing". */
 export function tidyText(cell: string): string {
-	const text = PLAIN.test(cell)
+	const text = needsNoTidying.test(cell)
 		? cell
 		: stripVTControlCharacters(cell)
 				.normalize("NFC")
 				.replace(/[\s\p{Cc}\p{Surrogate}\u200b]+/gu, " ")
 				.trim()
-				.replace(FULL_WIDTH, (character) => character.normalize("NFKC"))
+				.replace(fullWidth, (character) => character.normalize("NFKC"))
 				.replace(/^(\d+)\.0$/, "$1")
 				// Exports write ="007" to keep Excel from dropping the zeros.
 				.replace(/^="(.*)"$/, "$1")
-	return NOTHING.test(text) ? "" : text
+	return meansNothing.test(text) ? "" : text
 }
 
 /** "Ortiz, Maya" and "King, Jr., Martin" become "Maya Ortiz" and "Martin King Jr.". */
 export function tidyName(name: string): string {
 	const parts = name.split(/ ?, ?/).filter(Boolean)
 	const [last = "", ...rest] = parts
-	const suffixes = rest.filter((part) => NAME_SUFFIX.test(part))
-	return [...rest.filter((part) => !NAME_SUFFIX.test(part)), last, ...suffixes].join(" ")
+	const suffixes = rest.filter((part) => nameSuffix.test(part))
+	return [...rest.filter((part) => !nameSuffix.test(part)), last, ...suffixes].join(" ")
 }
 
 /** "09" and "9.0" are "9". */
 export function tidyNumber(text: string): string {
 	const plain = text.normalize("NFKC")
-	return NUMBER.test(plain) ? String(Number(plain)) : text
+	return numeral.test(plain) ? String(Number(plain)) : text
 }
 
 /** "Grade 7", "7th" and "07" are all "7". Of OneRoster's list of grades, the first is taken. */

@@ -1,7 +1,7 @@
 import readWorkbook from "read-excel-file/node"
 import type { Upload } from "../../../http/uploads"
 import type { Allowance } from "./allowance"
-import { TOP_ROWS, type Sheet } from "./sheet"
+import { topRows, type Sheet } from "./sheet"
 import { unzip } from "./zip"
 
 export async function openXlsx(upload: Upload, allowance: Allowance): Promise<Sheet[]> {
@@ -10,7 +10,7 @@ export async function openXlsx(upload: Upload, allowance: Allowance): Promise<Sh
 	const filled = (await readWorkbook(upload.bytes)).filter(({ data }) => data.length > 0)
 	return filled.map(({ sheet, data }) => ({
 		name: filled.length > 1 ? `${upload.name}/${sheet}` : upload.name,
-		top: data.slice(0, TOP_ROWS).map(asText),
+		top: data.slice(0, topRows).map(asText),
 		async eachRow(visit): Promise<void> {
 			allowance.rows(data.length)
 			data.forEach((cells, index) => visit(asText(cells), index + 1))
