@@ -1,5 +1,5 @@
 import type { LiveState } from "@musterbell/core/live/liveState"
-import { type Alert, alertTypes } from "@musterbell/core/model/alert"
+import type { Alert } from "@musterbell/core/model/alert"
 import type { HelpKind } from "@musterbell/core/model/helpRequest"
 import type { Notice } from "@musterbell/core/model/notice"
 import type { User } from "@musterbell/core/model/user"
@@ -7,6 +7,7 @@ import { announce } from "@musterbell/core/rules/announcement"
 import { alertNotice, helpNotice, missingNotices, rolesToldOf, whereFrom } from "@musterbell/core/rules/notices"
 import { standingMarks } from "@musterbell/core/rules/studentStatus"
 import { alertLook, attendanceLook, helpLook, type Look } from "./alertLook"
+import { graverFirst } from "./alertsInForce"
 import { theme } from "./theme"
 
 export interface Banner extends Omit<Notice, "kind"> {
@@ -62,7 +63,7 @@ export function standingBanners(schools: LiveState[], reader: Reader): Banner[] 
 function alertBanners(schools: LiveState[], reader: Reader): Banner[] {
 	return schools
 		.flatMap(({ alert }) => (alert && alert.senderId !== reader.id ? alert : []))
-		.sort((a, b) => Number(a.isDrill) - Number(b.isDrill) || alertTypes.indexOf(a.type) - alertTypes.indexOf(b.type))
+		.sort(graverFirst)
 		.map((alert) => ({
 			...toBanner(alertNotice(alert, reader.role), alertLook[alert.type]),
 			body: whereFrom(alert.originRoomName, alert.senderName),

@@ -1,6 +1,7 @@
 import { dotted } from "@musterbell/core/lib/words"
+import { isDrawn } from "@musterbell/core/live/places"
 import type { Alert } from "@musterbell/core/model/alert"
-import { hasConfirmedDetails, isDrawn } from "@musterbell/core/rules/readiness"
+import { hasConfirmedDetails } from "@musterbell/core/rules/readiness"
 import type { SchoolRecords } from "../types/setup"
 import { countRecords } from "./recordNouns"
 import { shortDate } from "./time"

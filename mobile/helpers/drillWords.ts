@@ -2,19 +2,15 @@ import { dayjs } from "@musterbell/core/lib/dayjs"
 import type { Drill } from "@musterbell/core/model/drill"
 import { isUpcoming } from "@musterbell/core/rules/drillReminder"
 import { wallClock } from "@musterbell/core/rules/schoolTime"
-
-function daysAway(drill: Drill, now: number, timeZone: string): number {
-	const today = wallClock(new Date(now), timeZone).startOf("day")
-	return wallClock(drill.scheduledAt, timeZone).startOf("day").diff(today, "day")
-}
+import { daysAway } from "./time"
 
 /** A drill often starts late, so it stays planned until its day is over. */
 export function isPlanned(drill: Drill, now: number, timeZone: string): boolean {
-	return drill.alertId === null && daysAway(drill, now, timeZone) >= 0
+	return drill.alertId === null && daysAway(drill.scheduledAt, now, timeZone) >= 0
 }
 
 export function howSoon(drill: Drill, now: number, timeZone: string): string {
-	const days = daysAway(drill, now, timeZone)
+	const days = daysAway(drill.scheduledAt, now, timeZone)
 	return isUpcoming(drill, now) ? (["Today", "Tomorrow"][days] ?? `In ${days} days`) : "Due now"
 }
 

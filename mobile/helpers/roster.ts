@@ -2,6 +2,7 @@ import { dotted } from "@musterbell/core/lib/words"
 import type { Directory } from "@musterbell/core/model/directory"
 import type { SchoolClass } from "@musterbell/core/model/schoolClass"
 import type { Student } from "@musterbell/core/model/student"
+import { gradeWords } from "./choices"
 
 export type Roster = Pick<Directory, "classes" | "students">
 
@@ -20,10 +21,11 @@ export function studentDetails({ classes, students }: Roster): StudentDetails {
 	for (const { name } of students) bearers.set(name, (bearers.get(name) ?? 0) + 1)
 
 	return new Map(
-		students.map(({ id, name, grade }) => {
+		students.map((student) => {
+			const { id, name } = student
 			const hasNamesake = bearers.get(name) !== 1
 			const listed = classNames.get(id)?.slice(0, hasNamesake ? undefined : 1)
-			return [id, { text: dotted(grade && `Grade ${grade}`, listed?.join(", ")), hasNamesake }]
+			return [id, { text: dotted(gradeWords(student), listed?.join(", ")), hasNamesake }]
 		}),
 	)
 }

@@ -11,7 +11,8 @@ export function useSendExit(draft: SendDraft): void {
 	const navigation = useNavigation()
 	const { sending, notices, user } = useStores()
 
-	// Someone who left while it was on its way would never learn that it had failed. A swipe cannot be refused.
+	// Someone who left during a send would never learn that it had failed.
+	// The swipe back is turned off, because `beforeRemove` cannot stop it.
 	useEffect(() => {
 		navigation.setOptions({ gestureEnabled: false })
 		return navigation.addListener("beforeRemove", (event) => isOnItsWay(sending.getState()) && event.preventDefault())

@@ -5,11 +5,12 @@ import type { Device } from "../services/device"
 export interface AlarmStore extends StoreApi<{ sounding: "alert" | "test" | null }> {
 	/** Cuts off an earlier alert of the same school, and waits its turn behind another school's. */
 	sound(notice: Notice): void
+	/** Stops the alert with this notice key, whether it is sounding or waiting. */
 	withdraw(key: string): void
 	silence(): void
 	/** Someone is looking at the screen, so the alarm need not repeat. */
 	noteTouch(): void
-	/** Waits for the end of an alarm, unless that is cut off. */
+	/** During an alarm it waits for the end, and is dropped if that alarm is silenced or replaced. */
 	chime(): void
 	test(): void
 }

@@ -23,8 +23,9 @@ export function startAlarmTrigger(
 	device: Pick<Device, "sounds" | "push">,
 	alarm: AlarmStore,
 ): AlarmTrigger {
-	const { live, user } = base
+	const { live, session, user } = base
 	const sounded = rememberedKeys(base.storage, "musterbell.sounded")
+	const handedOver = new Set<string>()
 
 	function unsounded(): Alert[] {
 		return confirmedSchools(live).flatMap(({ alert }) => (alert && !sounded.has(alertKey(alert)) ? alert : []))
@@ -37,8 +38,16 @@ export function startAlarmTrigger(
 		return true
 	}
 
+	/** An iPhone that was just put away still acknowledges, and so counts as reached, but may play nothing itself. */
+	function handToSystem(alert: Alert): void {
+		if (handedOver.has(alert.id) || !soundsFor(alert, user) || session.getState().user?.hasPushRelay) return
+		handedOver.add(alert.id)
+		device.push.schedule(new Date(), alertNotice(alert, user.role)).catch(() => {})
+	}
+
 	async function soundNewAlerts(): Promise<void> {
-		if (unsounded().length === 0 || !device.sounds.canPlayNow()) return
+		if (unsounded().length === 0) return
+		if (!device.sounds.canPlayNow()) return unsounded().forEach(handToSystem)
 		const bySystem = device.push.soundedKeys().then((keys) => sounded.add(...keys))
 		await within<unknown>(MEMORY_TIMEOUT_MS, Promise.allSettled([sounded.loaded, bySystem]), null)
 

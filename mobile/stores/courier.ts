@@ -28,7 +28,8 @@ export function createCourier({ api, live, session, user }: BaseStores, notices:
 
 	async function deliverMove({ roomId, until }: QueueItem & { type: "move" }): Promise<void> {
 		// Yesterday's room must not become the origin of today's alert.
-		if (Date.parse(until) > Date.now()) session.setUser(await api.patch<Me>("/me", { currentRoomId: roomId }))
+		if (Date.parse(until) <= Date.now()) return
+		await session.setUser(await api.patch<Me>("/me", { currentRoomId: roomId }))
 	}
 
 	return {

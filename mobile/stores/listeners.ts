@@ -2,7 +2,7 @@ import type { Unsubscribe } from "../services/device"
 
 export type Listen<News = void> = (listener: (news: News) => void) => Unsubscribe
 
-/** For what happens, as against what is: a store's state cannot say "again". */
+/** For events. A store tells only of changes, so it cannot report the same thing happening twice. */
 export function createListeners<News = void>(): { listen: Listen<News>; tell: (news: News) => void } {
 	const listeners = new Set<(news: News) => void>()
 	return {

@@ -62,7 +62,7 @@ export function startLive({ user, storage, connection, refetch, onStop }: Connec
 		put(schoolId, after, { confirms: "seq" in event && event.seq === after.seq, whole: whole[schoolId] && !skipped })
 		events.tell(event)
 		if (eventVisibleTo(self, event)) keep(schoolId, after)
-		// A greeting comes with a connect, which refetches anyway.
+		// The server sends "alert:current" only as a device connects, and a connect refetches anyway.
 		if (skipped && event.name !== "alert:current") void refresh(schoolId)
 	}
 

@@ -26,7 +26,9 @@ export interface NoticesStore extends StoreApi<NoticesState> {
 	tell(words: Pick<Notice, "title" | "body">): void
 	hasShown(key: string): boolean
 	dismiss(...keys: string[]): void
+	/** Asks for the screen of a notice that was tapped. */
 	open(notice: Tapped): void
+	/** That screen is showing. */
 	opened(): void
 }
 

@@ -17,6 +17,7 @@ export interface Attempt {
 }
 
 export interface SendingState {
+	/** A finger is on a hold-to-send button. */
 	holding: boolean
 	attempt: Attempt | null
 	/** A district administrator's answers, kept for the next school. */
@@ -51,6 +52,7 @@ export function startSending({ api, newId }: Connected, live: Live): Sending {
 			const { seq, ...answer } = await api.post<SendAnswer>(`/schools/${schoolId}/alerts`, body)
 			if (answer.alert.status === "active") live.apply({ name: "alert:updated", schoolId, seq, alert: answer.alert })
 			succeed(body.id, answer)
+			// The answer holds only the alert, and a Code or a second pin changes more than that.
 			void live.refresh(schoolId)
 		} catch (error) {
 			if (!(error instanceof ApiError)) throw error

@@ -11,7 +11,7 @@ export type Stores = BaseStores &
 	ReturnType<typeof startCounting>
 
 interface SignedInState {
-	/** Changes with the session, the role or the school, and everything then starts afresh. */
+	/** Changes with the person, their role or their school, and everything then starts afresh. */
 	key: string | null
 	stores: Stores | null
 }

@@ -49,6 +49,17 @@ test("an alert that came while the phone could not play sounds once it can", asy
 	expect(phone.heard).toEqual(ONE_ALARM)
 })
 
+test("with no relay, a phone that hears of an alert but may not play has the system sound it, once", async () => {
+	const { phone, lockdown } = await colleagueListening()
+	phone.sounds.canPlayNow = () => false
+	const schedule = vi.spyOn(phone.gateway, "schedule")
+	const alert = await lockdown()
+	await phone.catchUp()
+	await phone.catchUp()
+
+	expect(schedule.mock.calls).toEqual([[expect.any(Date), pushOf(alert)]])
+})
+
 test("an ended alert never sounds, from the cache or from a late push", async () => {
 	const { school, phone, lockdown } = await colleagueListening()
 	phone.sounds.canPlayNow = () => false
