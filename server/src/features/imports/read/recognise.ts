@@ -1,5 +1,6 @@
 import { basename } from "node:path"
-import { importKinds, missingColumn, type FileMapping, type ImportKind } from "@musterbell/core/contract/imports"
+import { missingColumn, type FileMapping } from "@musterbell/core/contract/imports"
+import { guessKind, mentions } from "./guessKind"
 import { findColumns, type Columns, type Header } from "./header"
 import { UnreadableFiles } from "./sheet"
 import type { Layout } from "./spellings"
@@ -21,7 +22,7 @@ const standardFiles: { standard: Form["standard"]; layout: Layout; has: string[]
 	{ standard: "clever", layout: "classes", has: ["schoolid", "sectionid", "teacherid"] },
 ]
 
-/** What a sheet holds, by its headings and then its name. When two readings are as good, the person is asked. */
+/** What a sheet holds, by its headings and then its name. About an unknown one, the person is asked. */
 export function recognise(name: string, header: Header): Form | "ignore" | "unknown" {
 	const has = (key: string): boolean => header.keys.includes(key)
 	const read = (layout: Layout, standard?: Form["standard"]): Form => ({
@@ -39,49 +40,13 @@ export function recognise(name: string, header: Header): Form | "ignore" | "unkn
 	}
 	if (has("sourcedid")) return "ignore"
 
-	const [best, second] = importKinds
-		.map((kind) => ({ kind, fit: fitOf(kind, header, basename(name).toLowerCase()) }))
-		.sort((one, other) => other.fit - one.fit)
-	if (best && second && best.fit > second.fit) return read(best.kind)
+	const kind = guessKind(basename(name).toLowerCase(), header)
+	if (kind) return read(kind)
 
 	const enrolments = read("enrolments", "clever")
 	if (enrolments.columns.classId && enrolments.columns.personId) return enrolments
-	const listsSchools = has("schoolid") && has("schoolname") && !kindWords.students.test(header.keys.join())
+	const listsSchools = has("schoolid") && has("schoolname") && !mentions(header, "students")
 	return listsSchools ? read("schools", "clever") : "unknown"
-}
-
-const kindWords: Record<ImportKind, RegExp> = {
-	students: /student|pupil|learner/,
-	staff: /staff|teacher|employee|faculty/,
-	classes: /class(?!room)|section|course/,
-	rooms: /room/,
-}
-const familyWords = /guardian|parent|relationship|contacts/
-
-function fitOf(kind: ImportKind, header: Header, fileName: string): number {
-	const columns = findColumns(header, kind)
-	if (missingColumn(kind, columns)) return 0
-	const isNamedSo = kindWords[kind].test(fileName)
-	const isLikely = isNamedSo || looksLike(kind, columns, header)
-	return isLikely && !familyWords.test(fileName) ? Object.keys(columns).length + (isNamedSo ? 2 : 0) : 0
-}
-
-/** A name alone could be anyone's, and a guess must not give accounts to children or their parents. */
-function looksLike(kind: ImportKind, columns: Columns, header: Header): boolean {
-	const headings = header.keys.join()
-	const hasGrades = !!findColumns(header, "students").grade
-	const mentions = (other: ImportKind): boolean => kindWords[other].test(headings)
-	switch (kind) {
-		case "students":
-			return hasGrades || (mentions("students") && !mentions("classes"))
-		case "staff":
-			if (mentions("students") || familyWords.test(headings)) return false
-			return !hasGrades || !!columns.role || mentions("staff")
-		case "classes":
-			return mentions("classes") || !!columns.period
-		case "rooms":
-			return !!columns.floor || (mentions("rooms") && !/(^|,)(first|last)?name(,|$)/.test(headings))
-	}
 }
 
 /** The form that the person chose. Columns that only student systems write, such as a status, still count. */

@@ -49,7 +49,7 @@ export const spellings: Record<Layout, Spellings> = {
 		id: [...studentId, ...words("localid sisid id idnumber stateid")],
 		...studentNames,
 		grade: [...withOrWithout("student current", "grade gradelevel grades yeargroup yearlevel"), "gr", "grd"],
-		className: [...className, "homeroom"],
+		className: [...className, ...words("coursename coursetitle course homeroom")],
 		...teaching,
 		room,
 		school,
