@@ -1,9 +1,10 @@
 import { createContext, type ReactElement, type ReactNode, use, useState } from "react"
-import { PixelRatio, StyleSheet, Text } from "react-native"
+import { PixelRatio, StyleSheet, Text, useWindowDimensions } from "react-native"
 
 const TextScale = createContext(1)
 const SAMPLE_HEIGHT = 16
 const LARGE_FROM = 1.3
+const NARROW_BELOW = 375
 
 /** Measures a line of text, since a browser that enlarges text does not say so. */
 export function TextScaleProvider({ children }: { children: ReactNode }): ReactElement {
@@ -31,6 +32,11 @@ export function useTextScale(): number {
 /** True once things that sit side by side need a line each. */
 export function useLargeText(): boolean {
 	return useTextScale() > LARGE_FROM
+}
+
+/** True where a line holds few words: on a small phone, or with large text. */
+export function useNarrow(): boolean {
+	return useWindowDimensions().width / useTextScale() < NARROW_BELOW
 }
 
 const styles = StyleSheet.create({ sample: { position: "absolute", fontSize: 12, lineHeight: SAMPLE_HEIGHT } })

@@ -1,6 +1,11 @@
 /** A fill, and the ink that keeps a contrast of 4.5 on it. */
 export type Tone = { fill: string; ink: string }
 
+/** For a disc or a pill that sits on the tone itself. */
+export function inverse({ fill, ink }: Tone): Tone {
+	return { fill: ink, ink: fill }
+}
+
 const colors = {
 	canvas: "#ECF2FF",
 	surface: "#FFFFFF",
@@ -53,7 +58,7 @@ export const theme = {
 	disabled: { opacity: 0.45 },
 	/** The least side of anything that can be tapped. */
 	target: 48,
-	/** How far the text of a pinned heading grows, so that it leaves room for what scrolls. */
+	/** How far text grows where it cannot scroll. */
 	pinnedTextScale: 1.4,
 	readableWidth: 720,
 	wideFrom: 1000,

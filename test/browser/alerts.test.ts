@@ -6,7 +6,7 @@ import { test } from "./harness/test"
 
 test("check 1: a held Lockdown shows, sounds and speaks on a second device", async ({ world, open }) => {
 	const school = await world.school()
-	const [{ page }, nurse] = await Promise.all([open(school.teacher), open(school.nurse)])
+	const [{ page }, nurse] = await Promise.all([open(school.teacher), open(school.nurse, { at: "small" })])
 
 	await button(page, "Change room").click()
 	await page.getByRole("searchbox").fill("102")
@@ -34,6 +34,32 @@ test("check 1: a held Lockdown shows, sounds and speaks on a second device", asy
 	await school.admin.end(alert!)
 	await expect(heading(page, "Lockdown has ended")).toBeVisible()
 	await expect(page.getByText("Stay where you are until your door is opened.", { exact: true })).toBeVisible()
+	await expect(button(nurse.page, "Send alert")).toBeInViewport({ ratio: 1 })
+})
+
+test("the browser's Back stays in the app, and neither Forward nor a reload reopens Send alert", async ({
+	world,
+	open,
+}) => {
+	const { teacher, admin } = await world.school()
+	const { page } = await open(teacher)
+	const alertTab = page.getByRole("tab", { name: "Alert", selected: true })
+
+	await page.getByRole("tab", { name: "Settings" }).click()
+	await page.goBack()
+	await button(page, "Send alert").click()
+	await page.goBack()
+	await expect(alertTab).toBeVisible()
+	await page.goForward()
+	await button(page, "Send alert").click()
+	await expect(heading(page, "Send alert")).toBeVisible()
+
+	await page.reload()
+	await expect(alertTab).toBeVisible()
+	await page.goBack()
+	await button(page, "Send alert").click()
+	await admin.send("hold")
+	await expect(heading(page, "Hold")).toBeVisible()
 })
 
 test("check 2: an Evacuate drill shows DRILL and its destination, and is spoken as a drill", async ({

@@ -3,11 +3,11 @@ import { alertNames } from "@musterbell/core/rules/announcement"
 import { useIsFocused } from "@react-navigation/native"
 import { StatusBar } from "expo-status-bar"
 import type { ReactElement } from "react"
-import { StyleSheet, useWindowDimensions, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
-import { useTextScale } from "../../contexts/TextScale"
+import { useNarrow } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
-import { theme } from "../../helpers/theme"
+import { inverse, theme } from "../../helpers/theme"
 import { SilenceButton } from "../notices/SilenceButton"
 import { IconDisc } from "../ui/IconDisc"
 import { screenStyles } from "../ui/Screen"
@@ -17,7 +17,7 @@ import { DrillPill } from "./DrillPill"
 /** The top of the banner. It stays while the rest scrolls, so Silence is always one tap away. */
 export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 	const insets = useSafeAreaInsets()
-	const narrow = useWindowDimensions().width / useTextScale() < 375
+	const narrow = useNarrow()
 	const focused = useIsFocused()
 	const { fill, ink, icon } = alertLook[alert.type]
 
@@ -25,7 +25,7 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 		<View style={{ paddingTop: insets.top, backgroundColor: fill }}>
 			{focused && ink === theme.colors.white && <StatusBar style="light" />}
 			<View style={[screenStyles.content, styles.row]}>
-				<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={narrow ? 36 : 48} />
+				<IconDisc icon={icon} tone={inverse({ fill, ink })} size={narrow ? 36 : 48} />
 				<View style={styles.words}>
 					<Text
 						variant={narrow ? "title" : "display"}

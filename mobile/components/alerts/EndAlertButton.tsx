@@ -10,7 +10,7 @@ export function EndAlertButton({ alert, ...look }: Props): ReactElement {
 	return (
 		<>
 			<Button label="End alert" icon="stop-circle" variant="dark" onPress={() => setAsking(true)} {...look} />
-			<EndAlertSheet alert={alert} visible={asking} onClose={() => setAsking(false)} />
+			{asking && <EndAlertSheet alert={alert} onClose={() => setAsking(false)} />}
 		</>
 	)
 }

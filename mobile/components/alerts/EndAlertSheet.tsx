@@ -17,11 +17,7 @@ const outcomes = [
 	{ value: "falseAlarm", label: "False alarm", icon: "close-circle" },
 ] as const
 
-export function EndAlertSheet({ visible, ...props }: Props & { visible: boolean }): ReactElement | null {
-	return visible ? <EndAlertForm {...props} /> : null
-}
-
-function EndAlertForm({ alert: inForce, onClose }: Props): ReactElement {
+export function EndAlertSheet({ alert: inForce, onClose }: Props): ReactElement {
 	const { api, live } = useStores()
 	// It ends the alert that it was opened for, never one that replaces it under the finger.
 	const [alert] = useState(inForce)

@@ -55,13 +55,14 @@ export function ClassSheet({ alert, onBack }: { alert: Alert; onBack: () => void
 		</>
 	)
 	const summary = <SheetSummary sheet={sheet} />
+	const handedIn = sheet.stage === "pending" || sheet.stage === "sent"
 	const footer = sheet.rows.length > 0 && (
 		<>
 			{!cramped && summary}
-			{sheet.stage === "pending" || sheet.stage === "sent" ? (
+			{handedIn && sheet.rows.every((row) => row.status) ? (
 				<Button label="Done" variant="secondary" onPress={onBack} />
 			) : (
-				<Button label="Send attendance" disabled={sheet.stage === "blank"} onPress={handleSend} />
+				<Button label="Send attendance" disabled={handedIn || sheet.stage === "blank"} onPress={handleSend} />
 			)}
 		</>
 	)

@@ -4,8 +4,9 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { SchoolContext } from "../../contexts/SchoolContext"
+import { useNarrow } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
-import { theme } from "../../helpers/theme"
+import { inverse, theme } from "../../helpers/theme"
 import { AlertFacts } from "../alerts/AlertFacts"
 import { ChangeAlertButton } from "../alerts/ChangeAlertButton"
 import { DrillPill } from "../alerts/DrillPill"
@@ -17,6 +18,7 @@ import { Text } from "../ui/Text"
 
 export function SchoolAlertCard({ alert }: { alert: Alert }): ReactElement {
 	const { navigate } = useNavigation()
+	const narrow = useNarrow()
 	const { schoolId } = alert
 	const { fill, ink, icon } = alertLook[alert.type]
 
@@ -24,9 +26,9 @@ export function SchoolAlertCard({ alert }: { alert: Alert }): ReactElement {
 		<SchoolContext value={schoolId}>
 			<Card style={styles.card}>
 				<View style={[styles.part, { backgroundColor: fill }]}>
-					<View style={styles.row}>
-						<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={48} />
-						<Text variant="title" role="heading" aria-level={2} color={ink} style={styles.name}>
+					<View style={narrow ? styles.column : styles.row}>
+						{!narrow && <IconDisc icon={icon} tone={inverse({ fill, ink })} size={48} />}
+						<Text variant="title" role="heading" aria-level={2} color={ink} style={!narrow && styles.name}>
 							{alertNames[alert.type]} at {alert.schoolName}
 						</Text>
 						{alert.isDrill && <DrillPill />}
@@ -47,5 +49,6 @@ const styles = StyleSheet.create({
 	card: { gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
 	part: { gap: theme.spacing.xs, padding: theme.spacing.md },
 	row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm },
+	column: { alignItems: "flex-start", gap: theme.spacing.xxs },
 	name: { flex: 1 },
 })

@@ -5,6 +5,7 @@ import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
 import { useStores } from "../../contexts/StoresContext"
+import { useLargeText } from "../../contexts/TextScale"
 import { isServed, withNews } from "../../helpers/districtRows"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
@@ -22,18 +23,19 @@ export function SchoolCard({ school: listed, readiness }: Props): ReactElement {
 	const news = useStore(useStores().live, ({ schools }) => schools[schoolId])
 	const school = withNews(listed, news)
 	const served = isServed(school)
+	const stacked = useLargeText()
 
 	return (
 		<View role="group" aria-label={name}>
-			<Card style={styles.card}>
+			<Card style={[styles.card, !stacked && styles.row]}>
 				<Touchable
 					disabled={!served}
 					accessibilityHint="Opens its map and overview"
 					onPress={() => navigate("School", { schoolId })}
-					style={styles.summary}
+					style={[styles.summary, !stacked && styles.fill]}
 				>
 					<View style={styles.head}>
-						<Text variant="heading" style={styles.name}>
+						<Text variant="heading" style={styles.fill}>
 							{name}
 						</Text>
 						{served && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
@@ -44,7 +46,7 @@ export function SchoolCard({ school: listed, readiness }: Props): ReactElement {
 					<Touchable
 						aria-label={`Send alert to ${name}`}
 						onPress={() => navigate("SendAlert", { schoolId })}
-						style={styles.send}
+						style={[styles.send, stacked ? styles.below : styles.beside]}
 					>
 						<IconDisc icon="megaphone" tone={theme.tones.redSoft} />
 						<Text variant="caption" bold color={theme.tones.redSoft.ink}>
@@ -58,16 +60,17 @@ export function SchoolCard({ school: listed, readiness }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	card: { flexDirection: "row", gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
-	summary: { flex: 1, gap: theme.spacing.xs, padding: theme.spacing.md, paddingRight: theme.spacing.sm },
+	row: { flexDirection: "row" },
+	card: { gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
+	summary: { gap: theme.spacing.xs, padding: theme.spacing.md, paddingRight: theme.spacing.sm },
 	head: { flexDirection: "row", alignItems: "center" },
-	name: { flex: 1 },
+	fill: { flex: 1 },
 	send: {
 		alignItems: "center",
 		justifyContent: "center",
-		gap: 2,
 		paddingHorizontal: theme.spacing.sm,
-		borderLeftWidth: 1,
-		borderLeftColor: theme.colors.sunken,
+		borderColor: theme.colors.sunken,
 	},
+	beside: { gap: 2, borderLeftWidth: 1 },
+	below: { flexDirection: "row", gap: theme.spacing.xs, paddingVertical: theme.spacing.xs, borderTopWidth: 1 },
 })

@@ -1,7 +1,7 @@
 import { announce } from "@musterbell/core/rules/announcement"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { useLargeText } from "../../contexts/TextScale"
+import { useTextScale } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
@@ -13,26 +13,25 @@ import { Elapsed } from "./Elapsed"
 /** Keeps the alert in force in sight on a screen that is about something else. */
 export function AlertStrip(): ReactElement | null {
 	const alert = useAlert()
-	const largeText = useLargeText()
+	const textScale = useTextScale()
 	if (!alert) return null
 	const { fill, ink, icon } = alertLook[alert.type]
 	const { name, place } = announce(alert)
 
 	return (
 		<View style={[styles.strip, { backgroundColor: fill }]}>
-			<Icon name={icon} size={18} color={ink} />
-			<Text
-				bold
-				color={ink}
-				maxFontSizeMultiplier={theme.pinnedTextScale}
-				style={[styles.words, largeText && styles.wholeLine]}
-			>
-				{name} · {place}
-			</Text>
-			{alert.isDrill && <DrillPill />}
-			<Text bold color={ink} maxFontSizeMultiplier={theme.pinnedTextScale}>
-				<Elapsed since={alert.startedAt} />
-			</Text>
+			<View style={[styles.part, styles.what, { flexBasis: 190 * textScale }]}>
+				<Icon name={icon} size={18} color={ink} />
+				<Text bold color={ink} style={styles.words}>
+					{name} · {place}
+				</Text>
+			</View>
+			<View style={styles.part}>
+				{alert.isDrill && <DrillPill />}
+				<Text bold color={ink}>
+					<Elapsed since={alert.startedAt} />
+				</Text>
+			</View>
 		</View>
 	)
 }
@@ -47,6 +46,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 20,
 		paddingVertical: 10,
 	},
+	part: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
+	what: { flexGrow: 1, flexShrink: 1 },
 	words: { flex: 1 },
-	wholeLine: { flexBasis: "80%" },
 })

@@ -3,6 +3,7 @@ import type { AttendanceEntry } from "@musterbell/core/model/attendance"
 import { entryKey } from "@musterbell/core/rules/studentStatus"
 import { type ReactElement, useState } from "react"
 import { useStores } from "../../contexts/StoresContext"
+import { useNarrow } from "../../contexts/TextScale"
 import { attendanceLook } from "../../helpers/alertLook"
 import { foundWords, missingWords } from "../../helpers/countingWords"
 import { theme } from "../../helpers/theme"
@@ -18,6 +19,7 @@ import { ShortList } from "../ui/ShortList"
 export function MissingStudents(): ReactElement | null {
 	const { responder } = useStores()
 	const { details } = useRoster()
+	const narrow = useNarrow()
 	const [claimed, setClaimed] = useState<AttendanceEntry | null>(null)
 	const attendance = useAttendance()
 	const missing = needingAttention(attendance).filter((entry) => entry.status === "missing")
@@ -48,7 +50,7 @@ export function MissingStudents(): ReactElement | null {
 			<ListRow
 				key={entryKey(entry)}
 				divider={index > 0}
-				icon={attendanceLook.missing.icon}
+				icon={narrow ? undefined : attendanceLook.missing.icon}
 				tone={attendanceLook.missing}
 				title={`${studentName} is missing`}
 				subtitle={underGradeAndClass(entry, missingWords(entry))}

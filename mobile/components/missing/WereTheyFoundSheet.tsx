@@ -40,7 +40,6 @@ export function WereTheyFoundSheet({ alert, entries, onReportMore, onClose }: Pr
 		<>
 			<Button label="Yes, found" variant="success" disabled={found.length === 0} onPress={handleFound} />
 			<Button label="No, still missing" variant="secondary" onPress={onClose} />
-			<Button compact label="Withdraw the reply only" variant="quiet" onPress={handleWithdraw} />
 		</>
 	)
 
@@ -65,6 +64,7 @@ export function WereTheyFoundSheet({ alert, entries, onReportMore, onClose }: Pr
 				)
 			})}
 			<Button compact label="Report another student" icon="add" variant="secondary" onPress={onReportMore} />
+			<Button compact label="Withdraw the reply only" variant="quiet" onPress={handleWithdraw} />
 		</Sheet>
 	)
 }

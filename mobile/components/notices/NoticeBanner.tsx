@@ -1,8 +1,10 @@
-import { type ReactElement, useEffect } from "react"
-import { AccessibilityInfo, StyleSheet, View } from "react-native"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
 import { useStores } from "../../contexts/StoresContext"
+import { useNarrow } from "../../contexts/TextScale"
 import type { Banner } from "../../helpers/banners"
-import { theme } from "../../helpers/theme"
+import { inverse, theme } from "../../helpers/theme"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useWide } from "../../hooks/useWide"
 import { DialButton } from "../live/DialButton"
 import { IconButton } from "../ui/IconButton"
@@ -16,16 +18,15 @@ export function NoticeBanner({ banner, more }: Props): ReactElement {
 	const { title, body, look } = banner
 	const { notices } = useStores()
 	const wide = useWide()
+	const narrow = useNarrow()
 	const dial = banner.kind === "emergencyCall" && <DialButton to="emergency" compact variant="dangerOutline" />
-
-	// A browser reads out the alert role by itself. A phone has to be asked.
-	useEffect(() => AccessibilityInfo.announceForAccessibility(`${title}. ${body}`), [title, body])
+	useAnnouncement(`${title}. ${body}`)
 
 	return (
 		<View role="alert" style={[styles.banner, { backgroundColor: look.fill }]}>
 			<View style={styles.row}>
 				<Touchable onPress={() => notices.open(banner)} style={styles.main}>
-					<IconDisc icon={look.icon} tone={{ fill: look.ink, ink: look.fill }} size={36} />
+					{!narrow && <IconDisc icon={look.icon} tone={inverse(look)} size={36} />}
 					<View style={styles.words}>
 						<Text bold color={look.ink}>
 							{title}

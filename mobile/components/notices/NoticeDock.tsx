@@ -7,6 +7,7 @@ import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
 import { useWide } from "../../hooks/useWide"
 import { Button } from "../ui/Button"
+import { Pinned } from "../ui/Text"
 import { NoticeBanners } from "./NoticeBanners"
 
 type Docked = { blocked: boolean; sounding: boolean; hasBanners: boolean }
@@ -33,20 +34,22 @@ export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { 
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={[styles.content, wide && styles.row]}
 			>
-				{blocked && (
-					<Button
-						compact
-						label="Tap to turn sound on"
-						icon="volume-high"
-						tone={theme.tones.amberSoft}
-						onPress={sounds.unblock}
-						style={styles.prompt}
-					/>
-				)}
-				{sounding && (
-					<Button compact label="Silence" icon="volume-mute" tone={theme.tones.brandSoft} onPress={alarm.silence} />
-				)}
-				{hasBanners && <NoticeBanners />}
+				<Pinned>
+					{blocked && (
+						<Button
+							compact
+							label="Tap to turn sound on"
+							icon="volume-high"
+							tone={theme.tones.amberSoft}
+							onPress={sounds.unblock}
+							style={styles.prompt}
+						/>
+					)}
+					{sounding && (
+						<Button compact label="Silence" icon="volume-mute" tone={theme.tones.brandSoft} onPress={alarm.silence} />
+					)}
+					{hasBanners && <NoticeBanners />}
+				</Pinned>
 			</ScrollView>
 		</View>
 	)

@@ -3,7 +3,7 @@ import type { Chips } from "@musterbell/core/rules/chips"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { helpLook, type Look, roomLook } from "../../helpers/alertLook"
-import { theme } from "../../helpers/theme"
+import { inverse, theme } from "../../helpers/theme"
 import { Chip } from "../ui/Chip"
 import { Pill } from "../ui/Pill"
 
@@ -24,11 +24,10 @@ export function ReplyChip({ kind, chips, pending, onPress }: Props): ReactElemen
 	const tone = help ?? looks[kind]
 	const state = pending ? "Pending" : selected && "Sent"
 
-	const onFill = { fill: tone.ink, ink: tone.fill }
 	const pill = pending ? (
 		<Pill icon="time" label="Pending" tone={theme.tones.amberSoft} />
 	) : (
-		selected && <Pill icon="checkmark-done" label={help?.label ?? "Sent"} tone={onFill} />
+		selected && <Pill icon="checkmark-done" label={help?.label ?? "Sent"} tone={inverse(tone)} />
 	)
 
 	return (

@@ -1,6 +1,6 @@
-import type { Room } from "@musterbell/core/model/room"
 import { type ReactElement, useState } from "react"
 import { useStores } from "../../contexts/StoresContext"
+import { useNarrow } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
 import { useQueue } from "../../hooks/useQueue"
@@ -15,34 +15,36 @@ export function CurrentRoomCard(): ReactElement {
 	const room = useCurrentRoom()
 	const timeZone = useTimeZone()
 	const pending = useQueue().some((item) => item.type === "move")
+	const narrow = useNarrow()
 	const [picking, setPicking] = useState(false)
 
-	function handlePick({ id }: Room): void {
+	function handlePick(roomId: string): void {
 		setPicking(false)
-		responder.move(id, timeZone)
+		responder.move(roomId, timeZone)
 	}
 
+	const icon = pending ? "time" : "location"
 	const verb = room ? "Change" : "Choose"
 	const change = (
-		<Button compact variant="secondary" label={verb} accessibilityLabel={`${verb} room`} onPress={() => setPicking(true)} />
+		<Button
+			compact
+			variant="secondary"
+			label={verb}
+			accessibilityLabel={`${verb} room`}
+			onPress={() => setPicking(true)}
+		/>
 	)
 
 	return (
 		<Card rows>
 			<ListRow
-				icon={pending ? "time" : "location"}
+				icon={narrow ? undefined : icon}
 				tone={pending ? theme.tones.amberSoft : undefined}
 				overline={pending ? "You are in (pending)" : "You are in"}
 				title={room?.name ?? "No room chosen"}
 				right={change}
 			/>
-			<RoomPicker
-				visible={picking}
-				title="Where are you?"
-				selectedId={room?.id}
-				onPick={handlePick}
-				onClose={() => setPicking(false)}
-			/>
+			{picking && <RoomPicker selectedId={room?.id} onPick={handlePick} onClose={() => setPicking(false)} />}
 		</Card>
 	)
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native"
 import { useLargeText } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
+import { useCramped } from "../../hooks/useCramped"
 import { useSendWords } from "../../hooks/useSendWords"
 import { DrillPill } from "../alerts/DrillPill"
 import { Icon } from "../ui/Icon"
@@ -31,18 +32,31 @@ export function AlertTile({ type, isDrill, onAsk, onSend }: Props): ReactElement
 	const { fill, ink, icon } = alertLook[type]
 	const { caption, asks } = tiles[type]
 	const leads = type === "lockdown"
-	const style = [styles.tile, (leads || largeText) && styles.fullWidth, { backgroundColor: fill }]
+	// On a small phone each icon moves beside its name, so that all seven are in sight.
+	const compact = useCramped() && !largeText
+	const style = [
+		styles.tile,
+		(leads || largeText) && styles.fullWidth,
+		compact && styles.compact,
+		{ backgroundColor: fill },
+	]
 
+	const name = (
+		<Text variant={leads ? "title" : compact ? "body" : "heading"} bold color={ink}>
+			{alertNames[type]}
+		</Text>
+	)
 	const face = (line: string): ReactElement => (
 		<>
 			<View style={styles.top}>
-				<Icon name={icon} size={leads ? 34 : 28} color={ink} />
+				<View style={styles.named}>
+					<Icon name={icon} size={leads ? 34 : compact ? 18 : 28} color={ink} />
+					{compact && name}
+				</View>
 				{isDrill && <DrillPill />}
 			</View>
 			<View>
-				<Text variant={leads ? "title" : "heading"} color={ink}>
-					{alertNames[type]}
-				</Text>
+				{!compact && name}
 				{!!where && !asks && (
 					<Text variant="small" bold color={ink}>
 						{where}
@@ -78,5 +92,7 @@ const styles = StyleSheet.create({
 		borderRadius: theme.radius.lg,
 	},
 	fullWidth: { flexBasis: "100%", minHeight: 120 },
-	top: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+	compact: { minHeight: 0, gap: 2, paddingHorizontal: 10, borderRadius: theme.radius.md },
+	named: { flexDirection: "row", alignItems: "center", gap: 6 },
+	top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
 })

@@ -7,7 +7,13 @@ import { type SendDraft, withHazard } from "../../helpers/sendDraft"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
 import { TextField } from "../ui/TextField"
 
-type Props = { type: AlertType; isDrill: boolean; draft: SendDraft; errors: FieldErrors; onChange: (draft: SendDraft) => void }
+type Props = {
+	type: AlertType
+	isDrill: boolean
+	draft: SendDraft
+	errors: FieldErrors
+	onChange: (draft: SendDraft) => void
+}
 
 const hazardOptions = hazards.map((value) => ({ value, label: hazardNames[value] }))
 
@@ -25,6 +31,8 @@ export function Questions({ type, isDrill, draft, errors, onChange }: Props): Re
 			onChangeText={(text) => onChange({ ...draft, [name]: text })}
 			error={errors[name]}
 			maxLength={longestDetail}
+			multiline={name === "strategy"}
+			blurOnSubmit
 			enterKeyHint="done"
 			counter
 		/>
@@ -34,7 +42,13 @@ export function Questions({ type, isDrill, draft, errors, onChange }: Props): Re
 		case "shelter":
 			return (
 				<>
-					<ChoiceGroup label="Hazard" options={hazardOptions} value={draft.hazard} onChange={(hazard) => onChange(withHazard(draft, hazard))} error={errors.hazard} />
+					<ChoiceGroup
+						label="Hazard"
+						options={hazardOptions}
+						value={draft.hazard}
+						onChange={(hazard) => onChange(withHazard(draft, hazard))}
+						error={errors.hazard}
+					/>
 					{textField("strategy", "Safety strategy", "What everyone should do. It is read aloud.")}
 				</>
 			)
@@ -50,7 +64,9 @@ export function Questions({ type, isDrill, draft, errors, onChange }: Props): Re
 				<ChoiceGroup
 					stacked
 					label="Emergency services needed?"
-					hint={isDrill ? "This is a drill, so nobody will be told to call." : "Yes tells the nurse and the office to call."}
+					hint={
+						isDrill ? "This is a drill, so nobody will be told to call." : "Yes tells the nurse and the office to call."
+					}
 					options={callOptions}
 					value={draft.emergencyCallNeeded}
 					onChange={(emergencyCallNeeded) => onChange({ ...draft, emergencyCallNeeded })}

@@ -1,6 +1,7 @@
 import { roleNames } from "@musterbell/core/model/user"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useNarrow } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useSchool } from "../../hooks/useSchool"
 import { useUser } from "../../hooks/useUser"
@@ -10,11 +11,12 @@ import { Text } from "../ui/Text"
 
 export function ProfileCard(): ReactElement {
 	const user = useUser()
+	const narrow = useNarrow()
 	const workplace = useSchool()?.name ?? user.districtName
 
 	return (
 		<Card style={styles.card}>
-			<IconDisc icon="person" tone={theme.tones.brand} size={56} />
+			{!narrow && <IconDisc icon="person" tone={theme.tones.brand} size={56} />}
 			<View style={styles.words}>
 				<Text variant="heading">{user.name}</Text>
 				<Text variant="small">{`${roleNames[user.role]} · ${workplace}`}</Text>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
+import { useLargeText } from "../../contexts/TextScale"
 import { theme, type Tone } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
@@ -24,6 +25,9 @@ export function Chip(props: Props): ReactElement {
 	const { label, selected, onPress, role = "checkbox", icon, tone = theme.tones.brand, right, disabled, style } = props
 	const state = role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected }
 
+	// With large text a pill goes under the words, which would otherwise break in the middle.
+	const stacked = useLargeText() && !!right && role !== "tab"
+
 	return (
 		<Touchable
 			role={role}
@@ -34,6 +38,7 @@ export function Chip(props: Props): ReactElement {
 			style={[
 				styles.chip,
 				props.compact && styles.compact,
+				stacked && styles.stacked,
 				selected && { backgroundColor: tone.fill, borderColor: tone.fill },
 				disabled && theme.disabled,
 				style,
@@ -44,7 +49,7 @@ export function Chip(props: Props): ReactElement {
 				variant={props.compact ? "small" : "body"}
 				bold
 				color={selected ? tone.ink : theme.colors.text}
-				style={styles.label}
+				style={[styles.label, stacked && styles.wholeLine]}
 			>
 				{label}
 			</Text>
@@ -68,5 +73,7 @@ const styles = StyleSheet.create({
 		backgroundColor: theme.colors.surface,
 	},
 	compact: { paddingHorizontal: theme.spacing.sm },
+	stacked: { flexWrap: "wrap" },
+	wholeLine: { flexBasis: "80%" },
 	label: { flexGrow: 1, flexShrink: 1 },
 })

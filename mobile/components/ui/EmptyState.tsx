@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme, type Tone } from "../../helpers/theme"
+import { useCramped } from "../../hooks/useCramped"
 import { Button } from "./Button"
 import type { IconName } from "./Icon"
 import { IconDisc } from "./IconDisc"
@@ -16,9 +17,11 @@ type Props = {
 }
 
 export function EmptyState({ icon, tone, title, message, action, children }: Props): ReactElement {
+	const cramped = useCramped()
+
 	return (
-		<View style={styles.state}>
-			<IconDisc icon={icon} tone={tone} size={88} />
+		<View style={[styles.state, cramped && styles.cramped]}>
+			<IconDisc icon={icon} tone={tone} size={cramped ? 56 : 88} />
 			<View style={styles.words}>
 				<Text variant="heading" center>
 					{title}
@@ -43,5 +46,6 @@ const styles = StyleSheet.create({
 		gap: theme.spacing.md,
 		padding: theme.spacing.lg,
 	},
+	cramped: { gap: theme.spacing.sm, padding: theme.spacing.xs },
 	words: { width: "100%", maxWidth: 380, gap: theme.spacing.xxs },
 })

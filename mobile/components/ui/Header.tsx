@@ -4,45 +4,35 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useLargeText } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { IconButton } from "./IconButton"
-import { Text } from "./Text"
+import { Pinned, Text } from "./Text"
 
 export type HeaderProps = { title: string; subtitle?: string | null; onBack?: () => void; right?: ReactNode }
 
 export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactElement {
 	const insets = useSafeAreaInsets()
 	// With large text the title needs the whole line, so what was beside it moves down.
-	const largeText = useLargeText()
+	const stacked = useLargeText() && !!subtitle
 
 	return (
-		<View style={[styles.header, { paddingTop: insets.top + theme.spacing.sm }]}>
-			{onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />}
-			<View style={styles.words}>
-				<Text
-					variant="title"
-					role="heading"
-					aria-level={1}
-					numberOfLines={2}
-					maxFontSizeMultiplier={theme.pinnedTextScale}
-				>
-					{title}
-				</Text>
-				<View style={styles.line}>
-					{!!subtitle && (
-						<Text
-							variant="small"
-							muted
-							numberOfLines={2}
-							maxFontSizeMultiplier={theme.pinnedTextScale}
-							style={styles.subtitle}
-						>
-							{subtitle}
-						</Text>
-					)}
-					{largeText && right}
+		<Pinned>
+			<View style={[styles.header, { paddingTop: insets.top + theme.spacing.sm }]}>
+				{onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />}
+				<View style={styles.words}>
+					<Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
+						{title}
+					</Text>
+					<View style={styles.line}>
+						{!!subtitle && (
+							<Text variant="small" muted numberOfLines={stacked ? 3 : 2} style={styles.subtitle}>
+								{subtitle}
+							</Text>
+						)}
+						{stacked && right}
+					</View>
 				</View>
+				{!stacked && right}
 			</View>
-			{!largeText && right}
-		</View>
+		</Pinned>
 	)
 }
 

@@ -5,6 +5,7 @@ import { theme } from "../../helpers/theme"
 import { useBottomInset } from "../../hooks/useBottomInset"
 import { Header, type HeaderProps } from "./Header"
 import { KeyboardSafe } from "./KeyboardSafe"
+import { Pinned } from "./Text"
 
 type Props = Partial<HeaderProps> & {
 	/** Takes the place of the white header, and clears the status bar itself. */
@@ -27,7 +28,7 @@ export function Screen(props: Props): ReactElement {
 	return (
 		<KeyboardSafe style={[styles.screen, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}>
 			{header ?? (!!title && <Header title={title} subtitle={subtitle} onBack={onBack} right={right} />)}
-			{strips}
+			<Pinned>{strips}</Pinned>
 			<View style={[styles.body, !footer && { paddingBottom }]}>
 				{scroll ? (
 					<ScrollView
@@ -52,7 +53,9 @@ export function Screen(props: Props): ReactElement {
 export function Footer({ paddingBottom, children }: { paddingBottom?: number; children: ReactNode }): ReactElement {
 	return (
 		<View style={[styles.footer, { paddingBottom }]}>
-			<View style={[screenStyles.content, styles.footerContent]}>{children}</View>
+			<View style={[screenStyles.content, styles.footerContent]}>
+				<Pinned>{children}</Pinned>
+			</View>
 		</View>
 	)
 }

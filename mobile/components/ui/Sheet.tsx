@@ -1,13 +1,14 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
+import { useLargeText } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Button } from "./Button"
 import { IconButton } from "./IconButton"
 import { Message } from "./Message"
 import { useOpenSheet } from "./OpenSheets"
 import { SheetFrame } from "./SheetFrame"
-import { Text } from "./Text"
+import { Pinned, Text } from "./Text"
 
 type Props = {
 	title: string
@@ -57,29 +58,40 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 		</>
 	)
 
+	// With large text the buttons follow the form, which they would otherwise squeeze out of sight.
+	const footerScrolls = useLargeText() && scroll
+	const pinned = asking ? question : !footerScrolls && footer
+
 	return (
 		<SheetFrame label={title} tall={!scroll} Dock={Dock} onDismiss={handleDismiss}>
 			<View style={styles.head}>
-				<View style={styles.fill}>
-					<Text variant="title" role="heading" aria-level={2} maxFontSizeMultiplier={theme.pinnedTextScale}>
-						{title}
-					</Text>
-					{!!subtitle && (
-						<Text variant="small" muted maxFontSizeMultiplier={theme.pinnedTextScale}>
-							{subtitle}
+				<View style={styles.words}>
+					<Pinned>
+						<Text variant="title" role="heading" aria-level={2}>
+							{title}
 						</Text>
-					)}
+						{!!subtitle && (
+							<Text variant="small" muted>
+								{subtitle}
+							</Text>
+						)}
+					</Pinned>
 				</View>
 				<IconButton icon="close" label="Close" onPress={handleDismiss} />
 			</View>
 			{scroll ? (
 				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
 					{children}
+					{footerScrolls && !!footer && <View style={styles.buttons}>{footer}</View>}
 				</ScrollView>
 			) : (
-				<View style={[styles.body, styles.fill]}>{children}</View>
+				<View style={[styles.body, styles.list]}>{children}</View>
 			)}
-			{(asking || !!footer) && <View style={styles.footer}>{asking ? question : footer}</View>}
+			{!!pinned && (
+				<View style={[styles.buttons, styles.footer]}>
+					<Pinned>{pinned}</Pinned>
+				</View>
+			)}
 		</SheetFrame>
 	)
 }
@@ -87,14 +99,15 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 const gutter = 20
 
 const styles = StyleSheet.create({
-	fill: { flex: 1 },
 	head: {
 		flexDirection: "row",
-		alignItems: "center",
-		paddingTop: theme.spacing.md,
+		paddingTop: theme.spacing.xs,
 		paddingLeft: gutter,
 		paddingRight: theme.spacing.xs,
 	},
+	words: { flex: 1, paddingTop: 10 },
 	body: { gap: theme.spacing.md, paddingHorizontal: gutter, paddingVertical: theme.spacing.xs },
-	footer: { gap: theme.spacing.xs, paddingHorizontal: gutter, paddingTop: theme.spacing.sm },
+	list: { flex: 1, gap: theme.spacing.xs, paddingBottom: 0 },
+	buttons: { gap: theme.spacing.xs },
+	footer: { paddingHorizontal: gutter, paddingTop: theme.spacing.sm },
 })

@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react"
-import { Modal, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { useWide } from "../../hooks/useWide"
 import { KeyboardSafe } from "./KeyboardSafe"
 import type { Dock } from "./OpenSheets"
+import { Overlay } from "./Overlay"
 
 type Props = { label: string; tall: boolean; Dock: Dock | null; onDismiss: () => void; children: ReactNode }
 
@@ -15,7 +16,7 @@ export function SheetFrame({ label, tall, Dock, onDismiss, children }: Props): R
 
 	// The dock takes the edge where it moves least: a short sheet stands on the bottom, and a list hangs from the top.
 	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
+		<Overlay label={label} onDismiss={onDismiss}>
 			<KeyboardSafe style={styles.scrim}>
 				{Dock && !tall && <Dock edge="top" />}
 				<View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + theme.spacing.lg }]}>
@@ -34,7 +35,7 @@ export function SheetFrame({ label, tall, Dock, onDismiss, children }: Props): R
 				</View>
 				{Dock && tall && <Dock edge="bottom" />}
 			</KeyboardSafe>
-		</Modal>
+		</Overlay>
 	)
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react"
+import { createContext, type ReactElement, type ReactNode, use } from "react"
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native"
 import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
@@ -11,16 +11,24 @@ type Props = TextProps & {
 	center?: boolean
 }
 
+const ScaleLimit = createContext(Infinity)
+
+/** What does not scroll grows less with large text, so that it leaves room for what does. */
+export function Pinned({ children }: { children: ReactNode }): ReactElement {
+	return <ScaleLimit value={theme.pinnedTextScale}>{children}</ScaleLimit>
+}
+
 export function Text(props: Props): ReactElement {
 	const { variant = "body", color, muted, bold, center, maxFontSizeMultiplier, style, ...rest } = props
 	const type = variants[variant]
+	const limit = use(ScaleLimit)
 	// A browser knows no limit to the size of text, so the limit is worked out here for every platform.
-	const excess = useTextScale() / (maxFontSizeMultiplier ?? Infinity)
+	const excess = useTextScale() / (maxFontSizeMultiplier ?? limit)
 	const limited = excess > 1 && { fontSize: type.fontSize / excess, lineHeight: type.lineHeight / excess }
 	const ink = color ?? (muted ? theme.colors.muted : theme.colors.text)
 	return (
 		<NativeText
-			style={[type, limited, { color: ink }, bold && styles.bold, center && styles.center, style]}
+			style={[styles.text, type, limited, { color: ink }, bold && styles.bold, center && styles.center, style]}
 			{...rest}
 		/>
 	)
@@ -38,6 +46,8 @@ const variants = StyleSheet.create({
 })
 
 const styles = StyleSheet.create({
+	// Without it a browser lets a long word push its row past the edge.
+	text: { minWidth: 0 },
 	bold: { fontFamily: font.bold },
 	center: { textAlign: "center" },
 })

@@ -13,6 +13,7 @@ import { PendingItems } from "../../components/replies/PendingItems"
 import { ReplyPanel } from "../../components/replies/ReplyPanel"
 import { Button } from "../../components/ui/Button"
 import { Screen, screenStyles } from "../../components/ui/Screen"
+import { Pinned } from "../../components/ui/Text"
 import { useTextScale } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
@@ -50,8 +51,10 @@ export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 					{!pinned && escalation}
 				</View>
 			</ScrollView>
-			<OfflineStrip note="This alert may have changed." />
-			<PendingItems strip />
+			<Pinned>
+				<OfflineStrip note="This alert may have changed." />
+				<PendingItems strip />
+			</Pinned>
 		</Screen>
 	)
 }
