@@ -21,7 +21,9 @@ export async function startServerProcess(settings: Record<string, string>) {
 	const url = `http://127.0.0.1:${PORT}`
 	const env = { ...process.env, HOST: "127.0.0.1", PORT, PUBLIC_URL: url, PUSH_RELAY_URL: "", ...settings }
 	const child = spawn(process.execPath, [builtServer], { env, stdio: ["ignore", "pipe", "inherit"] })
-	const exited = once(child, "exit")
+	const takeAlong = () => child.kill("SIGKILL")
+	process.once("exit", takeAlong)
+	const exited = once(child, "exit").finally(() => process.off("exit", takeAlong))
 	const logLines: string[] = []
 
 	await new Promise<void>((resolve, reject) => {
