@@ -43,7 +43,7 @@ export function openDatabase(url: string, log: Log): Database {
 
 	return {
 		db: drizzle(openPool({ ...prompt, min: 2, max: 6 }), drizzleOptions),
-		alertDb: drizzle(openPool({ ...prompt, min: 3, max: 3 }), drizzleOptions),
+		alertDb: drizzle(openPool({ ...prompt, min: 3, max: 8 }), drizzleOptions),
 		bulkDb: drizzle(openPool({ max: 3, connectionTimeoutMillis: 60_000 }), drizzleOptions),
 		eventPool: openPool({ ...prompt, min: 2, max: 2 }),
 		async close() {

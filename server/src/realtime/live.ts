@@ -29,17 +29,24 @@ export function createLive(io: SocketServer, deps: Pick<Deps, "db" | "clock" | "
 		emitToViewers(io, event)
 	}
 
+	/** Not a broadcast through the adapter, which would wait for PostgreSQL before it reached our own sockets. */
+	function publish(event: LiveEvent): void {
+		// An alert goes to the other processes first, so that all fan it out at once. The pool writes on the next tick.
+		const isAlert = "seq" in event
+		if (isAlert) io.serverSideEmit("event", event)
+		process.nextTick(() => {
+			deliver(event)
+			if (!isAlert) io.serverSideEmit("event", event)
+			for (const listener of listeners) listener(event)
+		})
+	}
+
 	io.on("event", deliver)
 	io.on("recheckAccess", (userIds) => void dropRevoked(io, deps, userIds))
 
 	return {
 		deliver,
-		// A broadcast through the adapter would wait for PostgreSQL before it reached this process's own sockets.
-		publish(event) {
-			io.serverSideEmit("event", event)
-			deliver(event)
-			for (const listener of listeners) listener(event)
-		},
+		publish,
 		onPublish: (listener) => listeners.push(listener),
 		latest: (schoolId) => latest.get(schoolId),
 		recheckAccess(userIds) {

@@ -1,5 +1,5 @@
 import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
-import { eq, sql } from "drizzle-orm"
+import { eq, getTableColumns, sql, type WithSubquery } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { pick } from "../../db/pick"
 import { placeholders, prepared } from "../../db/prepared"
@@ -39,18 +39,35 @@ export async function lockSchool(tx: Db, id: string): Promise<LockedSchool> {
 	return found(await schoolLock(tx).execute({ schoolId: id }))
 }
 
-const nextSeq = prepared((db) =>
-	db
-		.update(schools)
-		.set({ seq: sql`${schools.seq} + 1`, latestAlertId: sql`${alertId}` })
-		.where(eq(schools.id, schoolId))
-		.returning({ seq: schools.seq }),
-)
-
-/** Records that the school's alert has started, changed or ended, and returns the new `seq`. */
-export async function raiseSeq(tx: Db, alert: Alert): Promise<number> {
-	return found(await nextSeq(tx).execute({ schoolId: alert.schoolId, alertId: alert.id })).seq
+/** A statement that makes these writes, and records that the school's alert has started, changed or ended. */
+function raisingSeq(writes: (db: Db) => WithSubquery[]): (tx: Db, alert: Alert) => Promise<number> {
+	const statement = prepared((db) =>
+		db
+			.with(...writes(db))
+			.update(schools)
+			.set({ seq: sql`${schools.seq} + 1`, latestAlertId: sql`${sql.placeholder("id")}` })
+			.where(eq(schools.id, schoolId))
+			.returning({ seq: schools.seq }),
+	)
+	return async (tx, alert) => found(await statement(tx).execute({ ...alert })).seq
 }
+
+export const raiseSeq = raisingSeq(() => [])
+
+const given = placeholders(...(Object.keys(getTableColumns(alerts)) as (keyof Alert)[]))
+
+/** Starts the alert's incident too, if that is new. Returns the school's new `seq`. */
+export const insertAlert = raisingSeq((db) => [
+	db
+		.$with("incident")
+		.as(
+			db
+				.insert(incidents)
+				.values({ id: given.incidentId, schoolId, isDrill: given.isDrill, startedAt: given.startedAt })
+				.onConflictDoNothing(),
+		),
+	db.$with("alert").as(db.insert(alerts).values(given)),
+])
 
 export async function updateAlert(tx: Db, alert: Alert, changes: Partial<Alert>): Promise<Alert> {
 	return found(await tx.update(alerts).set(changes).where(eq(alerts.id, alert.id)).returning())

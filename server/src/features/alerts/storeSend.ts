@@ -4,18 +4,14 @@ import type { LiveEvent } from "@musterbell/core/contract/events"
 import type { Alert } from "@musterbell/core/model/alert"
 import { helpAskedBy } from "@musterbell/core/rules/alertDetails"
 import type { AcceptedSend } from "@musterbell/core/rules/decideSend"
-import { getTableColumns } from "drizzle-orm"
 import type { Db } from "../../db/database"
-import { placeholders, prepared } from "../../db/prepared"
-import { alerts } from "../../db/schema/alerts"
-import { incidents } from "../../db/schema/incidents"
 import type { Actor } from "../auth/authenticate"
 import { linkDrill } from "../drills/linkDrill"
 import { openHelpRequest } from "../help/openHelpRequest"
 import { appendToLog } from "../incidents/appendToLog"
 import { shutGate } from "../incidents/gates"
 import { carryChips } from "../replies/carryChips"
-import { endIncident, type LockedSchool, raiseSeq, updateAlert } from "./queries"
+import { endIncident, insertAlert, type LockedSchool, raiseSeq, updateAlert } from "./queries"
 
 interface DecidedSend {
 	send: SendAlertBody
@@ -55,12 +51,12 @@ export async function storeSend(tx: Db, decided: DecidedSend): Promise<{ answer:
 
 async function changeAlert(tx: Db, decided: DecidedSend): Promise<Change> {
 	const { decision, sender, school, inForce, at } = decided
-	if (!inForce) return startIncident(tx, decided)
+	if (!inForce) return startAlert(tx, decided, randomUUID())
 
 	if (decision.outcome === "brokeDrill") {
 		await shutGate(tx, "end", school.id)
 		await endIncident(tx, inForce, null, at)
-		return startIncident(tx, decided)
+		return startAlert(tx, decided, randomUUID())
 	}
 	if (decision.outcome === "superseded") {
 		await updateAlert(tx, inForce, { status: "ended", endedAt: at })
@@ -70,20 +66,6 @@ async function changeAlert(tx: Db, decided: DecidedSend): Promise<Change> {
 	if (decision.outcome === "joined" && !isPinned(inForce, sender)) return addPin(tx, inForce, sender)
 	return { alert: inForce, seq: school.seq, events: [] }
 }
-
-const insertIncident = prepared((db) =>
-	db.insert(incidents).values(placeholders("id", "schoolId", "isDrill", "startedAt")),
-)
-
-async function startIncident(tx: Db, decided: DecidedSend): Promise<Change> {
-	const { school, decision, at } = decided
-	const id = randomUUID()
-	await insertIncident(tx).execute({ id, schoolId: school.id, isDrill: decision.isDrill, startedAt: at })
-	return startAlert(tx, decided, id)
-}
-
-const alertColumns = Object.keys(getTableColumns(alerts)) as (keyof Alert)[]
-const insertAlert = prepared((db) => db.insert(alerts).values(placeholders(...alertColumns)))
 
 async function startAlert(
 	tx: Db,
@@ -110,8 +92,7 @@ async function startAlert(
 		outcome: null,
 		...decision.details,
 	}
-	await insertAlert(tx).execute({ ...alert })
-	const seq = await raiseSeq(tx, alert)
+	const seq = await insertAlert(tx, alert)
 	const { directoryVersion } = school
 	return { alert, seq, events: [{ name: "alert:started", schoolId: school.id, seq, alert, directoryVersion }] }
 }

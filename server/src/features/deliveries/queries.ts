@@ -10,27 +10,31 @@ import { rooms } from "../../db/schema/places"
 import { users } from "../../db/schema/users"
 import { currentRoomId, hasDevice, isCurrentUser } from "../../db/userFacts"
 
-const { alertId, userIds, openerIds, now } = placeholders("alertId", "userIds", "openerIds", "now")
+const { alertId, userIds, now } = placeholders("alertId", "userIds", "now")
+const { reached, takesRoll } = placeholders("reached", "takesRoll")
 const isOnStaff = and(eq(users.schoolId, alerts.schoolId), isCurrentUser(now))
 
 type DeliveryQuery = (db: Db) => { execute(values: Record<string, unknown>): Promise<Delivery[]> }
 
 const deliveriesWhere = (condition?: SQL): DeliveryQuery =>
-	prepared((db) =>
-		db
+	prepared((db) => {
+		// One look-up for each person. In a plain join, the planner takes a new alert's roll to be empty and rereads it for each.
+		const isTheirs = and(eq(deliveries.alertId, alerts.id), eq(deliveries.userId, users.id))
+		const delivery = db.select().from(deliveries).where(isTheirs).limit(1).as("delivery")
+		return db
 			.select({
 				alertId: alerts.id,
 				userId: users.id,
 				userName: users.name,
 				roomId: currentRoomId(now),
 				hasDevice: hasDevice(now),
-				...pick(deliveries, "deliveredAt", "openedAt", "emailedAt"),
+				...pick(delivery, "deliveredAt", "openedAt", "emailedAt"),
 			})
 			.from(alerts)
 			.innerJoin(users, isOnStaff)
-			.leftJoin(deliveries, and(eq(deliveries.alertId, alerts.id), eq(deliveries.userId, users.id)))
-			.where(and(eq(alerts.id, alertId), condition)),
-	)
+			.leftJoinLateral(delivery, sql`true`)
+			.where(and(eq(alerts.id, alertId), condition))
+	})
 
 const ofEveryone = deliveriesWhere()
 const ofSome = deliveriesWhere(isAnyOf(users.id, userIds))
@@ -40,30 +44,22 @@ export function listDeliveries(db: Db, alertId: string, now: string, userIds?: s
 	return (userIds ? ofSome : ofEveryone)(db).execute({ alertId, now, userIds })
 }
 
-/** In the order of the table's columns. Sorted, so that two processes which write at once cannot deadlock. */
-const roll = (deliveredAt: SQL, openedAt: SQL, condition?: SQL): SQL => sql`
-	select ${alerts.id}, ${users.id}, ${users.name}, ${rooms.id}, ${rooms.name},
-		${deliveredAt}::timestamptz, ${openedAt}::timestamptz, null::timestamptz
-	from ${alerts} join ${users} on ${isOnStaff} left join ${rooms} on ${rooms.id} = ${currentRoomId(now)}
-	where ${and(eq(alerts.id, alertId), condition)} order by ${users.id}`
+/** Null unless the user is among the `reached`. Looking in JSON takes log time, where an array would be read through. */
+const hasOpened = sql`(${reached}::jsonb -> ${users.id}::text)::boolean`
 
-const insertRoll = prepared((db) =>
-	db
-		.insert(deliveries)
-		.select(roll(sql`null`, sql`null`))
-		.onConflictDoNothing(),
-)
-
-/** Records who should hear of an alert. Taking it again adds only those who have joined the staff since. */
-export async function takeRoll(db: Db, alertId: string, now: string): Promise<void> {
-	await insertRoll(db).execute({ alertId, now })
-}
-
-const upsertReached = prepared((db) =>
+// In the order of the table's columns. Sorted, so that two processes which write at once cannot deadlock.
+const upsertDeliveries = prepared((db) =>
 	db
 		.insert(deliveries)
 		.select(
-			roll(sql`${now}`, sql`(case when ${isAnyOf(users.id, openerIds)} then ${now} end)`, isAnyOf(users.id, userIds)),
+			sql`select ${alerts.id}, ${users.id}, ${users.name}, ${rooms.id}, ${rooms.name},
+					case when ${hasOpened} is not null then ${now}::timestamptz end,
+					case when ${hasOpened} then ${now}::timestamptz end,
+					null::timestamptz
+				from ${alerts} join ${users} on ${isOnStaff}
+				left join lateral (select id, name from ${rooms} where id = ${currentRoomId(now)} limit 1) as rooms on true
+				where ${alerts.id} = ${alertId} and (${takesRoll} or ${hasOpened} is not null)
+				order by ${users.id}`,
 		)
 		.onConflictDoUpdate({
 			target: [deliveries.alertId, deliveries.userId],
@@ -71,11 +67,26 @@ const upsertReached = prepared((db) =>
 				deliveredAt: sql`coalesce(${deliveries.deliveredAt}, excluded.delivered_at)`,
 				openedAt: sql`coalesce(${deliveries.openedAt}, excluded.opened_at)`,
 			},
+			setWhere: sql`excluded.delivered_at is not null`,
 		}),
 )
 
-/** `reached` tells, for each user's id, whether they have the alert open. The first time of each kind is kept. */
-export async function markReached(db: Db, alertId: string, reached: Map<string, boolean>, now: string): Promise<void> {
-	const userIds = [...reached.keys()]
-	await upsertReached(db).execute({ alertId, now, userIds, openerIds: userIds.filter((id) => reached.get(id)) })
+export interface DeliveryNews {
+	alertId: string
+	/** Records everyone who should hear of the alert. Taking it again adds only those who have joined the staff since. */
+	takesRoll: boolean
+	/** For each user's id, whether they have the alert open. The first time of each kind is kept. */
+	reached: Map<string, boolean>
+}
+
+export async function recordDeliveries(db: Db, news: DeliveryNews, now: string): Promise<void> {
+	await upsertDeliveries(db).execute({ ...news, now, reached: Object.fromEntries(news.reached) })
+}
+
+export function takeRoll(db: Db, alertId: string, now: string): Promise<void> {
+	return recordDeliveries(db, { alertId, takesRoll: true, reached: new Map() }, now)
+}
+
+export function markReached(db: Db, alertId: string, reached: DeliveryNews["reached"], now: string): Promise<void> {
+	return recordDeliveries(db, { alertId, takesRoll: false, reached }, now)
 }

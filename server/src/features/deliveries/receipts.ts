@@ -1,9 +1,9 @@
-import { setTimeout as delay } from "node:timers/promises"
+import { setTimeout as delay, setImmediate as nextTurn } from "node:timers/promises"
 import type { Acknowledgement } from "@musterbell/core/contract/events"
 import type { Alert } from "@musterbell/core/model/alert"
 import { isDatabaseAway } from "../../db/failures"
 import type { Deps } from "../../deps"
-import { listDeliveries, markReached, takeRoll } from "./queries"
+import { type DeliveryNews, listDeliveries, recordDeliveries } from "./queries"
 
 export interface Receipts {
 	/** Takes the roll of a new alert, and shows it to the office. */
@@ -14,14 +14,12 @@ export interface Receipts {
 	close(): Promise<void>
 }
 
-interface Batch {
+interface Batch extends DeliveryNews {
 	schoolId: string
-	alertId: string
-	takesRoll: boolean
-	reached: Map<string, boolean>
 }
 
-const gatherMs = 25
+const lullMs = 10
+const longestGatherMs = 200
 const retryMs = 1000
 
 /** A whole school answers within the same instant, so receipts are written and published in batches. */
@@ -29,17 +27,29 @@ export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "liv
 	const waiting = new Map<string, Batch>()
 	let writing: Promise<void> | null = null
 	let closing = false
+	let stillComing = false
 
 	function batchFor(schoolId: string, alertId: string): Batch {
 		const batch = waiting.get(schoolId + alertId) ?? { schoolId, alertId, takesRoll: false, reached: new Map() }
 		waiting.set(schoolId + alertId, batch)
+		stillComing = true
 		writing ??= writeUntilEmpty()
 		return batch
 	}
 
+	async function untilLull(): Promise<void> {
+		const deadline = performance.now() + longestGatherMs
+		while (stillComing && performance.now() < deadline) {
+			stillComing = false
+			await delay(lullMs)
+			// After a long fan-out, the timer is due before the sockets have been read.
+			await nextTurn()
+		}
+	}
+
 	async function writeUntilEmpty(): Promise<void> {
 		while (waiting.size > 0) {
-			await delay(gatherMs)
+			await untilLull()
 			const batches = [...waiting.values()]
 			waiting.clear()
 			await Promise.all(batches.map((batch) => write(batch).catch((error) => retry(batch, error))))
@@ -49,8 +59,7 @@ export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "liv
 
 	async function write({ schoolId, alertId, takesRoll, reached }: Batch): Promise<void> {
 		const now = clock.now().toISOString()
-		await markReached(db, alertId, reached, now)
-		if (takesRoll) await takeRoll(db, alertId, now)
+		await recordDeliveries(db, { alertId, takesRoll, reached }, now)
 		const deliveries = await listDeliveries(db, alertId, now, takesRoll ? undefined : [...reached.keys()])
 		if (deliveries.length > 0) live.publish({ name: "delivery:updated", schoolId, deliveries })
 	}
