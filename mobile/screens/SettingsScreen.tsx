@@ -2,8 +2,7 @@ import { useNavigation, useRoute } from "@react-navigation/native"
 import Constants from "expo-constants"
 import type { ReactElement } from "react"
 import { LivePill } from "../components/live/LivePill"
-import { AlertStrip } from "../components/live/AlertStrip"
-import { OfflineStrip } from "../components/live/OfflineStrip"
+import { Strips } from "../components/reports/Strips"
 import { CurrentRoomCard } from "../components/rooms/CurrentRoomCard"
 import { AccountCard } from "../components/settings/AccountCard"
 import { DeviceCard } from "../components/settings/DeviceCard"
@@ -18,14 +17,8 @@ export function SettingsScreen(): ReactElement {
 	const isTab = useRoute().name === "Settings"
 	const user = useUser()
 
-	const strips = (
-		<>
-			<AlertStrip />
-			<OfflineStrip />
-		</>
-	)
 	return (
-		<Screen title="Settings" onBack={isTab ? undefined : navigation.goBack} right={<LivePill />} strips={strips}>
+		<Screen title="Settings" onBack={isTab ? undefined : navigation.goBack} right={<LivePill />} strips={<Strips />}>
 			<PermissionBanner />
 			<ProfileCard />
 			{user.schoolId !== null && <CurrentRoomCard />}

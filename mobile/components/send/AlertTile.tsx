@@ -92,7 +92,8 @@ const styles = StyleSheet.create({
 		borderRadius: theme.radius.lg,
 	},
 	fullWidth: { flexBasis: "100%", minHeight: 120 },
-	compact: { minHeight: 0, gap: 2, paddingHorizontal: 10, borderRadius: theme.radius.md },
+	// Room for two lines, so that a tile does not shrink from under the finger when its words change.
+	compact: { minHeight: 86, gap: 2, paddingHorizontal: 10, borderRadius: theme.radius.md },
 	named: { flexDirection: "row", alignItems: "center", gap: 6 },
 	top: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "space-between" },
 })

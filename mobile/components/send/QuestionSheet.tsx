@@ -2,6 +2,7 @@ import { sendAlertBody } from "@musterbell/core/contract/alerts"
 import { fieldErrors } from "@musterbell/core/contract/errors"
 import type { AlertType } from "@musterbell/core/model/alert"
 import { detailsOf } from "@musterbell/core/rules/alertDetails"
+import { alertName } from "@musterbell/core/rules/alertName"
 import { type ReactElement, useState } from "react"
 import type { SendDraft } from "../../helpers/sendDraft"
 import { theme } from "../../helpers/theme"
@@ -35,7 +36,12 @@ export function QuestionSheet({ onSend, onClose, ...questions }: Props): ReactEl
 	)
 
 	return (
-		<Sheet title={subject} subtitle={isDrill ? "Announced as a drill" : "This will be a real alert"} onClose={onClose} footer={button}>
+		<Sheet
+			title={alertName({ type, isDrill })}
+			subtitle={isDrill ? "Announced as a drill" : "This will be a real alert"}
+			onClose={onClose}
+			footer={button}
+		>
 			<Questions {...questions} errors={tried && error ? fieldErrors(error) : {}} />
 		</Sheet>
 	)

@@ -16,13 +16,12 @@ type Props = {
 	tone?: Tone
 	right?: ReactNode
 	compact?: boolean
-	disabled?: boolean
 	accessibilityLabel?: string
 	style?: StyleProp<ViewStyle>
 }
 
 export function Chip(props: Props): ReactElement {
-	const { label, selected, onPress, role = "checkbox", icon, tone = theme.tones.brand, right, disabled, style } = props
+	const { label, selected, onPress, role = "checkbox", icon, tone = theme.tones.brand, right, style } = props
 	const state = role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected }
 
 	// With large text a pill goes under the words, which would otherwise break in the middle.
@@ -34,13 +33,11 @@ export function Chip(props: Props): ReactElement {
 			aria-label={props.accessibilityLabel ?? label}
 			{...state}
 			onPress={onPress}
-			disabled={disabled}
 			style={[
 				styles.chip,
 				props.compact && styles.compact,
 				stacked && styles.stacked,
 				selected && { backgroundColor: tone.fill, borderColor: tone.fill },
-				disabled && theme.disabled,
 				style,
 			]}
 		>

@@ -3,9 +3,9 @@ import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 
-type Props = { label: string; value: number; total: number; color?: string }
+type Props = { label: string; value: number; total: number }
 
-export function ProgressBar({ label, value, total, color = theme.colors.green }: Props): ReactElement {
+export function ProgressBar({ label, value, total }: Props): ReactElement {
 	const percent = percentOf(value, total)
 	return (
 		<View
@@ -17,12 +17,12 @@ export function ProgressBar({ label, value, total, color = theme.colors.green }:
 			aria-valuenow={percent}
 			style={styles.track}
 		>
-			<View style={[styles.bar, { width: `${percent}%`, backgroundColor: color }]} />
+			<View style={[styles.bar, { width: `${percent}%` }]} />
 		</View>
 	)
 }
 
 const styles = StyleSheet.create({
 	track: { borderRadius: theme.radius.pill, backgroundColor: theme.colors.border, overflow: "hidden" },
-	bar: { height: 8 },
+	bar: { height: 8, backgroundColor: theme.colors.green },
 })

@@ -3,9 +3,9 @@ import { theme } from "../../helpers/theme"
 import { IconButton } from "./IconButton"
 import { InputBox } from "./InputBox"
 
-type Props = { label: string; value: string; onChangeText: (text: string) => void; autoFocus?: boolean }
+type Props = { label: string; value: string; onChangeText: (text: string) => void }
 
-export function SearchField({ label, value, onChangeText, autoFocus }: Props): ReactElement {
+export function SearchField({ label, value, onChangeText }: Props): ReactElement {
 	const erase = value !== "" && (
 		<IconButton icon="close-circle" label="Erase" color={theme.colors.muted} onPress={() => onChangeText("")} />
 	)
@@ -17,7 +17,6 @@ export function SearchField({ label, value, onChangeText, autoFocus }: Props): R
 			icon="search"
 			value={value}
 			onChangeText={onChangeText}
-			autoFocus={autoFocus}
 			autoCapitalize="none"
 			autoCorrect={false}
 			enterKeyHint="search"

@@ -1,7 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
-import { useLargeText } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Button } from "./Button"
 import { IconButton } from "./IconButton"
@@ -58,10 +57,6 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 		</>
 	)
 
-	// With large text the buttons follow the form, which they would otherwise squeeze out of sight.
-	const footerScrolls = useLargeText() && scroll
-	const pinned = asking ? question : !footerScrolls && footer
-
 	return (
 		<SheetFrame label={title} tall={!scroll} Dock={Dock} onDismiss={handleDismiss}>
 			<View style={styles.head}>
@@ -82,14 +77,13 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 			{scroll ? (
 				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
 					{children}
-					{footerScrolls && !!footer && <View style={styles.buttons}>{footer}</View>}
 				</ScrollView>
 			) : (
 				<View style={[styles.body, styles.list]}>{children}</View>
 			)}
-			{!!pinned && (
-				<View style={[styles.buttons, styles.footer]}>
-					<Pinned>{pinned}</Pinned>
+			{(asking || !!footer) && (
+				<View style={styles.footer}>
+					<Pinned>{asking ? question : footer}</Pinned>
 				</View>
 			)}
 		</SheetFrame>
@@ -108,6 +102,5 @@ const styles = StyleSheet.create({
 	words: { flex: 1, paddingTop: 10 },
 	body: { gap: theme.spacing.md, paddingHorizontal: gutter, paddingVertical: theme.spacing.xs },
 	list: { flex: 1, gap: theme.spacing.xs, paddingBottom: 0 },
-	buttons: { gap: theme.spacing.xs },
-	footer: { paddingHorizontal: gutter, paddingTop: theme.spacing.sm },
+	footer: { gap: theme.spacing.xs, paddingHorizontal: gutter, paddingTop: theme.spacing.sm },
 })

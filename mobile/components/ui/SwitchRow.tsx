@@ -11,14 +11,13 @@ type Props = {
 	icon?: IconName
 	value: boolean
 	onChange: (value: boolean) => void
-	disabled?: boolean
 	divider?: boolean
 }
 
 /** The whole row is the switch, so a thumb cannot miss it. */
-export function SwitchRow({ label, description, icon, value, onChange, disabled, divider }: Props): ReactElement {
+export function SwitchRow({ label, description, icon, value, onChange, divider }: Props): ReactElement {
 	const track = (
-		<View style={[styles.track, value && styles.trackOn, disabled && theme.disabled]}>
+		<View style={[styles.track, value && styles.trackOn]}>
 			<View style={styles.thumb} />
 		</View>
 	)
@@ -28,7 +27,6 @@ export function SwitchRow({ label, description, icon, value, onChange, disabled,
 			aria-label={label}
 			aria-checked={value}
 			accessibilityHint={description}
-			disabled={disabled}
 			onPress={() => onChange(!value)}
 		>
 			<ListRow title={label} subtitle={description} icon={icon} divider={divider} right={track} />

@@ -4,9 +4,8 @@ import { type ReactElement, useState } from "react"
 import { useStore } from "zustand"
 import { DrillList } from "../../components/drills/DrillList"
 import { DrillSheet } from "../../components/drills/DrillSheet"
-import { AlertStrip } from "../../components/live/AlertStrip"
 import { LivePill } from "../../components/live/LivePill"
-import { OfflineStrip } from "../../components/live/OfflineStrip"
+import { Strips } from "../../components/reports/Strips"
 import { Button } from "../../components/ui/Button"
 import { ErrorState } from "../../components/ui/ErrorState"
 import { LoadingState } from "../../components/ui/LoadingState"
@@ -38,12 +37,7 @@ export function DrillsScreen(): ReactElement {
 			title="Drills"
 			subtitle={school?.name}
 			right={<LivePill />}
-			strips={
-				<>
-					<AlertStrip />
-					<OfflineStrip />
-				</>
-			}
+			strips={<Strips />}
 			footer={manages && school && <Button icon="add" label="Schedule a drill" onPress={() => setForm({})} />}
 			refreshing={refresh.busy}
 			onRefresh={refresh.run}
