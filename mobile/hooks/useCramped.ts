@@ -1,7 +1,7 @@
 import { useWindowDimensions } from "react-native"
+import { useTextScale } from "../contexts/TextScale"
 
 /** On a short screen, or with large text, whatever is pinned leaves too little room for what scrolls. */
 export function useCramped(): boolean {
-	const { height, fontScale } = useWindowDimensions()
-	return height / fontScale < 600
+	return useWindowDimensions().height / useTextScale() < 600
 }

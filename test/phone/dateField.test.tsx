@@ -3,14 +3,10 @@ import type { DateFieldProps } from "@musterbell/mobile/services/dateField"
 import { PhoneDateField } from "@musterbell/mobile/services/phone/PhoneDateField"
 import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker"
 import { act, fireEvent, render, screen } from "@testing-library/react-native"
-import type { ReactNode } from "react"
 import { Platform } from "react-native"
+import { OnAScreen } from "./OnAScreen"
 
 jest.mock("@musterbell/mobile/components/ui/Icon", () => ({ Icon: () => null }))
-jest.mock("@musterbell/mobile/components/ui/SheetFrame", () => ({
-	SheetFrame: (frame: { children: ReactNode }) => frame.children,
-}))
-jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }))
 
 // The first render compiles most of React Native.
 jest.setTimeout(60_000)
@@ -19,7 +15,7 @@ afterEach(() => void jest.restoreAllMocks())
 function openField(mode: DateFieldProps["mode"], value: string, shown: string) {
 	const onChange = jest.fn()
 	const field = () => <PhoneDateField label="When" mode={mode} value={value} onChange={onChange} />
-	render(field())
+	render(field(), { wrapper: OnAScreen })
 	fireEvent.press(screen.getByLabelText(`When: ${shown}`))
 	return { onChange, drawAgain: () => screen.rerender(field()) }
 }

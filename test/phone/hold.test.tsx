@@ -1,11 +1,9 @@
 import { expect, jest, test } from "@jest/globals"
 import { HoldButton } from "@musterbell/mobile/components/send/HoldButton"
-import { OpenSheetsProvider } from "@musterbell/mobile/components/ui/OpenSheets"
 import { ServicesContext } from "@musterbell/mobile/contexts/ServicesContext"
 import { StoresContext } from "@musterbell/mobile/contexts/StoresContext"
-import { NavigationContainer } from "@react-navigation/native"
 import { fireEvent, render, screen, userEvent } from "@testing-library/react-native"
-import { SafeAreaInsetsContext } from "react-native-safe-area-context"
+import { OnAScreen } from "./OnAScreen"
 
 jest.mock("@musterbell/mobile/components/send/HoldProgress", () => ({ HoldProgress: () => null }))
 jest.mock("@expo/vector-icons/Ionicons", () => () => null)
@@ -18,13 +16,9 @@ function showButton() {
 	render(
 		<ServicesContext value={{ device: { haptic } } as never}>
 			<StoresContext value={{ sending: { hold() {} } } as never}>
-				<SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
-					<NavigationContainer>
-						<OpenSheetsProvider Dock={() => null}>
-							<HoldButton type="lockdown" subject="Lockdown" onSend={onSend} />
-						</OpenSheetsProvider>
-					</NavigationContainer>
-				</SafeAreaInsetsContext>
+				<OnAScreen>
+					<HoldButton type="lockdown" subject="Lockdown" onSend={onSend} />
+				</OnAScreen>
 			</StoresContext>
 		</ServicesContext>,
 	)

@@ -31,7 +31,11 @@ export function phoneFiles(): Files {
 			await shareAsync(file.uri, { mimeType, dialogTitle: name })
 		},
 
-		print: (html) => printAsync({ html }),
+		print: (html) =>
+			printAsync({ html }).catch((error: { code?: string }) => {
+				// iOS reports a tap on Cancel as a failure.
+				if (error.code !== "ERR_PRINT_INCOMPLETE") throw error
+			}),
 	}
 }
 
