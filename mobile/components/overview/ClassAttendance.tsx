@@ -4,6 +4,7 @@ import type { Student } from "@musterbell/core/model/student"
 import { useState, type ReactElement } from "react"
 import { attendanceLook, type Look } from "../../helpers/alertLook"
 import { tallyWords } from "../../helpers/officeWords"
+import { periodWords } from "../../helpers/choices"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
@@ -26,7 +27,8 @@ export function ClassAttendance({ students, count: { classes, entries } }: Props
 	const enrolled = new Set(open?.schoolClass.studentIds)
 	const complete = classes.filter(({ tally }) => tally.unmarked === 0).length
 
-	function renderClass({ schoolClass: { id, name, period }, tally }: ClassCount): ReactElement {
+	function renderClass({ schoolClass, tally }: ClassCount): ReactElement {
+		const { id, name } = schoolClass
 		const look = lookOf(tally)
 		return (
 			<ListRow
@@ -34,7 +36,7 @@ export function ClassAttendance({ students, count: { classes, entries } }: Props
 				divider
 				icon={look.icon}
 				tone={look}
-				title={dotted(name, period && `Period ${period}`)}
+				title={dotted(name, periodWords(schoolClass))}
 				subtitle={tallyWords(tally)}
 				onPress={() => setOpenId(id)}
 			/>

@@ -1,3 +1,4 @@
+import { isDrawn } from "@musterbell/core/live/places"
 import type { Floor } from "@musterbell/core/model/floor"
 import type { Room } from "@musterbell/core/model/room"
 import { nextRoomName } from "@musterbell/core/rules/nextRoomName"
@@ -23,14 +24,11 @@ import { ToolPicker } from "./ToolPicker"
 export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): ReactElement {
 	const wide = useWide()
 	const picture = usePlanImage(floor)
-	const drawn = useMemo(
-		() => rooms.filter((room) => room.floorId === floor.id && room.polygon.length > 0),
-		[rooms, floor.id],
-	)
+	const drawn = useMemo(() => rooms.filter((room) => room.floorId === floor.id && isDrawn(room)), [rooms, floor.id])
 	const undrawn = rooms
-		.filter((room) => room.polygon.length === 0)
+		.filter((room) => !isDrawn(room))
 		.sort((one, other) => Number(other.floorId === floor.id) - Number(one.floorId === floor.id))
-	const takenNames = rooms.flatMap((room) => (room.polygon.length > 0 ? room.name : []))
+	const takenNames = rooms.filter(isDrawn).map(({ name }) => name)
 	const edits = useRoomEdits(floor)
 	const sketch = useSketch(floor, drawn, edits)
 	const { selected, draft } = sketch

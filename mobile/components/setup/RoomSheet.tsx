@@ -1,6 +1,6 @@
 import { roomBody } from "@musterbell/core/contract/setup"
 import type { Room } from "@musterbell/core/model/room"
-import { isDrawn } from "@musterbell/core/rules/readiness"
+import { isDrawn } from "@musterbell/core/live/places"
 import type { ReactElement } from "react"
 import { floorChoices } from "../../helpers/choices"
 import { roomEffects } from "../../helpers/deleteEffects"

@@ -1,5 +1,5 @@
 import { dotted } from "@musterbell/core/lib/words"
-import { isDrawn } from "@musterbell/core/rules/readiness"
+import { isDrawn } from "@musterbell/core/live/places"
 import type { ReactElement } from "react"
 import { RecordList } from "../../components/setup/RecordList"
 import { RoomSheet } from "../../components/setup/RoomSheet"
