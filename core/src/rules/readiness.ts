@@ -1,4 +1,5 @@
 import { dayjs } from "../lib/dayjs"
+import { isDrawn } from "../live/places"
 import {
 	type Gap,
 	type HearingGap,
@@ -37,10 +38,6 @@ export function hasNurse(staff: StaffMember[]): boolean {
 	return staff.some(({ role, hasEnded }) => role === "nurse" && !hasEnded)
 }
 
-export function isDrawn(room: Pick<Room, "polygon">): boolean {
-	return room.polygon.length > 0
-}
-
 /** A new school has no office phone, and gets one only together with its time zone and emergency number. */
 export function hasConfirmedDetails(school: Pick<School, "officePhone">): boolean {
 	return school.officePhone !== null
@@ -49,7 +46,7 @@ export function hasConfirmedDetails(school: Pick<School, "officePhone">): boolea
 interface Facts {
 	school: Pick<School, "officePhone">
 	staff: StaffMember[]
-	rooms: Pick<Room, "name" | "polygon">[]
+	rooms: Pick<Room, "name" | "floorId" | "polygon">[]
 	studentsInNoClass: number
 }
 

@@ -46,7 +46,7 @@ export async function readinessBySchool(db: Db, schoolIds: string[], now: string
 	const staffOf = bySchool(await listStaff(db, keptByAny(users, schoolIds), now))
 	const roomsOf = bySchool(
 		await db
-			.select(pick(rooms, "schoolId", "name", "polygon"))
+			.select(pick(rooms, "schoolId", "name", "floorId", "polygon"))
 			.from(rooms)
 			.where(keptByAny(rooms, schoolIds)),
 	)
