@@ -1,5 +1,6 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { Icon } from "../ui/Icon"
@@ -16,11 +17,19 @@ type Props = {
 	onPress: () => void
 }
 
+/** At the usual text size. With larger text, each card takes a line of its own. */
+const leastWidth = 130
+
 export function StatCard({ label, value, total, restLabel, onPress }: Props): ReactElement {
+	const flexBasis = leastWidth * useTextScale()
 	const rest = `${total - value} ${restLabel}`
 
 	return (
-		<Touchable aria-label={`${label}: ${value} of ${total}, ${rest}`} onPress={onPress} style={styles.stat}>
+		<Touchable
+			aria-label={`${label}: ${value} of ${total}, ${rest}`}
+			onPress={onPress}
+			style={[styles.stat, { flexBasis }]}
+		>
 			<Card style={styles.card}>
 				<Text variant="small" muted style={styles.line}>
 					{label}
@@ -42,7 +51,7 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 }
 
 const styles = StyleSheet.create({
-	stat: { flex: 1, borderRadius: theme.radius.lg },
+	stat: { flexGrow: 1, flexShrink: 1, borderRadius: theme.radius.lg },
 	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm, paddingHorizontal: 14 },
 	line: { marginRight: -theme.spacing.xs },
 	figureLine: { flexDirection: "row", alignItems: "center" },

@@ -63,4 +63,4 @@ export function Totals({ staff, students, count: { school, entries } }: Props): 
 	)
 }
 
-const styles = StyleSheet.create({ totals: { flexDirection: "row", gap: theme.spacing.sm } })
+const styles = StyleSheet.create({ totals: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.sm } })

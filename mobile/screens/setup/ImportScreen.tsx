@@ -68,6 +68,9 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 			footer={preview && <ApplyBar preview={preview} removing={removing} {...applying} onApply={apply} />}
 		>
 			<DiscardGuard when={Object.keys(choices.mapping).length > 0} />
+			{report?.status === "needsSchool" && (
+				<SchoolQuestion schools={report.schools} onPick={(school) => choose({ school })} />
+			)}
 			<ChosenFiles
 				uploads={choices.files}
 				files={report?.files ?? []}
@@ -79,9 +82,6 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 			{reading.busy && <LoadingState label="Reading the files…" />}
 			{!!reading.error && (
 				<Message kind="error" text={reading.error} action={{ label: "Try again", onPress: () => choose({}) }} />
-			)}
-			{report?.status === "needsSchool" && (
-				<SchoolQuestion schools={report.schools} onPick={(school) => choose({ school })} />
 			)}
 			{preview?.school && !!choices.school && (
 				<Message

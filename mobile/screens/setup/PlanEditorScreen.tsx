@@ -1,5 +1,6 @@
 import { planLimits } from "@musterbell/core/contract/plans"
 import { useEffect, useState, type ReactElement } from "react"
+import { NotLoaded } from "../../components/office/NotLoaded"
 import { PlanEditor } from "../../components/planEditor/PlanEditor"
 import { SetupPage } from "../../components/setup/SetupPage"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
@@ -48,7 +49,7 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor"
 
 	function renderBody(): ReactElement {
 		if (upload.busy) return <LoadingState label="Uploading the picture…" />
-		if (!directory) return <LoadingState />
+		if (!directory) return <NotLoaded />
 		if (!floor) return <EmptyState icon="layers-outline" title="This floor has been deleted" />
 		if (floor.planImageUrl) return <PlanEditor key={floor.planImageUrl} floor={floor} rooms={directory.rooms} />
 		return (
