@@ -4,7 +4,10 @@ export const searchDebounceMs = 100
 const plain: Record<string, string> = { ø: "o", ł: "l", đ: "d", ı: "i", ß: "ss", æ: "ae", œ: "oe" }
 
 function fold(text: string): string {
-	return text.toLowerCase().normalize("NFD").replace(/[\u0300-\u036f'’øłđıßæœ]/g, (letter) => plain[letter] ?? "")
+	return text
+		.toLowerCase()
+		.normalize("NFD")
+		.replace(/[\u0300-\u036f'’øłđıßæœ]/g, (letter) => plain[letter] ?? "")
 }
 
 /** Keeps the items that hold every word typed, in any order, whatever their case, accents and apostrophes. */

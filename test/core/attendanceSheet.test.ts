@@ -1,6 +1,13 @@
 import type { Mark } from "@musterbell/core/model/attendance"
 import type { SchoolClass } from "@musterbell/core/model/schoolClass"
-import { changeLocation, changeStatus, type Edits, faultIn, markAllPresent, sheetRows } from "@musterbell/core/rules/attendanceSheet"
+import {
+	changeLocation,
+	changeStatus,
+	type Edits,
+	faultIn,
+	markAllPresent,
+	sheetRows,
+} from "@musterbell/core/rules/attendanceSheet"
 import { attendanceFrom } from "@musterbell/core/rules/studentStatus"
 import { expect, test } from "vitest"
 import { sampleMark as mark } from "./sampleMark"

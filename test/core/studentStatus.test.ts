@@ -10,7 +10,11 @@ import { sampleMark as mark } from "./sampleMark"
 const standing = (...marks: Mark[]) => standingMarks(studentStatus(marks)!).map(({ id }) => id)
 
 test("present outranks elsewhere, which outranks absent, and the office sees them all", () => {
-	expect(standing(mark("a", "Lee", "absent"), mark("p", "Dana", "present"), mark("e", "Sam", "elsewhere"))).toEqual(["p", "e", "a"])
+	expect(standing(mark("a", "Lee", "absent"), mark("p", "Dana", "present"), mark("e", "Sam", "elsewhere"))).toEqual([
+		"p",
+		"e",
+		"a",
+	])
 })
 
 test("a person's later mark replaces their earlier one, unless that one is missing", () => {

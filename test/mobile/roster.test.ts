@@ -7,7 +7,12 @@ const schoolClass = (name: string, studentIds: string[], more = {}) =>
 	({ id: name, name, studentIds, coTeacherIds: [] as string[], ...more }) as SchoolClass
 
 const roster = {
-	students: [student("ana", "Ana Gómez"), student("ben", "Ben Adler"), student("eli1", "Eli Novak"), student("eli2", "Eli Novak")],
+	students: [
+		student("ana", "Ana Gómez"),
+		student("ben", "Ben Adler"),
+		student("eli1", "Eli Novak"),
+		student("eli2", "Eli Novak"),
+	],
 	classes: [
 		schoolClass("Maths", ["ana", "eli1", "eli2"]),
 		schoolClass("Art", ["ana"]),

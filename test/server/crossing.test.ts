@@ -59,7 +59,9 @@ test("a late tap that asks for help, or withdraws it, counts for the alert in fo
 
 	const { replies, helpRequests } = await admin.live()
 	expect(replies).toMatchObject([{ kinds: ["needAssistance"] }])
-	expect(helpRequests.filter(({ status }) => status === "open")).toMatchObject([{ source: "needAssistance", late: false }])
+	expect(helpRequests.filter(({ status }) => status === "open")).toMatchObject([
+		{ source: "needAssistance", late: false },
+	])
 })
 
 test("a call for help that is being stored as the alert changes stays on", async () => {

@@ -6,7 +6,7 @@ import { missingMarks } from "./studentStatus"
 export const roomStates = ["medical", "admin", "missing", "secured", "noReply"] as const
 export type RoomState = (typeof roomStates)[number]
 
-export function worstOf(states: (RoomState | undefined)[]): RoomState {
+function worstOf(states: (RoomState | undefined)[]): RoomState {
 	return roomStates.find((state) => states.includes(state)) ?? "noReply"
 }
 
