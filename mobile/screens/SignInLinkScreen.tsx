@@ -32,7 +32,12 @@ export function SignInLinkScreen({ token, onDone }: { token: string; onDone: () 
 			{user && <Message kind="warning" text={`${user.name} is signed in here, and will be signed out.`} />}
 			{!!signIn.error && <Message kind="error" text={signIn.error} />}
 			{appComesFirst && openApp}
-			<Button label={inBrowser ? "Sign in on this browser" : "Sign in"} variant={appComesFirst ? "secondary" : "primary"} busy={signIn.busy} onPress={signIn.run} />
+			<Button
+				label={inBrowser ? "Sign in on this browser" : "Sign in"}
+				variant={appComesFirst ? "secondary" : "primary"}
+				busy={signIn.busy}
+				onPress={signIn.run}
+			/>
 			{inBrowser && !appComesFirst && openApp}
 			<Button label={user ? `Stay as ${user.name}` : "Sign in another way"} variant="quiet" onPress={onDone} />
 		</SignInFrame>

@@ -6,7 +6,10 @@ import { test } from "./harness/test"
 const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click()
 const status = (page: Page, name: string) => page.getByRole("radio", { name })
 
-test("check 6: Mark all present, one missing, Send: the office has that student first, and a push", async ({ world, open }) => {
+test("check 6: Mark all present, one missing, Send: the office has that student first, and a push", async ({
+	world,
+	open,
+}) => {
 	const { teacher, admin } = await world.school({ classSize: 20 })
 	await admin.patch("/me", { pushToken: "office-phone" })
 	await admin.send("lockdown")
@@ -23,11 +26,16 @@ test("check 6: Mark all present, one missing, Send: the office has that student 
 	const { attendance } = await admin.live()
 	expect(attendance).toHaveLength(20)
 	expect(needingAttention(attendance)).toMatchObject([{ studentName: "Maya Ortiz", status: "missing" }])
-	await expect.poll(() => JSON.stringify(world.pushes.filter((push) => push.userId === admin.id))).toContain("A student is missing")
+	await expect
+		.poll(() => JSON.stringify(world.pushes.filter((push) => push.userId === admin.id)))
+		.toContain("A student is missing")
 	await expectAccessible(page)
 })
 
-test("check 7: attendance sent offline shows as pending, outlasts a restart, and syncs on reconnect", async ({ world, open }) => {
+test("check 7: attendance sent offline shows as pending, outlasts a restart, and syncs on reconnect", async ({
+	world,
+	open,
+}) => {
 	const { teacher, admin } = await world.school({ classSize: 20 })
 	await admin.send("lockdown")
 	const { page, context, setOffline } = await open(teacher)
@@ -39,7 +47,9 @@ test("check 7: attendance sent offline shows as pending, outlasts a restart, and
 	await expect(page.getByText("Present · Pending")).toHaveCount(20)
 
 	// A phone has the app's own files with it. Only the server is out of reach.
-	await context.route(/:\d+\/($|_expo\/|assets\/|favicon)/, async (route) => route.fulfill({ response: await route.fetch() }))
+	await context.route(/:\d+\/($|_expo\/|assets\/|favicon)/, async (route) =>
+		route.fulfill({ response: await route.fetch() }),
+	)
 	await page.reload()
 	await expect(page.getByRole("heading", { name: "Lockdown" })).toBeVisible()
 	await expect(page.getByText("Attendance for 20 students")).toBeVisible()
@@ -52,7 +62,10 @@ test("check 7: attendance sent offline shows as pending, outlasts a restart, and
 	expect((await admin.live()).attendance).toMatchObject(Array(20).fill({ status: "present", version: 1 }))
 })
 
-test("a class of 30 with one missing takes three taps, and Students accounted for turns on when it is sent", async ({ world, open }) => {
+test("a class of 30 with one missing takes three taps, and Students accounted for turns on when it is sent", async ({
+	world,
+	open,
+}) => {
 	const { teacher, admin } = await world.school({ classSize: 30 })
 	await admin.send("evacuate")
 	const { page } = await open(teacher)
@@ -67,7 +80,10 @@ test("a class of 30 with one missing takes three taps, and Students accounted fo
 	expect(statuses.sort()).toEqual(["missing", ...Array(29).fill("present")])
 })
 
-test("a half-filled sheet of another's class survives a change of alert, a restart and End", async ({ world, open }) => {
+test("a half-filled sheet of another's class survives a change of alert, a restart and End", async ({
+	world,
+	open,
+}) => {
 	const { nurse, admin, students } = await world.school({ classSize: 3 })
 	await admin.send("lockdown")
 	const { page } = await open(nurse)
@@ -94,5 +110,7 @@ test("a half-filled sheet of another's class survives a change of alert, a resta
 	await admin.end(evacuate)
 	await expect(page.getByText("The alert has ended.")).toBeVisible()
 	await press(page, "Send attendance")
-	await expect.poll(async () => (await admin.live()).late.attendance).toMatchObject([{ studentId: students[0]!.id, status: "missing" }])
+	await expect
+		.poll(async () => (await admin.live()).late.attendance)
+		.toMatchObject([{ studentId: students[0]!.id, status: "missing" }])
 })

@@ -5,5 +5,12 @@ import { Button } from "../ui/Button"
 
 export function ChangeAlertButton({ alert: { id, schoolId } }: { alert: Alert }): ReactElement {
 	const { navigate } = useNavigation()
-	return <Button label="Change alert" icon="swap-horizontal" variant="secondary" onPress={() => navigate("SendAlert", { schoolId, seenAlertId: id })} />
+	return (
+		<Button
+			label="Change alert"
+			icon="swap-horizontal"
+			variant="secondary"
+			onPress={() => navigate("SendAlert", { schoolId, seenAlertId: id })}
+		/>
+	)
 }

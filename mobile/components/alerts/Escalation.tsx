@@ -12,7 +12,14 @@ export function Escalation({ alert: { id, schoolId, isDrill } }: { alert: Alert 
 	const { navigate } = useNavigation()
 
 	if (isDrill) {
-		return <Button label="Real emergency" icon="warning" variant="danger" onPress={() => navigate("SendAlert", { schoolId, seenAlertId: id, realEmergency: true })} />
+		return (
+			<Button
+				label="Real emergency"
+				icon="warning"
+				variant="danger"
+				onPress={() => navigate("SendAlert", { schoolId, seenAlertId: id, realEmergency: true })}
+			/>
+		)
 	}
 	return (
 		<View style={styles.row}>

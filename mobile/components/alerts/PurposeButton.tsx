@@ -26,9 +26,19 @@ export function PurposeButton({ alert }: { alert: Alert }): ReactElement {
 
 	return (
 		<>
-			<Button label={saved ? "Edit the purpose" : "Add the purpose"} icon="create-outline" variant={saved ? "secondary" : "primary"} onPress={handleOpen} />
+			<Button
+				label={saved ? "Edit the purpose" : "Add the purpose"}
+				icon="create-outline"
+				variant={saved ? "secondary" : "primary"}
+				onPress={handleOpen}
+			/>
 			{purpose !== null && (
-				<Sheet title="What help is needed?" dirty={purpose !== saved} onClose={() => setPurpose(null)} footer={<Button label="Save" busy={save.busy} onPress={save.run} />}>
+				<Sheet
+					title="What help is needed?"
+					dirty={purpose !== saved}
+					onClose={() => setPurpose(null)}
+					footer={<Button label="Save" busy={save.busy} onPress={save.run} />}
+				>
 					<TextField
 						label="Purpose"
 						hint="Everyone at the school sees this. Leave out students' names."

@@ -15,5 +15,14 @@ export function KeptAnswers(): ReactElement | null {
 		if (!focused && !isOnSendScreen()) sending.keep(null)
 	}, [focused, sending])
 
-	return kept && <Message strip kind="success" title={`Sent to ${kept.schoolName}.`} text="Your answers are kept for the next school." />
+	return (
+		kept && (
+			<Message
+				strip
+				kind="success"
+				title={`Sent to ${kept.schoolName}.`}
+				text="Your answers are kept for the next school."
+			/>
+		)
+	)
 }

@@ -48,6 +48,12 @@ export function AssistanceSheet({ alert, onClose }: { alert: Alert; onClose: () 
 }
 
 const styles = StyleSheet.create({
-	choice: { flexDirection: "row", alignItems: "center", gap: theme.spacing.md, padding: 20, borderRadius: theme.radius.lg },
+	choice: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.md,
+		padding: 20,
+		borderRadius: theme.radius.lg,
+	},
 	words: { flex: 1 },
 })

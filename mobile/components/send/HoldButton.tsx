@@ -33,6 +33,12 @@ export function HoldButton({ type, subject, onSend }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	button: { flexDirection: "row", alignItems: "center", gap: theme.spacing.sm, padding: theme.spacing.md, borderRadius: theme.radius.lg },
+	button: {
+		flexDirection: "row",
+		alignItems: "center",
+		gap: theme.spacing.sm,
+		padding: theme.spacing.md,
+		borderRadius: theme.radius.lg,
+	},
 	words: { flex: 1 },
 })

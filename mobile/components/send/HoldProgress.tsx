@@ -16,5 +16,12 @@ export function HoldProgress(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-	fill: { position: "absolute", top: 0, bottom: 0, left: 0, backgroundColor: "rgba(0, 0, 0, 0.28)", pointerEvents: "none" },
+	fill: {
+		position: "absolute",
+		top: 0,
+		bottom: 0,
+		left: 0,
+		backgroundColor: "rgba(0, 0, 0, 0.28)",
+		pointerEvents: "none",
+	},
 })

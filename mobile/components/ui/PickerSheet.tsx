@@ -7,9 +7,13 @@ import { Sheet } from "./Sheet"
 import { Touchable } from "./Touchable"
 
 type Option<Value> = {
-value: Value; label: string; detail?: string | null; icon?: IconName
-/** Searched in place of the label and the detail. */
-searchText?: string }
+	value: Value
+	label: string
+	detail?: string | null
+	icon?: IconName
+	/** Searched in place of the label and the detail. */
+	searchText?: string
+}
 
 type Props<Value> = Omit<ComponentProps<typeof Sheet>, "scroll" | "children"> & {
 	options: readonly Option<Value>[]
@@ -24,7 +28,15 @@ type Props<Value> = Omit<ComponentProps<typeof Sheet>, "scroll" | "children"> & 
 const textOf = ({ label, detail, searchText }: Option<unknown>): string => searchText ?? `${label} ${detail ?? ""}`
 
 export function PickerSheet<Value>(props: Props<Value>): ReactElement {
-	const { options, selected, onPick, multiple, searchLabel = "Search", emptyText = "Nothing to choose yet.", ...sheet } = props
+	const {
+		options,
+		selected,
+		onPick,
+		multiple,
+		searchLabel = "Search",
+		emptyText = "Nothing to choose yet.",
+		...sheet
+	} = props
 	const [on, off]: [IconName, IconName] = multiple
 		? ["checkbox", "square-outline"]
 		: ["checkmark-circle", "ellipse-outline"]
