@@ -3,7 +3,7 @@ import pLimit from "p-limit"
 import sharp from "sharp"
 import { invalid } from "../../http/refusal"
 
-interface Picture {
+export interface Picture {
 	image: Buffer
 	width: number
 	height: number
