@@ -19,6 +19,7 @@ async function remove(page: Page, name: string, effects: string) {
 	await row(page, name).click()
 	await press(page, "Delete")
 	await expect(page.getByRole("dialog", { name: `Delete ${name}?` })).toContainText(effects)
+	await expectAccessible(page)
 	await press(page, "Delete")
 	await expect(page.getByText(`Deleted ${name}.`)).toBeVisible()
 	await expect(row(page, name)).toBeHidden()

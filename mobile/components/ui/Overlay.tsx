@@ -1,19 +1,35 @@
-import { createContext, type ReactElement, type ReactNode, use } from "react"
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useState } from "react"
 import { Modal, Platform } from "react-native"
 import { FullWindowOverlay } from "react-native-screens"
 
 type Props = { label: string; onDismiss: () => void; children: ReactNode }
 
-const InModal = createContext(false)
+/** Set inside an overlay. A second one calls it to hide the first from screen readers. */
+const CoverBelow = createContext<((covered: boolean) => void) | null>(null)
 
 /** Draws its children over the whole app. */
 export function Overlay({ label, onDismiss, children }: Props): ReactElement {
+	const coverBelow = use(CoverBelow)
+	const [covered, setCovered] = useState(false)
+
+	useEffect(() => {
+		coverBelow?.(true)
+		return () => coverBelow?.(false)
+	}, [coverBelow])
+
 	// iOS leaves the outer of two nested Modals on screen, deaf to touch, when both close at once.
-	if (use(InModal) && Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>
+	if (coverBelow && Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>
 
 	return (
-		<Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onDismiss}>
-			<InModal value>{children}</InModal>
+		<Modal
+			transparent
+			statusBarTranslucent
+			navigationBarTranslucent
+			aria-label={label}
+			aria-hidden={covered}
+			onRequestClose={onDismiss}
+		>
+			<CoverBelow value={setCovered}>{children}</CoverBelow>
 		</Modal>
 	)
 }
