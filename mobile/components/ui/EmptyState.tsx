@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
 		gap: theme.spacing.md,
 		padding: theme.spacing.lg,
 	},
-	cramped: { gap: theme.spacing.sm, padding: theme.spacing.xs },
+	cramped: { gap: theme.spacing.sm, padding: theme.spacing.xs, paddingHorizontal: theme.spacing.md },
 	words: { width: "100%", maxWidth: 380, gap: theme.spacing.xxs },
 })

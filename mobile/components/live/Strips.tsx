@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
-import { AlertStrip } from "../live/AlertStrip"
-import { OfflineStrip } from "../live/OfflineStrip"
+import { AlertStrip } from "./AlertStrip"
+import { OfflineStrip } from "./OfflineStrip"
 
 export function Strips(): ReactElement {
 	return (
