@@ -16,7 +16,7 @@ async function expectColour(page: Page, name: string, colour: keyof typeof colou
 	await expect.poll(painted).toBe(colours[colour])
 }
 
-test("a room is red for medical help, the request goes with Clear, and a withdrawn reply leaves it grey", async ({
+test("check 8: a room is red for medical help, the request goes with Clear, and a withdrawn reply leaves it grey", async ({
 	world,
 	open,
 }) => {

@@ -8,7 +8,10 @@ import { expectAccessible } from "./harness/axe"
 import { hold } from "./harness/hold"
 import { test } from "./harness/test"
 
-test("Activity starts empty, then lists a sent alert with its time at the school", async ({ world, open }) => {
+test("check 12: Activity starts empty, then lists a sent alert with its time at the school", async ({
+	world,
+	open,
+}) => {
 	const { teacher, timeZone } = await world.school()
 	const { page } = await open(teacher)
 	await page.getByRole("tab", { name: "Activity" }).click()

@@ -4,6 +4,9 @@ import { FullWindowOverlay } from "react-native-screens"
 
 type Props = { label: string; onDismiss: () => void; children: ReactNode }
 
+/** iOS leaves the outer of two nested Modals on screen, deaf to touch, when both close at once. */
+const sharesOneModal = Platform.OS === "ios"
+
 /** Set inside an overlay. A second one calls it to hide the first from screen readers. */
 const CoverBelow = createContext<((covered: boolean) => void) | null>(null)
 
@@ -17,8 +20,7 @@ export function Overlay({ label, onDismiss, children }: Props): ReactElement {
 		return () => coverBelow?.(false)
 	}, [coverBelow])
 
-	// iOS leaves the outer of two nested Modals on screen, deaf to touch, when both close at once.
-	if (coverBelow && Platform.OS === "ios") return <FullWindowOverlay>{children}</FullWindowOverlay>
+	if (coverBelow && sharesOneModal) return <FullWindowOverlay>{children}</FullWindowOverlay>
 
 	return (
 		<Modal
@@ -26,7 +28,7 @@ export function Overlay({ label, onDismiss, children }: Props): ReactElement {
 			statusBarTranslucent
 			navigationBarTranslucent
 			aria-label={label}
-			aria-hidden={covered}
+			aria-hidden={covered && !sharesOneModal}
 			onRequestClose={onDismiss}
 		>
 			<CoverBelow value={setCovered}>{children}</CoverBelow>
