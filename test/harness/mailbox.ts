@@ -17,7 +17,9 @@ export async function startMailbox() {
 		onConnect: (_session, done) => done(faults.isDown ? new Error("Not now") : null),
 		onRcptTo: ({ address }, _session, done) => done(faults.refuses.has(address) ? new Error("No such mailbox") : null),
 		async onData(stream, { envelope }, done) {
-			const { subject = "", text = "", html = false } = await simpleParser(stream)
+			const parsed = await simpleParser(stream).catch(() => null)
+			if (!parsed) return done(new Error("The message was cut short"))
+			const { subject = "", text = "", html = false } = parsed
 			messages.push(...envelope.rcptTo.map(({ address }) => ({ to: address, subject, text, html })))
 			done()
 		},
