@@ -5,7 +5,7 @@ import type { NoticesStore } from "./notices"
 import { type Queue, startQueue } from "./queue"
 import { createResponder, type Responder } from "./responder"
 
-interface CountingStores {
+export interface CountingStores {
 	queue: Queue
 	responder: Responder
 	drafts: Drafts

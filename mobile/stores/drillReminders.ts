@@ -3,7 +3,7 @@ import { isUpcoming, reminderKey, reminderNotice, reminderTime } from "@musterbe
 import type { Device } from "../services/device"
 import { rememberedKeys } from "../services/rememberedKeys"
 import type { BaseStores } from "./base"
-import { type Drills, startDrills } from "./drills"
+import type { Drills } from "./drills"
 import type { WarningStores } from "./warnings"
 
 // iOS keeps no more than this many notifications waiting.
@@ -11,11 +11,10 @@ const MOST_SCHEDULED = 64
 
 /** Keeps one reminder scheduled on the device for each drill ahead, and none while a real alert is in force. */
 export function startDrillReminders(
-	base: BaseStores & Pick<WarningStores, "notices">,
+	base: BaseStores & Pick<WarningStores, "notices"> & { drills: Drills },
 	{ push }: Pick<Device, "push">,
-): { drills: Drills } {
-	const { user, live, directory, notices } = base
-	const drills = startDrills(base)
+): void {
+	const { user, live, directory, drills, notices } = base
 	const fired = rememberedKeys(base.storage, `musterbell.reminded.${user.id}`)
 	const schoolId = user.schoolId ?? ""
 	let scheduling = fired.loaded
@@ -79,5 +78,4 @@ export function startDrillReminders(
 		signedOut = true
 		reschedule()
 	})
-	return { drills }
 }

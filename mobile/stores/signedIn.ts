@@ -1,14 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Device } from "../services/device"
 import { type BaseStores, startBaseStores, type StoreParts } from "./base"
-import { startCounting } from "./counting"
+import { type CountingStores, startCounting } from "./counting"
 import { startDrillReminders } from "./drillReminders"
-import { startWarnings } from "./warnings"
+import { type Drills, startDrills } from "./drills"
+import { startWarnings, type WarningStores } from "./warnings"
 
-export type Stores = BaseStores &
-	ReturnType<typeof startWarnings> &
-	ReturnType<typeof startDrillReminders> &
-	ReturnType<typeof startCounting>
+export type Stores = BaseStores & WarningStores & CountingStores & { drills: Drills }
 
 interface SignedInState {
 	/** Changes with the person, their role or their school, and everything then starts afresh. */
@@ -21,8 +19,10 @@ export type SignedInStores = StoreApi<SignedInState>
 function startStores(parts: StoreParts, device: Device): Stores {
 	const base = startBaseStores(parts)
 	const warned = { ...base, ...startWarnings(base, device) }
+	const stores = { ...warned, drills: startDrills(base), ...startCounting(warned) }
+	startDrillReminders(stores, device)
 	base.onStop(device.onForeground(base.connection.wake))
-	return { ...warned, ...startDrillReminders(warned, device), ...startCounting(warned) }
+	return stores
 }
 
 /** Starts the stores at each sign-in, and stops them at its sign-out. */

@@ -2,6 +2,7 @@ import type { Drill } from "@musterbell/core/model/drill"
 import type { Notice } from "@musterbell/core/model/notice"
 import { reminderNotice } from "@musterbell/core/rules/drillReminder"
 import { startDrillReminders } from "@musterbell/mobile/stores/drillReminders"
+import { startDrills } from "@musterbell/mobile/stores/drills"
 import { expect, test, vi } from "vitest"
 import { ok } from "../harness/client"
 import type { Person } from "../harness/person"
@@ -23,7 +24,9 @@ async function openApp(login: Person, memory?: ReturnType<typeof deviceMemory>) 
 	}
 	const device = await warnedDevice(world.url, login, { gateway, memory })
 	const expectReminders = (...minutes: number[]) => expect.poll(() => [...scheduled.values()]).toEqual(minutes.map(at))
-	return { ...device, ...startDrillReminders(device, { push: device.gateway }), expectReminders }
+	const stores = { ...device, drills: startDrills(device) }
+	startDrillReminders(stores, { push: device.gateway })
+	return { ...stores, expectReminders }
 }
 
 async function teacherWithDrill() {
