@@ -3,10 +3,9 @@ import { Nunito_700Bold } from "@expo-google-fonts/nunito/700Bold"
 import Ionicons from "@expo/vector-icons/Ionicons"
 import { useFonts } from "expo-font"
 import { StatusBar } from "expo-status-bar"
-import { type ComponentType, type ReactElement, useMemo } from "react"
+import type { ComponentType, ReactElement } from "react"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
 import { SafeAreaProvider } from "react-native-safe-area-context"
-import { useStore } from "zustand"
 import { ServicesContext } from "./contexts/ServicesContext"
 import { TextScaleProvider } from "./contexts/TextScale"
 import { newId } from "./lib/newId"
@@ -27,12 +26,11 @@ export function createApp({ serverUrl, realtime, device }: AppParts): ComponentT
 	const { tokens, storage } = device
 	const session = createSession({ serverUrl, tokens, storage })
 	const signedIn = followSession({ session, realtime, storage, newId }, device)
+	const services = { device, session }
 	void session.restore()
 
 	return function App(): ReactElement {
 		const [fontsLoaded, fontsFailed] = useFonts({ Nunito_400Regular, Nunito_700Bold, ...Ionicons.font })
-		const api = useStore(session, (state) => state.api)
-		const services = useMemo(() => ({ api, device, session }), [api])
 
 		return (
 			<GestureHandlerRootView>

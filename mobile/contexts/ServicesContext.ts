@@ -1,11 +1,10 @@
 import { createContext } from "react"
-import type { Api } from "../services/api"
 import type { Device } from "../services/device"
 import type { Session } from "../stores/session"
 import { useProvided } from "./useProvided"
 
+/** What is there whether or not someone is signed in. */
 interface Services {
-	api: Api
 	device: Device
 	session: Session
 }

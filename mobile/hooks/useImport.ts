@@ -2,7 +2,6 @@ import { importLimits, type FileMapping, type ImportKind, type ImportReport } fr
 import { useState } from "react"
 import { useSWRConfig } from "swr"
 import { useSchoolId } from "../contexts/SchoolContext"
-import { useServices } from "../contexts/ServicesContext"
 import { useStores } from "../contexts/StoresContext"
 import { isPartOf } from "../helpers/importWords"
 import type { PickedFile } from "../services/device"
@@ -31,8 +30,7 @@ export interface Import {
 }
 
 export function useImport(): Import {
-	const { api } = useServices()
-	const { directory } = useStores()
+	const { api, directory } = useStores()
 	const { mutate } = useSWRConfig()
 	const schoolId = useSchoolId()
 	const [choices, setChoices] = useState<Choices>({ files: [], mapping: {} })

@@ -1,7 +1,6 @@
 import type { Floor } from "@musterbell/core/model/floor"
 import type { Room } from "@musterbell/core/model/room"
 import { useState } from "react"
-import { useServices } from "../contexts/ServicesContext"
 import { useStores } from "../contexts/StoresContext"
 import { useAction } from "./useAction"
 
@@ -23,8 +22,7 @@ export interface RoomEdits {
 
 /** Each step is saved as it is made, and undone by saving what was there before. */
 export function useRoomEdits(floor: Floor): RoomEdits {
-	const { api } = useServices()
-	const { directory } = useStores()
+	const { api, directory } = useStores()
 	const [steps, setSteps] = useState<Step[]>([])
 	const rooms = `/schools/${floor.schoolId}/rooms`
 

@@ -12,7 +12,7 @@ import { useAction } from "../hooks/useAction"
 type Way = "password" | "link"
 
 export function SignInScreen(): ReactElement {
-	const { api, session } = useServices()
+	const { session } = useServices()
 	const expired = useStore(session, (state) => state.expired)
 	const passwordInput = useRef<TextInput>(null)
 	const [email, setEmail] = useState("")
@@ -25,7 +25,7 @@ export function SignInScreen(): ReactElement {
 		setMailedTo(null)
 		if (way === "password") return session.signIn(loginBody.parse({ email, password }))
 		const request = linkRequestBody.parse({ email })
-		await api.post("/auth/link/request", request)
+		await session.requestLink(request.email)
 		setMailedTo(request.email)
 	})
 

@@ -21,6 +21,7 @@ interface SessionState {
 export interface Session extends StoreApi<SessionState> {
 	restore(): Promise<void>
 	signIn(credentials: LoginBody): Promise<void>
+	requestLink(email: string): Promise<void>
 	signInByLink(token: string): Promise<void>
 	setUser(user: Me): Promise<void>
 	updateMe(changes: UpdateMeBody): Promise<void>
@@ -93,6 +94,7 @@ export function createSession({ serverUrl, tokens, storage }: SessionParts): Ses
 		...store,
 		restore,
 		signIn: (credentials) => signInAt("/auth/login", credentials),
+		requestLink: (email) => signedOut.api.post("/auth/link/request", { email }),
 		signInByLink: (token) => signInAt("/auth/link", { token }),
 		setUser,
 		updateMe: (changes) => store.getState().api.patch<Me>("/me", changes).then(setUser),

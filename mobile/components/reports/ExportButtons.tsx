@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useServices } from "../../contexts/ServicesContext"
+import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
 import { useAction } from "../../hooks/useAction"
 import { Button } from "../ui/Button"
@@ -9,7 +10,8 @@ import { Message } from "../ui/Message"
 type Props = { path: string; params?: object; fileName: string }
 
 export function ExportButtons({ path, params, fileName }: Props): ReactElement {
-	const { api, device } = useServices()
+	const { device } = useServices()
+	const { api } = useStores()
 	const fetchAs = (format: string): Promise<string> => api.get(`${path}/${format}`, { params, responseType: "text" })
 
 	const print = useAction(async () => device.files.print(await fetchAs("print")))

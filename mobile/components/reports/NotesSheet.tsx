@@ -1,7 +1,7 @@
 import { longestNote, type NotesBody, notesBody } from "@musterbell/core/contract/reports"
 import { type Incident, type NoteKind, noteKinds, noteNames, type Notes } from "@musterbell/core/model/incident"
 import { type ReactElement, useState } from "react"
-import { useServices } from "../../contexts/ServicesContext"
+import { useStores } from "../../contexts/StoresContext"
 import { useAction } from "../../hooks/useAction"
 import { Button } from "../ui/Button"
 import { Message } from "../ui/Message"
@@ -17,7 +17,7 @@ const hints: Record<NoteKind, string> = {
 }
 
 export function NotesSheet({ incident, onSaved, onClose }: Props): ReactElement {
-	const { api } = useServices()
+	const { api } = useStores()
 	const [changes, setChanges] = useState<NotesBody>({})
 	const save = useAction(async () => {
 		onSaved(await api.patch<Notes>(`/incidents/${incident.id}/notes`, notesBody.parse(changes)))

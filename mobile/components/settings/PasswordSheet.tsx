@@ -1,7 +1,7 @@
 import { passwordBody, shortestPassword } from "@musterbell/core/contract/me"
 import { type ReactElement, useRef, useState } from "react"
 import type { TextInput } from "react-native"
-import { useServices } from "../../contexts/ServicesContext"
+import { useStores } from "../../contexts/StoresContext"
 import { useAction } from "../../hooks/useAction"
 import { useUser } from "../../hooks/useUser"
 import { Button } from "../ui/Button"
@@ -12,7 +12,7 @@ import { TextField } from "../ui/TextField"
 type Props = { title: string; onSaved: () => void; onClose: () => void }
 
 export function PasswordSheet({ title, onSaved, onClose }: Props): ReactElement {
-	const { api, session } = useServices()
+	const { api, session } = useStores()
 	const user = useUser()
 	const [current, setCurrent] = useState("")
 	const [password, setPassword] = useState("")

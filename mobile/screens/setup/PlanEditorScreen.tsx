@@ -20,7 +20,7 @@ import type { ScreenProps } from "../../types/navigation"
 
 export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor">): ReactElement {
 	const { floorId } = route.params
-	const { api, device } = useServices()
+	const { device } = useServices()
 	const stores = useStores()
 	const schoolId = useSchoolId()
 	const directory = useDirectory()
@@ -33,7 +33,7 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor"
 	const upload = useAction(async (picture: PickedFile) => {
 		setReplacement(null)
 		const form = formWith("plan", [picture], planLimits.uploadMegabytes)
-		await api.put(`/schools/${schoolId}/floors/${floorId}/plan`, form, { timeout: UPLOAD_TIMEOUT })
+		await stores.api.put(`/schools/${schoolId}/floors/${floorId}/plan`, form, { timeout: UPLOAD_TIMEOUT })
 		await stores.directory.refresh(schoolId)
 	})
 
