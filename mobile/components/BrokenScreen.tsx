@@ -18,7 +18,7 @@ export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElemen
 		<Screen strips={<AlertStrip />}>
 			<EmptyState
 				icon="construct-outline"
-				tone={theme.tones.redSoft}
+				tint={theme.tints.redSoft}
 				title="This screen stopped working"
 				message="Alerts will still sound on this device."
 				action={{ label: "Back to Alert", onPress: handleBack }}

@@ -19,12 +19,12 @@ export interface Banner extends Omit<Notice, "kind"> {
 type Reader = Pick<User, "id" | "role">
 
 const looks: Record<Notice["kind"], Look> = {
-	alert: { ...theme.tones.red, icon: "notifications" },
-	alertEnded: { ...theme.tones.green, icon: "shield-checkmark" },
+	alert: { ...theme.tints.red, icon: "notifications" },
+	alertEnded: { ...theme.tints.green, icon: "shield-checkmark" },
 	emergencyCall: helpLook.emergencyCall,
-	help: { ...theme.tones.red, icon: "hand-left" },
+	help: { ...theme.tints.red, icon: "hand-left" },
 	missing: attendanceLook.missing,
-	drillReminder: { ...theme.tones.brand, icon: "calendar" },
+	drillReminder: { ...theme.tints.brand, icon: "calendar" },
 }
 
 export function toBanner(notice: Notice, look: Look = looks[notice.kind]): Banner {
@@ -42,7 +42,7 @@ export function messageBanner(key: string, words: Pick<Notice, "title" | "body">
 		schoolId: "",
 		...words,
 		tone: null,
-		look: { ...theme.tones.dark, icon: "information" },
+		look: { ...theme.tints.dark, icon: "information" },
 	}
 }
 

@@ -2,7 +2,7 @@ import type { LogEvent } from "@musterbell/core/model/logEvent"
 import { alertLook, attendanceLook, helpLook, type Look } from "./alertLook"
 import { theme } from "./theme"
 
-const { brandSoft, dark, greenSoft, greySoft } = theme.tones
+const { brandSoft, dark, greenSoft, greySoft } = theme.tints
 
 /** Alerts and trouble are in full colour and the routine is pale, so a long timeline can be skimmed. */
 export function eventLook(event: LogEvent): Look {

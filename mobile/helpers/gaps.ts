@@ -4,7 +4,7 @@ import { latelyDays } from "@musterbell/core/rules/readiness"
 import type { Look } from "./alertLook"
 import { theme } from "./theme"
 
-const { redSoft, amberSoft, greenSoft } = theme.tones
+const { redSoft, amberSoft, greenSoft } = theme.tints
 
 export const gapLook: Record<Gap, Look & { label: string; fix: string }> = {
 	neverSignedIn: { ...redSoft, icon: "mail-unread", label: "Never signed in", fix: "Send them an invitation." },

@@ -19,7 +19,7 @@ export function inviteLabel(people: StaffMember[]): string {
 /** What the office should know about someone's account. Nothing, when all is well. */
 export function staffBadges(member: StaffMember, timeZone: string): (Look & { label: string })[] {
 	const { endDate, hasEnded, invitedAt, hearingGap: gap } = member
-	const grey = theme.tones.greySoft
+	const grey = theme.tints.greySoft
 	const badges: (Look & { label: string })[] = gap ? [gapLook[gap]] : []
 	if (gap && invitedAt) badges.push({ ...grey, icon: "mail", label: `E-mailed ${recentTime(invitedAt, timeZone)}` })
 	if (endDate) {

@@ -1,8 +1,8 @@
 /** A fill, and the ink that keeps a contrast of 4.5 on it. */
-export type Tone = { fill: string; ink: string }
+export type Tint = { fill: string; ink: string }
 
-/** For a disc or a pill that sits on the tone itself. */
-export function inverse({ fill, ink }: Tone): Tone {
+/** For a disc or a pill that sits on the tint itself. */
+export function inverse({ fill, ink }: Tint): Tint {
 	return { fill: ink, ink: fill }
 }
 
@@ -26,7 +26,7 @@ const colors = {
 	grey: "#C3CAD6",
 }
 
-const tones = {
+const tints = {
 	brand: { fill: colors.brand, ink: colors.white },
 	dark: { fill: colors.text, ink: colors.white },
 	red: { fill: colors.red, ink: colors.white },
@@ -41,11 +41,11 @@ const tones = {
 	greenSoft: { fill: "#E3F4E8", ink: colors.green },
 	blueSoft: { fill: "#E2EBFA", ink: colors.blue },
 	greySoft: { fill: "#EDF0F7", ink: colors.muted },
-} satisfies Record<string, Tone>
+} satisfies Record<string, Tint>
 
 export const theme = {
 	colors,
-	tones,
+	tints,
 	spacing: { xxs: 4, xs: 8, sm: 12, md: 16, lg: 24, xl: 32 },
 	radius: { sm: 12, md: 18, lg: 24, xl: 32, pill: 999 },
 	font: { regular: "Nunito_400Regular", bold: "Nunito_700Bold" },

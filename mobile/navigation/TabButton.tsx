@@ -9,13 +9,13 @@ import { tabIcons } from "./tabs"
 
 type Props = { name: TabName; active: boolean; urgent: boolean; onPress: () => void; style?: StyleProp<ViewStyle> }
 
-const { colors, tones } = theme
-const calmTones = { active: tones.brand, idle: { fill: colors.surface, ink: colors.muted } }
-const urgentTones = { active: tones.red, idle: tones.redSoft }
+const { colors, tints } = theme
+const calmTints = { active: tints.brand, idle: { fill: colors.surface, ink: colors.muted } }
+const urgentTints = { active: tints.red, idle: tints.redSoft }
 
 export function TabButton({ name, active, urgent, onPress, style }: Props): ReactElement {
 	const state = active ? "active" : "idle"
-	const tone = (urgent ? urgentTones : calmTones)[state]
+	const tint = (urgent ? urgentTints : calmTints)[state]
 
 	return (
 		<Touchable
@@ -28,11 +28,11 @@ export function TabButton({ name, active, urgent, onPress, style }: Props): Reac
 			onPress={onPress}
 			style={[styles.tab, style]}
 		>
-			<IconDisc icon={tabIcons[name][urgent ? "active" : state]} tone={tone} size={44} />
+			<IconDisc icon={tabIcons[name][urgent ? "active" : state]} tint={tint} size={44} />
 			<Text
 				variant="caption"
 				bold={active}
-				color={active ? tone.fill : tone.ink}
+				color={active ? tint.fill : tint.ink}
 				numberOfLines={1}
 				maxFontSizeMultiplier={1.2}
 			>

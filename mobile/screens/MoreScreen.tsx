@@ -46,7 +46,7 @@ export function MoreScreen(): ReactElement {
 				<ListRow
 					divider
 					icon={denied ? "notifications-off" : "settings"}
-					tone={denied ? theme.tones.redSoft : undefined}
+					tint={denied ? theme.tints.redSoft : undefined}
 					title="Settings"
 					subtitle={denied ? "Notifications are off" : "Your room, alarm and password"}
 					onPress={() => navigate("MySettings")}

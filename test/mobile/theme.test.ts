@@ -11,7 +11,7 @@ function luminance(hex: string) {
 }
 
 test("every ink keeps a contrast of 4.5 on its fill", () => {
-	for (const table of [theme.tones, alertLook, roomLook, helpLook, attendanceLook]) {
+	for (const table of [theme.tints, alertLook, roomLook, helpLook, attendanceLook]) {
 		for (const [name, { fill, ink }] of Object.entries(table)) {
 			const shades = [luminance(fill) + 0.05, luminance(ink) + 0.05]
 			expect(Math.max(...shades) / Math.min(...shades), name).toBeGreaterThanOrEqual(4.5)

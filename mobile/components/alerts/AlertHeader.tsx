@@ -25,7 +25,7 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 		<View style={{ paddingTop: insets.top, backgroundColor: fill }}>
 			{focused && ink === theme.colors.white && <StatusBar style="light" />}
 			<View style={[screenStyles.content, styles.row]}>
-				<IconDisc icon={icon} tone={inverse({ fill, ink })} size={narrow ? 36 : 48} />
+				<IconDisc icon={icon} tint={inverse({ fill, ink })} size={narrow ? 36 : 48} />
 				<View style={styles.words}>
 					<Text
 						variant={narrow ? "title" : "display"}

@@ -3,5 +3,5 @@ import { theme } from "../../helpers/theme"
 import { Pill } from "../ui/Pill"
 
 export function DrillPill(): ReactElement {
-	return <Pill label="DRILL" tone={theme.tones.dark} />
+	return <Pill label="DRILL" tint={theme.tints.dark} />
 }

@@ -13,7 +13,7 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { Text } from "../ui/Text"
 
-const { fill, ink } = theme.tones.brand
+const { fill, ink } = theme.tints.brand
 
 export function EndedCard({ alert }: { alert: Alert }): ReactElement {
 	const { navigate } = useNavigation()

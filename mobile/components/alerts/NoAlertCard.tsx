@@ -6,9 +6,9 @@ import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
 
 const rows = {
-	calm: { title: "No alert in force", icon: "shield-checkmark", tone: theme.tones.greenSoft },
-	checking: { title: "Checking for alerts…", icon: "sync", tone: theme.tones.greySoft },
-	offline: { title: "No alert when last connected", icon: "help", tone: theme.tones.amberSoft },
+	calm: { title: "No alert in force", icon: "shield-checkmark", tint: theme.tints.greenSoft },
+	checking: { title: "Checking for alerts…", icon: "sync", tint: theme.tints.greySoft },
+	offline: { title: "No alert when last connected", icon: "help", tint: theme.tints.amberSoft },
 } as const
 
 /** Says that all is calm only when the server has said so, and could still say otherwise. */

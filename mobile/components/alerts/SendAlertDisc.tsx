@@ -5,7 +5,7 @@ import { Icon } from "../ui/Icon"
 import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
 
-const { fill, ink } = theme.tones.red
+const { fill, ink } = theme.tints.red
 
 export function SendAlertDisc({ size, onPress }: { size: number; onPress: () => void }): ReactElement {
 	return (

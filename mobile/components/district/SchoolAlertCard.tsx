@@ -27,7 +27,7 @@ export function SchoolAlertCard({ alert }: { alert: Alert }): ReactElement {
 			<Card style={styles.card}>
 				<View style={[styles.part, { backgroundColor: fill }]}>
 					<View style={narrow ? styles.column : styles.row}>
-						{!narrow && <IconDisc icon={icon} tone={inverse({ fill, ink })} size={48} />}
+						{!narrow && <IconDisc icon={icon} tint={inverse({ fill, ink })} size={48} />}
 						<Text variant="title" role="heading" aria-level={2} color={ink} style={!narrow && styles.name}>
 							{alertNames[alert.type]} at {alert.schoolName}
 						</Text>

@@ -48,8 +48,8 @@ export function SchoolCard({ school: listed, readiness }: Props): ReactElement {
 						onPress={() => navigate("SendAlert", { schoolId })}
 						style={[styles.send, stacked ? styles.below : styles.beside]}
 					>
-						<IconDisc icon="megaphone" tone={theme.tones.redSoft} />
-						<Text variant="caption" bold color={theme.tones.redSoft.ink}>
+						<IconDisc icon="megaphone" tint={theme.tints.redSoft} />
+						<Text variant="caption" bold color={theme.tints.redSoft.ink}>
 							Send
 						</Text>
 					</Touchable>

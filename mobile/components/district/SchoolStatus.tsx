@@ -22,7 +22,7 @@ export function SchoolStatus({ school, readiness }: Props): ReactElement {
 	return (
 		<>
 			<View style={styles.line}>
-				<Pill label={alertNames[alert.type]} icon={look.icon} tone={look} />
+				<Pill label={alertNames[alert.type]} icon={look.icon} tint={look} />
 				{alert.isDrill && <DrillPill />}
 				<Text variant="small" muted>
 					since {recentTime(alert.startedAt, timeZone)}
@@ -47,7 +47,7 @@ function IdleStatus({ school, readiness }: Props): ReactElement {
 	if (!subscriptionActive) {
 		return (
 			<View style={styles.line}>
-				<Pill label="Subscription lapsed" icon="warning" tone={theme.tones.amberSoft} />
+				<Pill label="Subscription lapsed" icon="warning" tint={theme.tints.amberSoft} />
 				<Text variant="small" muted>
 					It cannot send or get alerts
 				</Text>
@@ -56,8 +56,8 @@ function IdleStatus({ school, readiness }: Props): ReactElement {
 	}
 	return (
 		<View style={styles.line}>
-			<Pill label="No alert" icon="shield-checkmark" tone={theme.tones.greenSoft} />
-			{ready && <Pill label={ready.label} icon={ready.icon} tone={ready} />}
+			<Pill label="No alert" icon="shield-checkmark" tint={theme.tints.greenSoft} />
+			{ready && <Pill label={ready.label} icon={ready.icon} tint={ready} />}
 			<Text variant="small" muted>
 				{lastDrillAt ? `Last drill ${shortDate(lastDrillAt, timeZone)}` : "No drill yet"}
 			</Text>

@@ -36,7 +36,7 @@ export function DrillCard({ drill, now, onEdit }: Props): ReactElement {
 		<Card rows style={styles.card}>
 			<ListRow
 				icon={alertLook[type].icon}
-				tone={alertLook[type]}
+				tint={alertLook[type]}
 				title={name}
 				subtitle={when}
 				right={
@@ -54,7 +54,7 @@ export function DrillCard({ drill, now, onEdit }: Props): ReactElement {
 				<Pill
 					icon="time"
 					label={howSoon(drill, now, timeZone)}
-					tone={isDue ? theme.tones.amberSoft : theme.tones.brandSoft}
+					tint={isDue ? theme.tints.amberSoft : theme.tints.brandSoft}
 				/>
 				<Pill icon="notifications" label={`Reminder ${leadTime(drill.reminderMinutes)} before`} />
 			</View>

@@ -27,7 +27,7 @@ const typeOptions = alertTypes.map((type) => ({
 	value: type,
 	label: alertNames[type],
 	icon: alertLook[type].icon,
-	tone: alertLook[type],
+	tint: alertLook[type],
 }))
 
 const fieldNames = { type: "the type", scheduledAt: "the date or time", reminderMinutes: "the reminder" }

@@ -39,7 +39,7 @@ export function PastDrills({ drills, onEdit }: Props): ReactElement {
 					key={drill.id}
 					divider
 					icon={drill.alertId ? "checkmark" : "remove"}
-					tone={drill.alertId ? theme.tones.greenSoft : theme.tones.greySoft}
+					tint={drill.alertId ? theme.tints.greenSoft : theme.tints.greySoft}
 					title={alertName({ type: drill.type, isDrill: true })}
 					subtitle={`${drill.alertId ? "Run" : "Not run"} · ${dayAndTime(timeOf(drill), timeZone)}`}
 					onPress={onEdit && (() => handleOpen(drill))}

@@ -38,7 +38,7 @@ export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }
 				key={file.name}
 				divider
 				icon={icon}
-				tone={file.kind === "unknown" || file.kind === "empty" ? theme.tones.amberSoft : undefined}
+				tint={file.kind === "unknown" || file.kind === "empty" ? theme.tints.amberSoft : undefined}
 				title={shortFileName(file.name)}
 				subtitle={columns ? `${label}: ${columns}` : label}
 				onPress={file.headings.length > 0 && !disabled ? () => setMapped(file) : undefined}

@@ -2,7 +2,7 @@ import { importKinds, type ImportKind, type ImportOutcome, type KindSummary } fr
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { countOf, fileKindLook, namesIn } from "../../helpers/importWords"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
 import { Pill } from "../ui/Pill"
@@ -59,14 +59,14 @@ export function ImportChanges({ outcome: { status, summary }, removing, onRemovi
 	)
 }
 
-function countsOf({ added, changed, unchanged, leftOut, removed }: KindSummary): { label: string; tone: Tone }[] {
+function countsOf({ added, changed, unchanged, leftOut, removed }: KindSummary): { label: string; tint: Tint }[] {
 	return [
-		{ count: added.count, word: "new", tone: theme.tones.greenSoft },
-		{ count: changed.count, word: "changed", tone: theme.tones.blueSoft },
-		{ count: leftOut, word: "left out", tone: theme.tones.amberSoft },
-		{ count: removed, word: "removed", tone: theme.tones.redSoft },
-		{ count: unchanged, word: "unchanged", tone: theme.tones.greySoft },
-	].flatMap(({ count, word, tone }) => (count > 0 ? { label: `${count.toLocaleString("en")} ${word}`, tone } : []))
+		{ count: added.count, word: "new", tint: theme.tints.greenSoft },
+		{ count: changed.count, word: "changed", tint: theme.tints.blueSoft },
+		{ count: leftOut, word: "left out", tint: theme.tints.amberSoft },
+		{ count: removed, word: "removed", tint: theme.tints.redSoft },
+		{ count: unchanged, word: "unchanged", tint: theme.tints.greySoft },
+	].flatMap(({ count, word, tint }) => (count > 0 ? { label: `${count.toLocaleString("en")} ${word}`, tint } : []))
 }
 
 const styles = StyleSheet.create({

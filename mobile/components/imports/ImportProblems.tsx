@@ -20,7 +20,7 @@ export function ImportProblems({ problems: { count, first } }: Pick<ImportOutcom
 					key={index}
 					divider
 					icon="warning"
-					tone={theme.tones.amberSoft}
+					tint={theme.tints.amberSoft}
 					title={`${shortFileName(file)}, row ${row}`}
 					subtitle={message}
 				/>

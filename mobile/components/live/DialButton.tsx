@@ -6,7 +6,7 @@ import { Button } from "../ui/Button"
 
 type Props = { to: "office" | "emergency" } & Pick<
 	ComponentProps<typeof Button>,
-	"variant" | "tone" | "compact" | "style"
+	"variant" | "tint" | "compact" | "style"
 >
 
 /** Opens the phone's dialler. The number is on the button, for a desk or a tablet that cannot call. */

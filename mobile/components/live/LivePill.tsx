@@ -4,9 +4,9 @@ import { useConnection } from "../../hooks/useConnection"
 import { Pill } from "../ui/Pill"
 
 const pills = {
-	live: { label: "Live", icon: "wifi", tone: theme.tones.greenSoft },
-	connecting: { label: "Connecting", icon: "sync", tone: theme.tones.greySoft },
-	offline: { label: "Offline", icon: "cloud-offline", tone: theme.tones.amberSoft },
+	live: { label: "Live", icon: "wifi", tint: theme.tints.greenSoft },
+	connecting: { label: "Connecting", icon: "sync", tint: theme.tints.greySoft },
+	offline: { label: "Offline", icon: "cloud-offline", tint: theme.tints.amberSoft },
 } as const
 
 export function LivePill(): ReactElement {

@@ -5,7 +5,7 @@ import { memo, type ReactElement, type ReactNode } from "react"
 import { G, Polygon, Rect } from "react-native-svg"
 import { roomLook } from "../../helpers/alertLook"
 import { largestFirst, roomAt, roomNear, svgPoints } from "../../helpers/polygon"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import type { Viewport } from "../../helpers/viewport"
 import type { LiveMap } from "../../hooks/useLiveMap"
 import { usePlanImage } from "../../hooks/usePlanImage"
@@ -24,7 +24,7 @@ export function FloorPlan({ map, floor, toolbar }: Props): ReactElement {
 	const { image, failed, onError, retry } = usePlanImage(floor)
 	const rooms = largestFirst(map.places.filter((place) => place.floorId === floor.id && isDrawn(place)))
 	const selected = rooms.find((room) => room === map.selected)
-	const lookOf = ({ state }: Place): Tone => (map.active ? roomLook[state] : theme.tones.brandSoft)
+	const lookOf = ({ state }: Place): Tint => (map.active ? roomLook[state] : theme.tints.brandSoft)
 
 	function handleTap(point: Point, scale: number): void {
 		// A small room's badge covers its neighbours, and so takes their taps.

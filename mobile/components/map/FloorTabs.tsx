@@ -22,7 +22,7 @@ export function FloorTabs({ map }: { map: LiveMap }): ReactElement {
 						accessibilityLabel={map.active ? `${label}: ${look.label}` : label}
 						selected={id === map.floor?.id}
 						onPress={() => map.showFloor(id)}
-						right={map.active && <IconDisc icon={look.icon} tone={look} size={26} />}
+						right={map.active && <IconDisc icon={look.icon} tint={look} size={26} />}
 					/>
 				)
 			})}

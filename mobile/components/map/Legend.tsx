@@ -9,9 +9,9 @@ export function Legend(): ReactElement {
 	return (
 		<View role="group" aria-label="Legend" style={styles.legend}>
 			{roomStates.map((state) => (
-				<Pill key={state} label={roomLook[state].label} icon={roomLook[state].icon} tone={roomLook[state]} />
+				<Pill key={state} label={roomLook[state].label} icon={roomLook[state].icon} tint={roomLook[state]} />
 			))}
-			<Pill label="Origin" icon="location" tone={theme.tones.dark} />
+			<Pill label="Origin" icon="location" tint={theme.tints.dark} />
 		</View>
 	)
 }

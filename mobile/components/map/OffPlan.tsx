@@ -24,7 +24,7 @@ export function OffPlan({ map }: { map: LiveMap }): ReactElement | null {
 				accessibilityLabel={`${place.name}: ${placeWords(place)}`}
 				icon={look.icon}
 				trailingIcon={place.pinned ? "location" : undefined}
-				tone={look}
+				tint={look}
 				onPress={() => map.select(place.id)}
 				style={[styles.tile, !map.floor && styles.inGrid]}
 			/>

@@ -26,7 +26,7 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
 				key={person.id}
 				divider
 				icon={look.icon}
-				tone={look}
+				tint={look}
 				title={person.name}
 				subtitle={personWords(person, timeZone)}
 			/>
@@ -39,7 +39,7 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
 			<AttentionRows entries={needingAttention(students)} />
 			<ShortList items={people} renderItem={renderPerson} />
 			{people.length === 0 && (
-				<ListRow divider icon="person-outline" tone={theme.tones.greySoft} title="No staff are listed in this room" />
+				<ListRow divider icon="person-outline" tint={theme.tints.greySoft} title="No staff are listed in this room" />
 			)}
 			{students.length > 0 && (
 				<ListRow

@@ -29,7 +29,7 @@ export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 				key={place.id}
 				divider
 				icon={look.icon}
-				tone={look}
+				tint={look}
 				title={place.name}
 				subtitle={subtitle}
 				onPress={() => setOpenId(place.id)}

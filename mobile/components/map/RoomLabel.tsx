@@ -3,7 +3,7 @@ import { memo, useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { labelLayout } from "../../helpers/labelLayout"
 import { labelBox } from "../../helpers/polygon"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { toScreen, type Viewport } from "../../helpers/viewport"
 import { Icon, type IconName } from "../ui/Icon"
 import { IconDisc } from "../ui/IconDisc"
@@ -13,7 +13,7 @@ type Props = {
 	name: string
 	polygon: Point[]
 	viewport: Viewport
-	look: Tone & { icon?: IconName; label?: string }
+	look: Tint & { icon?: IconName; label?: string }
 	/** The room needs help, so it shows however far out the plan is zoomed. */
 	urgent?: boolean
 }
@@ -40,7 +40,7 @@ export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look
 				{ left: x - width / 2, top: y - height / 2, width, height },
 			]}
 		>
-			{look.icon && badged && <IconDisc icon={look.icon} tone={look} size={badgeSize} />}
+			{look.icon && badged && <IconDisc icon={look.icon} tint={look} size={badgeSize} />}
 			{look.icon && !badged && <Icon name={look.icon} size={iconSize} color={look.ink} />}
 			{text !== null && !badged && (
 				<Text

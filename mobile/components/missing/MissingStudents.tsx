@@ -51,7 +51,7 @@ export function MissingStudents(): ReactElement | null {
 				key={entryKey(entry)}
 				divider={index > 0}
 				icon={narrow ? undefined : attendanceLook.missing.icon}
-				tone={attendanceLook.missing}
+				tint={attendanceLook.missing}
 				title={`${studentName} is missing`}
 				subtitle={underGradeAndClass(entry, missingWords(entry))}
 				right={withMe}
@@ -61,7 +61,7 @@ export function MissingStudents(): ReactElement | null {
 				key={entryKey(entry)}
 				divider={index > 0}
 				icon="checkmark"
-				tone={theme.tones.greenSoft}
+				tint={theme.tints.greenSoft}
 				title={`${studentName} is no longer missing`}
 				subtitle={foundWords(entry)}
 			/>

@@ -34,7 +34,7 @@ export function ReportMissingSheet({ alert, onClose }: { alert: Alert; onClose: 
 			</Text>
 			<Button
 				label={`Report ${counted(toReport.length, "student")} missing`}
-				tone={attendanceLook.missing}
+				tint={attendanceLook.missing}
 				onPress={handleReport}
 			/>
 		</>

@@ -57,7 +57,7 @@ export function WereTheyFoundSheet({ alert, entries, onReportMore, onClose }: Pr
 						key={studentId}
 						label={dotted(studentName, detail?.hasNamesake && detail.text)}
 						icon={ticked.includes(studentId) ? "checkbox" : "square-outline"}
-						tone={theme.tones.greenSoft}
+						tint={theme.tints.greenSoft}
 						selected={ticked.includes(studentId)}
 						onPress={() => setTicked(toggled(ticked, studentId))}
 					/>

@@ -26,7 +26,7 @@ export function NoticeBanner({ banner, more }: Props): ReactElement {
 		<View role="alert" style={[styles.banner, { backgroundColor: look.fill }]}>
 			<View style={styles.row}>
 				<Touchable onPress={() => notices.open(banner)} style={styles.main}>
-					{!narrow && <IconDisc icon={look.icon} tone={inverse(look)} size={36} />}
+					{!narrow && <IconDisc icon={look.icon} tint={inverse(look)} size={36} />}
 					<View style={styles.words}>
 						<Text bold color={look.ink}>
 							{title}

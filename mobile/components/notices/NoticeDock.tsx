@@ -40,13 +40,13 @@ export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { 
 							compact
 							label="Tap to turn sound on"
 							icon="volume-high"
-							tone={theme.tones.amberSoft}
+							tint={theme.tints.amberSoft}
 							onPress={sounds.unblock}
 							style={styles.prompt}
 						/>
 					)}
 					{sounding && (
-						<Button compact label="Silence" icon="volume-mute" tone={theme.tones.brandSoft} onPress={alarm.silence} />
+						<Button compact label="Silence" icon="volume-mute" tint={theme.tints.brandSoft} onPress={alarm.silence} />
 					)}
 					{hasBanners && <NoticeBanners />}
 				</Pinned>

@@ -6,7 +6,7 @@ import { theme } from "../../helpers/theme"
 import { Button } from "../ui/Button"
 import { IconButton } from "../ui/IconButton"
 
-const tone = { fill: theme.colors.white, ink: theme.colors.text }
+const tint = { fill: theme.colors.white, ink: theme.colors.text }
 
 export function SilenceButton(): ReactElement | null {
 	const { alarm } = useStores()
@@ -16,5 +16,5 @@ export function SilenceButton(): ReactElement | null {
 
 	const button = { label: "Silence", icon: "volume-mute", onPress: alarm.silence } as const
 	// On a narrow screen the word would take a line of its own, and the replies would jump when the alarm ends.
-	return narrow ? <IconButton outlined {...button} /> : <Button compact tone={tone} {...button} />
+	return narrow ? <IconButton outlined {...button} /> : <Button compact tint={tint} {...button} />
 }

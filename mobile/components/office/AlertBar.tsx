@@ -43,7 +43,7 @@ export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactE
 		<View style={[styles.bar, { backgroundColor: fill, paddingTop: insets.top + theme.spacing.sm }]}>
 			<View style={styles.what}>
 				{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
-				<IconDisc icon={icon} tone={{ fill: ink, ink: fill }} size={48} />
+				<IconDisc icon={icon} tint={{ fill: ink, ink: fill }} size={48} />
 				<View style={styles.words}>
 					<Text variant="title" role="heading" aria-level={1} color={ink} numberOfLines={1}>
 						{dotted(name, schoolName)}
@@ -67,13 +67,13 @@ export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactE
 						<Text variant="caption" color={ink} style={styles.note}>
 							Musterbell does not call emergency services.
 						</Text>
-						<DialButton compact to="emergency" tone={outlined} />
+						<DialButton compact to="emergency" tint={outlined} />
 					</>
 				)}
 				{inCharge && alert.isDrill && (
-					<Button compact label="Real emergency" icon="warning" tone={outlined} onPress={() => handleSend(true)} />
+					<Button compact label="Real emergency" icon="warning" tint={outlined} onPress={() => handleSend(true)} />
 				)}
-				{inCharge && <Button compact label="Change alert" tone={outlined} onPress={() => handleSend(false)} />}
+				{inCharge && <Button compact label="Change alert" tint={outlined} onPress={() => handleSend(false)} />}
 				{inCharge && <EndAlertButton compact alert={alert} variant="secondary" icon={undefined} />}
 			</View>
 		</View>

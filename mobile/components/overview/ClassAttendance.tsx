@@ -17,8 +17,8 @@ type Props = { students: Student[]; count: Headcount }
 function lookOf({ missing, unmarked }: Tally): Look {
 	if (missing > 0) return attendanceLook.missing
 	return unmarked > 0
-		? { ...theme.tones.greySoft, icon: "ellipsis-horizontal" }
-		: { ...theme.tones.greenSoft, icon: "checkmark" }
+		? { ...theme.tints.greySoft, icon: "ellipsis-horizontal" }
+		: { ...theme.tints.greenSoft, icon: "checkmark" }
 }
 
 export function ClassAttendance({ students, count: { classes, entries } }: Props): ReactElement {
@@ -35,7 +35,7 @@ export function ClassAttendance({ students, count: { classes, entries } }: Props
 				key={id}
 				divider
 				icon={look.icon}
-				tone={look}
+				tint={look}
 				title={dotted(name, periodWords(schoolClass))}
 				subtitle={tallyWords(tally)}
 				onPress={() => setOpenId(id)}

@@ -18,7 +18,7 @@ export function FoundButton({ entry }: { entry: AttendanceEntry }): ReactElement
 		setAsking(false)
 	}
 
-	if (pending) return <Pill label="Pending" icon="time" tone={theme.tones.amberSoft} />
+	if (pending) return <Pill label="Pending" icon="time" tint={theme.tints.amberSoft} />
 	return (
 		<>
 			<Button

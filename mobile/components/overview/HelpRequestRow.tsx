@@ -52,7 +52,7 @@ export const HelpRequestRow = memo(function HelpRequestRow({ request, position }
 			<ListRow
 				divider
 				icon={look.icon}
-				tone={look}
+				tint={look}
 				title={title}
 				subtitle={dotted(
 					request.late && request.isDrill && "Drill",

@@ -20,7 +20,7 @@ export const StaffRow = memo(function StaffRow({ delivery }: { delivery: Deliver
 		<ListRow
 			divider
 			icon={iconOf(delivery)}
-			tone={isReached(delivery) ? theme.tones.greenSoft : theme.tones.greySoft}
+			tint={isReached(delivery) ? theme.tints.greenSoft : theme.tints.greySoft}
 			title={dotted(delivery.userName, room?.name)}
 			subtitle={deliveryWords(delivery, useTimeZone())}
 		/>

@@ -15,11 +15,11 @@ import { Text } from "../ui/Text"
 import { FoundButton } from "./FoundButton"
 
 /** Only a missing student gets a strong colour, so that the eye goes there first. */
-const tones = {
-	missing: theme.tones.purple,
-	elsewhere: theme.tones.blueSoft,
-	absent: theme.tones.greySoft,
-	present: theme.tones.greenSoft,
+const tints = {
+	missing: theme.tints.purple,
+	elsewhere: theme.tints.blueSoft,
+	absent: theme.tints.greySoft,
+	present: theme.tints.greenSoft,
 }
 
 export const StudentRow = memo(function StudentRow({ entry }: { entry: AttendanceEntry }): ReactElement {
@@ -31,7 +31,7 @@ export const StudentRow = memo(function StudentRow({ entry }: { entry: Attendanc
 		<ListRow
 			divider
 			icon={icon}
-			tone={tones[entry.status]}
+			tint={tints[entry.status]}
 			title={dotted(entry.studentName, label, entry.wasMissingLate && entry.isDrill && "Drill")}
 			right={mayMark && entry.status === "missing" && <FoundButton entry={entry} />}
 		>

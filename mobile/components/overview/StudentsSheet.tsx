@@ -19,7 +19,7 @@ function renderStudent({ name, grade, entry }: Listed): ReactElement {
 		<ListRow
 			divider
 			icon="ellipsis-horizontal"
-			tone={theme.tones.grey}
+			tint={theme.tints.grey}
 			title={name}
 			subtitle={dotted("Not yet marked", grade && `Grade ${grade}`)}
 		/>

@@ -30,7 +30,7 @@ export function FloorRooms({ drawn, undrawn, selected, onSelect }: Props): React
 				<Card title="Not drawn yet" count={undrawn.length}>
 					<View style={styles.names}>
 						{undrawn.map(({ id, name }) => (
-							<Pill key={id} label={name} tone={theme.tones.greySoft} />
+							<Pill key={id} label={name} tint={theme.tints.greySoft} />
 						))}
 					</View>
 				</Card>

@@ -76,7 +76,7 @@ export function PlanEditor({ floor, rooms }: { floor: Floor; rooms: Room[] }): R
 						drag={sketch.drag}
 						overlay={(viewport) =>
 							others.map(({ id, name, polygon }) => (
-								<RoomLabel key={id} name={name} polygon={polygon} viewport={viewport} look={theme.tones.brandSoft} />
+								<RoomLabel key={id} name={name} polygon={polygon} viewport={viewport} look={theme.tints.brandSoft} />
 							))
 						}
 					>

@@ -25,7 +25,7 @@ export function GapRow({ line: { gap, count, names } }: { line: ReadinessLine })
 		<ListRow
 			divider
 			icon={look.icon}
-			tone={look}
+			tint={look}
 			title={isAboutSchool ? look.label : `${look.label} · ${count}`}
 			subtitle={names.length > 0 ? someOf(names, count) : look.fix}
 			onPress={can(role, "manageSchool") ? handlePress : undefined}

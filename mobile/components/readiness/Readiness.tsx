@@ -38,7 +38,7 @@ export function Readiness({ schoolId }: { schoolId: string }): ReactElement {
 					<Text muted>
 						<Text variant="display">{wouldHearCount}</Text> of {staffCount}
 					</Text>
-					<Pill label={look.label} icon={look.icon} tone={look} />
+					<Pill label={look.label} icon={look.icon} tint={look} />
 				</View>
 				<ProgressBar label="Staff set up to hear an alert" value={wouldHearCount} total={staffCount} />
 				<Text variant="small" muted>

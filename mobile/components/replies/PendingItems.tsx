@@ -65,7 +65,7 @@ function HeldUp({ items, strip }: Props & { items: QueueItem[] }): ReactElement 
 }
 
 const styles = StyleSheet.create({
-	ground: { backgroundColor: theme.tones.amberSoft.fill },
+	ground: { backgroundColor: theme.tints.amberSoft.fill },
 	rounded: { borderRadius: theme.radius.md },
 	content: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs, paddingVertical: theme.spacing.xs },
 	said: { flexGrow: 1000, flexShrink: 1, flexBasis: 240, flexDirection: "row", alignItems: "center", gap: 10 },

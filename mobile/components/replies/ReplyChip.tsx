@@ -21,13 +21,13 @@ const looks: Record<ReplyKind, Look> = {
 export function ReplyChip({ kind, chips, pending, onPress }: Props): ReactElement {
 	const selected = chips.kinds.includes(kind)
 	const help = kind === "needAssistance" && chips.assistanceType ? helpLook[chips.assistanceType] : undefined
-	const tone = help ?? looks[kind]
+	const tint = help ?? looks[kind]
 	const state = pending ? "Pending" : selected && "Sent"
 
 	const pill = pending ? (
-		<Pill icon="time" label="Pending" tone={theme.tones.amberSoft} />
+		<Pill icon="time" label="Pending" tint={theme.tints.amberSoft} />
 	) : (
-		selected && <Pill icon="checkmark-done" label={help?.label ?? "Sent"} tone={inverse(tone)} />
+		selected && <Pill icon="checkmark-done" label={help?.label ?? "Sent"} tint={inverse(tint)} />
 	)
 
 	return (
@@ -35,7 +35,7 @@ export function ReplyChip({ kind, chips, pending, onPress }: Props): ReactElemen
 			label={replyNames[kind]}
 			accessibilityLabel={[replyNames[kind], help?.label, state].filter(Boolean).join(", ")}
 			icon={looks[kind].icon}
-			tone={tone}
+			tint={tint}
 			selected={selected}
 			right={pill}
 			onPress={onPress}

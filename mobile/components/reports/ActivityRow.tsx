@@ -21,7 +21,7 @@ export function ActivityRow({ activity, namesSchool }: { activity: Activity; nam
 		<ListRow
 			divider
 			icon={look.icon}
-			tone={look}
+			tint={look}
 			title={deed}
 			subtitle={dotted(timeOfDay(at, timeZone), during || roomName, namesSchool && schoolName)}
 		>

@@ -31,7 +31,7 @@ export function DrillLogCards({ log: { year, drills, totals } }: { log: DrillLog
 					{totals.map(({ type, count }) => (
 						<Pill
 							key={type}
-							tone={alertLook[type]}
+							tint={alertLook[type]}
 							icon={alertLook[type].icon}
 							label={`${count} ${alertNames[type]}`}
 						/>

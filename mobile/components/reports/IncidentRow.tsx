@@ -18,7 +18,7 @@ export function IncidentRow({ incident, children }: { incident: Incident; childr
 		<ListRow
 			divider
 			icon={alertLook[type].icon}
-			tone={alertLook[type]}
+			tint={alertLook[type]}
 			title={incidentName(incident)}
 			subtitle={dotted(dayAndTime(startedAt, timeZone), unbrokenDuration, unusualEnd)}
 			onPress={() => navigate("Report", { incidentId: id })}

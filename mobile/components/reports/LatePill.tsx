@@ -3,5 +3,5 @@ import { theme } from "../../helpers/theme"
 import { Pill } from "../ui/Pill"
 
 export function LatePill(): ReactElement {
-	return <Pill label="Late" tone={theme.tones.amberSoft} />
+	return <Pill label="Late" tint={theme.tints.amberSoft} />
 }

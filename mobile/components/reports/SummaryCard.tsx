@@ -18,7 +18,7 @@ export function SummaryCard({ incident }: { incident: Incident }): ReactElement 
 	return (
 		<Card>
 			<View style={styles.head}>
-				<IconDisc icon={alertLook[type].icon} tone={alertLook[type]} size={52} />
+				<IconDisc icon={alertLook[type].icon} tint={alertLook[type]} size={52} />
 				<View style={styles.words}>
 					<Text variant="title" role="heading" aria-level={2}>
 						{incidentName(incident)}

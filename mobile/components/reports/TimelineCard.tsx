@@ -21,7 +21,7 @@ export function TimelineCard({ report }: { report: Report }): ReactElement {
 				key={id}
 				divider
 				icon={look.icon}
-				tone={look}
+				tint={look}
 				title={deed}
 				subtitle={dotted(timeDuring(report, at), actorName, roomName)}
 				right={late && <LatePill />}

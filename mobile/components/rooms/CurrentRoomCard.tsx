@@ -39,7 +39,7 @@ export function CurrentRoomCard(): ReactElement {
 		<Card rows>
 			<ListRow
 				icon={narrow ? undefined : icon}
-				tone={pending ? theme.tones.amberSoft : undefined}
+				tint={pending ? theme.tints.amberSoft : undefined}
 				overline={pending ? "You are in (pending)" : "You are in"}
 				title={room?.name ?? "No room chosen"}
 				right={change}

@@ -36,7 +36,7 @@ export function CrossedSend({ attempt: { schoolId, body, error }, inForce, subje
 		const drillEnded = error?.code === "drillEnded"
 		const title = drillEnded ? "The drill has ended" : "The other alert has ended"
 		return (
-			<SendOutcome icon="flag" tone={theme.tones.amberSoft} title={title} message={`Your ${subject} was not sent.`}>
+			<SendOutcome icon="flag" tint={theme.tints.amberSoft} title={title} message={`Your ${subject} was not sent.`}>
 				{drillEnded ? sendAgain(`a real ${real.subject}`, { realEmergency: true }) : sendAgain(subject, {})}
 				<Button label="Send nothing" variant="secondary" onPress={goBack} />
 			</SendOutcome>
@@ -52,7 +52,7 @@ export function CrossedSend({ attempt: { schoolId, body, error }, inForce, subje
 	return (
 		<SendOutcome
 			icon={look.icon}
-			tone={look}
+			tint={look}
 			title={blocksDrill ? `A real ${name} is in force` : `${name} is already in force`}
 			message={`${facts}\nYour ${subject} was not sent.`}
 		>

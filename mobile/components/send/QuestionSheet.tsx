@@ -30,7 +30,7 @@ export function QuestionSheet({ onSend, onClose, ...questions }: Props): ReactEl
 	const { error } = sendAlertBody.safeParse({ id: newId(), type, ...detailsOf({ ...draft, type }) })
 
 	const button = error ? (
-		<Button label={`Hold to send ${subject}`} tone={theme.tones.greySoft} onPress={() => setTried(true)} />
+		<Button label={`Hold to send ${subject}`} tint={theme.tints.greySoft} onPress={() => setTried(true)} />
 	) : (
 		<HoldButton type={type} subject={subject} onSend={onSend} />
 	)

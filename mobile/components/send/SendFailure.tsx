@@ -18,7 +18,7 @@ export function SendFailure({ subject, isDrill, error }: Props): ReactElement {
 			}
 
 	return (
-		<SendOutcome icon="cloud-offline" tone={theme.tones.red} {...words}>
+		<SendOutcome icon="cloud-offline" tint={theme.tints.red} {...words}>
 			<Button label="Retry" icon="refresh" variant="danger" onPress={sending.retry} />
 			<DialButton to="office" />
 			{!isDrill && <DialButton to="emergency" variant="secondary" />}

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
-import type { Tone } from "../../helpers/theme"
+import type { Tint } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { EmptyState } from "../ui/EmptyState"
 import type { IconName } from "../ui/Icon"
 
-type Props = { icon: IconName; tone: Tone; title: string; message: string; children: ReactNode }
+type Props = { icon: IconName; tint: Tint; title: string; message: string; children: ReactNode }
 
 /** Why a send did not go out, and the ways on. They hang from the top: at the foot, a notice would move them mid-hold. */
 export function SendOutcome({ children, ...words }: Props): ReactElement {

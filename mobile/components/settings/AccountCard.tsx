@@ -34,7 +34,7 @@ export function AccountCard(): ReactElement {
 				<ListRow
 					divider
 					icon="log-out"
-					tone={theme.tones.redSoft}
+					tint={theme.tints.redSoft}
 					title="Sign out"
 					onPress={() => setShowing("signOut")}
 				/>

@@ -20,7 +20,7 @@ export function DeviceCard(): ReactElement {
 		<Card title="This device">
 			<ListRow
 				icon={canWake ? "notifications" : "eye"}
-				tone={canWake ? theme.tones.greenSoft : theme.tones.amberSoft}
+				tint={canWake ? theme.tints.greenSoft : theme.tints.amberSoft}
 				title={line}
 				subtitle={advice}
 			/>

@@ -16,7 +16,7 @@ export function ProfileCard(): ReactElement {
 
 	return (
 		<Card style={styles.card}>
-			{!narrow && <IconDisc icon="person" tone={theme.tones.brand} size={56} />}
+			{!narrow && <IconDisc icon="person" tint={theme.tints.brand} size={56} />}
 			<View style={styles.words}>
 				<Text variant="heading">{user.name}</Text>
 				<Text variant="small">{`${roleNames[user.role]} · ${workplace}`}</Text>

@@ -76,7 +76,7 @@ export function Checklist({ records }: { records: SchoolRecords }): ReactElement
 						key={name}
 						divider={index > 0}
 						icon={done ? "checkmark" : links[name].icon}
-						tone={done ? theme.tones.greenSoft : undefined}
+						tint={done ? theme.tints.greenSoft : undefined}
 						title={links[name].title}
 						subtitle={status}
 						accessibilityLabel={`${links[name].title}: ${done ? "done" : "to do"}. ${status}`}

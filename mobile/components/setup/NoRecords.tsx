@@ -13,7 +13,7 @@ export function NoRecords({ noun, gap, onAdd }: Props): ReactElement {
 
 	if (gap) {
 		const back = { label: "Done", onPress: navigation.goBack }
-		return <EmptyState icon="checkmark" tone={theme.tones.greenSoft} title="Nothing left to fix here" action={back} />
+		return <EmptyState icon="checkmark" tint={theme.tints.greenSoft} title="Nothing left to fix here" action={back} />
 	}
 
 	const action =

@@ -1,28 +1,28 @@
 import type { ReactElement } from "react"
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
-type ButtonTone = Tone & { border?: string }
+type ButtonTint = Tint & { border?: string }
 
 const variants = {
-	primary: theme.tones.brand,
+	primary: theme.tints.brand,
 	secondary: { fill: theme.colors.surface, ink: theme.colors.brand, border: theme.colors.border },
 	quiet: { fill: "transparent", ink: theme.colors.brand },
-	success: theme.tones.green,
-	danger: theme.tones.red,
+	success: theme.tints.green,
+	danger: theme.tints.red,
 	dangerOutline: { fill: theme.colors.surface, ink: theme.colors.red, border: theme.colors.border },
-	dark: theme.tones.dark,
-} satisfies Record<string, ButtonTone>
+	dark: theme.tints.dark,
+} satisfies Record<string, ButtonTint>
 
 type Props = {
 	label: string
 	onPress: () => void
 	variant?: keyof typeof variants
 	/** Colours of its own, for a button that sits on or stands for an alert. */
-	tone?: ButtonTone
+	tint?: ButtonTint
 	icon?: IconName
 	trailingIcon?: IconName
 	compact?: boolean
@@ -34,7 +34,7 @@ type Props = {
 
 export function Button(props: Props): ReactElement {
 	const { label, onPress, variant = "primary", icon, trailingIcon, compact, busy, disabled, style } = props
-	const { fill, ink, border = fill }: ButtonTone = props.tone ?? variants[variant]
+	const { fill, ink, border = fill }: ButtonTint = props.tint ?? variants[variant]
 	const iconSize = compact ? 18 : 20
 
 	return (

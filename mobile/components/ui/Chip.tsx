@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { useLargeText } from "../../contexts/TextScale"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
@@ -13,7 +13,7 @@ type Props = {
 	role?: "checkbox" | "radio" | "tab"
 	icon?: IconName
 	/** What the chip fills with when it is chosen. */
-	tone?: Tone
+	tint?: Tint
 	right?: ReactNode
 	compact?: boolean
 	accessibilityLabel?: string
@@ -21,7 +21,7 @@ type Props = {
 }
 
 export function Chip(props: Props): ReactElement {
-	const { label, selected, onPress, role = "checkbox", icon, tone = theme.tones.brand, right, style } = props
+	const { label, selected, onPress, role = "checkbox", icon, tint = theme.tints.brand, right, style } = props
 	const state = role === "tab" ? { "aria-selected": selected } : { "aria-checked": selected }
 
 	// With large text a pill goes under the words, which would otherwise break in the middle.
@@ -37,15 +37,15 @@ export function Chip(props: Props): ReactElement {
 				styles.chip,
 				props.compact && styles.compact,
 				stacked && styles.stacked,
-				selected && { backgroundColor: tone.fill, borderColor: tone.fill },
+				selected && { backgroundColor: tint.fill, borderColor: tint.fill },
 				style,
 			]}
 		>
-			{icon && <Icon name={icon} color={selected ? tone.ink : theme.colors.muted} />}
+			{icon && <Icon name={icon} color={selected ? tint.ink : theme.colors.muted} />}
 			<Text
 				variant={props.compact ? "small" : "body"}
 				bold
-				color={selected ? tone.ink : theme.colors.text}
+				color={selected ? tint.ink : theme.colors.text}
 				style={[styles.label, stacked && styles.wholeLine]}
 			>
 				{label}

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { Chip } from "./Chip"
 import { Field } from "./Field"
 import type { IconName } from "./Icon"
 
 type Props<Value> = {
 	label: string
-	options: readonly { value: Value; label: string; icon?: IconName; tone?: Tone }[]
+	options: readonly { value: Value; label: string; icon?: IconName; tint?: Tint }[]
 	value: Value | null | undefined
 	onChange: (value: Value) => void
 	stacked?: boolean
@@ -26,7 +26,7 @@ export function ChoiceGroup<Value>(props: Props<Value>): ReactElement {
 						role="radio"
 						label={option.label}
 						icon={option.icon}
-						tone={option.tone}
+						tint={option.tint}
 						selected={option.value === value}
 						onPress={() => onChange(option.value)}
 					/>

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { useCramped } from "../../hooks/useCramped"
 import { Button } from "./Button"
 import type { IconName } from "./Icon"
@@ -9,19 +9,19 @@ import { Text } from "./Text"
 
 type Props = {
 	icon: IconName
-	tone?: Tone
+	tint?: Tint
 	title: string
 	message?: string
 	action?: { label: string; onPress: () => void; icon?: IconName }
 	children?: ReactNode
 }
 
-export function EmptyState({ icon, tone, title, message, action, children }: Props): ReactElement {
+export function EmptyState({ icon, tint, title, message, action, children }: Props): ReactElement {
 	const cramped = useCramped()
 
 	return (
 		<View style={[styles.state, cramped && styles.cramped]}>
-			<IconDisc icon={icon} tone={tone} size={cramped ? 56 : 88} />
+			<IconDisc icon={icon} tint={tint} size={cramped ? 56 : 88} />
 			<View style={styles.words}>
 				<Text variant="heading" center>
 					{title}

@@ -9,7 +9,7 @@ export function ErrorState(props: Props): ReactElement {
 	return (
 		<EmptyState
 			icon="cloud-offline-outline"
-			tone={theme.tones.redSoft}
+			tint={theme.tints.redSoft}
 			title={title}
 			message={message}
 			action={{ label: "Try again", icon: "refresh", onPress: onRetry }}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useLargeText } from "../../contexts/TextScale"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { IconDisc } from "./IconDisc"
 import { Text } from "./Text"
@@ -12,7 +12,7 @@ type Props = {
 	overline?: string
 	subtitle?: string | null
 	icon?: IconName
-	tone?: Tone
+	tint?: Tint
 	/** Sits beside the part that is pressed, so it may be a button of its own. */
 	right?: ReactNode
 	onPress?: () => void
@@ -23,13 +23,13 @@ type Props = {
 }
 
 export function ListRow(props: Props): ReactElement {
-	const { title, overline, subtitle, icon, tone, right, onPress, divider, accessibilityLabel, children } = props
+	const { title, overline, subtitle, icon, tint, right, onPress, divider, accessibilityLabel, children } = props
 	// With large text a button goes under the words, which would otherwise break in the middle.
 	const largeText = useLargeText()
 	const main = [styles.main, largeText && styles.mostOfLine]
 	const content = (
 		<>
-			{icon && <IconDisc icon={icon} tone={tone} size={largeText ? 28 : undefined} />}
+			{icon && <IconDisc icon={icon} tint={tint} size={largeText ? 28 : undefined} />}
 			<View style={styles.words}>
 				{!!overline && (
 					<Text variant="small" muted>

@@ -7,11 +7,11 @@ import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
 
 const kinds = {
-	offline: { ...theme.tones.amberSoft, icon: "cloud-offline" },
-	warning: { ...theme.tones.amberSoft, icon: "warning" },
-	error: { ...theme.tones.redSoft, icon: "alert-circle" },
-	success: { ...theme.tones.greenSoft, icon: "checkmark-circle" },
-	info: { ...theme.tones.brandSoft, icon: "information-circle" },
+	offline: { ...theme.tints.amberSoft, icon: "cloud-offline" },
+	warning: { ...theme.tints.amberSoft, icon: "warning" },
+	error: { ...theme.tints.redSoft, icon: "alert-circle" },
+	success: { ...theme.tints.greenSoft, icon: "checkmark-circle" },
+	info: { ...theme.tints.brandSoft, icon: "information-circle" },
 } satisfies Record<string, Look>
 
 type Props = {

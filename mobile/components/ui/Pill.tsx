@@ -1,16 +1,16 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { theme, type Tone } from "../../helpers/theme"
+import { theme, type Tint } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
 
-type Props = { label: string; icon?: IconName; tone?: Tone }
+type Props = { label: string; icon?: IconName; tint?: Tint }
 
-export function Pill({ label, icon, tone = theme.tones.greySoft }: Props): ReactElement {
+export function Pill({ label, icon, tint = theme.tints.greySoft }: Props): ReactElement {
 	return (
-		<View style={[styles.pill, { backgroundColor: tone.fill }]}>
-			{icon && <Icon name={icon} size={14} color={tone.ink} />}
-			<Text variant="caption" bold color={tone.ink} style={styles.label}>
+		<View style={[styles.pill, { backgroundColor: tint.fill }]}>
+			{icon && <Icon name={icon} size={14} color={tint.ink} />}
+			<Text variant="caption" bold color={tint.ink} style={styles.label}>
 				{label}
 			</Text>
 		</View>

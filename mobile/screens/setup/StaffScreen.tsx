@@ -41,7 +41,7 @@ export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
 		return (
 			<View style={styles.badges}>
 				{badges.map((badge) => (
-					<Pill key={badge.label} label={badge.label} icon={badge.icon} tone={badge} />
+					<Pill key={badge.label} label={badge.label} icon={badge.icon} tint={badge} />
 				))}
 			</View>
 		)
