@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto"
 import { transaction } from "@musterbell/server/db/transaction"
-import { lockSchool } from "@musterbell/server/features/alerts/queries"
+import { lockSchool } from "@musterbell/server/features/incidents/locks"
 import { expect, onTestFinished, test } from "vitest"
 import { apiClient, ok } from "../harness/client"
 import { startServerProcess } from "../harness/production"

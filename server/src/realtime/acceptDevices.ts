@@ -32,7 +32,7 @@ export function acceptDevices(io: SocketServer, deps: Deps): void {
 		if (role === "districtAdmin" || !schoolId) return
 		socket.on("delivery:ack", (payload: unknown) => {
 			const receipt = acknowledgement.safeParse(payload).data
-			if (receipt) deps.receipts.add({ ...receipt, schoolId, userId })
+			if (receipt) deps.receipts.acknowledged(userId, { id: receipt.alertId, schoolId }, receipt.opened)
 		})
 	})
 }

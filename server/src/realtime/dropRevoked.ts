@@ -5,12 +5,12 @@ import { users } from "../db/schema/users"
 import { isCurrentUser, isOpenSession, servedSchoolIds } from "../db/userFacts"
 import type { Deps } from "../deps"
 import { renewalDue, renewSessions } from "../features/auth/sessions"
-import type { Listener, SocketServer } from "./socketServer"
+import type { SocketServer, SocketUser } from "./socketServer"
 
 /** Few enough that reading one batch never holds up an alert. */
 const batchSize = 500
 
-const access = ({ role, schoolIds }: Pick<Listener, "role" | "schoolIds">): string => `${role} ${schoolIds.join()}`
+const access = ({ role, schoolIds }: Pick<SocketUser, "role" | "schoolIds">): string => `${role} ${schoolIds.join()}`
 
 /**
  * Closes each socket, of these users or of all, that has lost the access it connected with.

@@ -12,8 +12,8 @@ interface PeerEvents {
 	recheckAccess(userIds: string[]): void
 }
 
-export type Listener = Pick<Actor, "id" | "sessionId" | "role" | "schoolIds">
-export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, PeerEvents, Listener>
+export type SocketUser = Pick<Actor, "id" | "sessionId" | "role" | "schoolIds">
+export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, PeerEvents, SocketUser>
 
 export const roleRoom = (schoolId: string, role: Role): string => `${role}:${schoolId}`
 export const userRoom = (userId: string): string => `user:${userId}`

@@ -4,7 +4,7 @@ import { pick } from "../db/pick"
 import { prepared } from "../db/prepared"
 import { schools } from "../db/schema/schools"
 import type { Deps } from "../deps"
-import { latestAlerts } from "../features/live/queries"
+import { latestAlerts } from "../features/alerts/queries"
 import { dropRevoked } from "./dropRevoked"
 import type { SocketServer } from "./socketServer"
 

@@ -18,7 +18,7 @@ const ofAlert = {
 }
 
 export async function listActivity({ db }: Deps, actor: Actor, page: PageQuery): Promise<Activity[]> {
-	const deeds = db
+	const ownActs = db
 		.select({
 			...pick(incidentLog, "id", "at"),
 			event: sql<Activity["event"]>`${incidentLog.event}`,
@@ -33,7 +33,7 @@ export async function listActivity({ db }: Deps, actor: Actor, page: PageQuery):
 		.limit(pageSize)
 
 	const { alertId, userId, deliveredAt, roomName } = deliveries
-	const parts = db
+	const alertsHeard = db
 		.select({
 			id: alertId,
 			at: sql`${deliveredAt}`.mapWith(incidentLog.at),
@@ -48,7 +48,7 @@ export async function listActivity({ db }: Deps, actor: Actor, page: PageQuery):
 		.orderBy(desc(deliveredAt), desc(alertId))
 		.limit(pageSize)
 
-	return unionAll(deeds, parts)
+	return unionAll(ownActs, alertsHeard)
 		.orderBy(sql`at desc, id desc`)
 		.limit(pageSize)
 }

@@ -5,7 +5,9 @@ import { invalid } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { appendToLog } from "../incidents/appendToLog"
-import { lockSchool, raiseSeq, readAlert, updateAlert } from "./queries"
+import { lockSchool } from "../incidents/locks"
+import { readAlert } from "./queries"
+import { raiseSeq, updateAlert } from "./writes"
 
 export async function addPurpose(
 	{ db, live, clock }: Deps,

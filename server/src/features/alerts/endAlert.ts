@@ -1,4 +1,3 @@
-import type { LiveEvent } from "@musterbell/core/contract/events"
 import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
 import { transaction } from "../../db/transaction"
 import type { Deps } from "../../deps"
@@ -7,7 +6,10 @@ import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { appendToLog } from "../incidents/appendToLog"
 import { shutGate } from "../incidents/gates"
-import { endIncident, lockSchool, raiseSeq, readAlert } from "./queries"
+import { lockSchool } from "../incidents/locks"
+import { endIncident } from "./endIncident"
+import { readAlert } from "./queries"
+import { raiseSeq } from "./writes"
 
 export async function endAlert(
 	{ db, live, clock }: Deps,
@@ -18,11 +20,11 @@ export async function endAlert(
 	const { schoolId } = await readAlert(db, id)
 	authorise(actor, "endAlert", schoolId)
 
-	const { alert, events } = await transaction(db, async (tx): Promise<{ alert: Alert; events: LiveEvent[] }> => {
+	const { alert, seq } = await transaction(db, async (tx) => {
 		await lockSchool(tx, schoolId)
 		const current = await readAlert(tx, id)
 		// Two administrators may end it at once.
-		if (current.outcome) return { alert: current, events: [] }
+		if (current.outcome) return { alert: current, seq: null }
 		if (current.status === "ended")
 			throw new Refusal(409, "alertReplaced", "Another alert has replaced this one, so nothing was ended.")
 
@@ -30,8 +32,8 @@ export async function endAlert(
 		const at = clock.now().toISOString()
 		const alert = await endIncident(tx, current, outcome, at)
 		await appendToLog(tx, { alert, actor, at, event: { kind: "alertEnded", outcome } })
-		return { alert, events: [{ name: "alert:ended", schoolId, alert, seq: await raiseSeq(tx, alert) }] }
+		return { alert, seq: await raiseSeq(tx, alert) }
 	})
-	events.forEach(live.publish)
+	if (seq) live.publish({ name: "alert:ended", schoolId, alert, seq })
 	return alert
 }

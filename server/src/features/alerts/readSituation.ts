@@ -5,7 +5,7 @@ import type { Db } from "../../db/database"
 import { placeholders, prepared } from "../../db/prepared"
 import { alerts } from "../../db/schema/alerts"
 import { incidentLog } from "../../db/schema/incidentLog"
-import type { LockedSchool } from "./queries"
+import type { LockedSchool } from "../incidents/locks"
 
 interface Situation {
 	inForce: Alert | null

@@ -1,13 +1,12 @@
 import type { SendAlertBody, SendAnswer } from "@musterbell/core/contract/alerts"
 import { decideSend, type SendRefusal } from "@musterbell/core/rules/decideSend"
-import type { Db } from "../../db/database"
 import { transaction } from "../../db/transaction"
 import type { Deps } from "../../deps"
 import { Refusal } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
-import { findPlace } from "../directory/queries"
-import { lockSchool } from "./queries"
+import { inNoRoom, inRoom } from "../directory/inRoom"
+import { lockSchool } from "../incidents/locks"
 import { readSituation } from "./readSituation"
 import { storeSend } from "./storeSend"
 
@@ -18,28 +17,23 @@ const refusals: Record<SendRefusal, string> = {
 }
 
 export async function sendAlert(deps: Deps, actor: Actor, schoolId: string, send: SendAlertBody): Promise<SendAnswer> {
+	const { alertDb, live, receipts, clock } = deps
 	authorise(actor, send.isDrill ? "startDrill" : "sendAlert", schoolId)
 
-	const { answer, events } = await transaction(deps.alertDb, async (tx) => {
-		const sender = await standingIn(tx, actor, schoolId, send.originRoomId)
+	const { answer, events } = await transaction(alertDb, async (tx) => {
+		// A room that cannot be found never blocks a send: the origin is then not given.
+		const sender = (await inRoom(tx, actor, schoolId, send.originRoomId)) ?? inNoRoom(actor)
 		const school = await lockSchool(tx, schoolId)
 		const { inForce, seen, earlierAnswer } = await readSituation(tx, school, send)
 		if (earlierAnswer) return { answer: earlierAnswer, events: [] }
 
 		const decision = decideSend(send, inForce, seen)
 		if ("refusal" in decision) throw new Refusal(409, decision.refusal, refusals[decision.refusal])
-		return storeSend(tx, { send, decision, sender, school, inForce, at: deps.clock.now().toISOString() })
+		return storeSend(tx, { send, decision, sender, school, inForce, at: clock.now().toISOString() })
 	})
 
-	events.forEach(deps.live.publish)
-	if (events[0]?.name === "alert:started") deps.receipts.expect(answer.alert)
-	deps.receipts.add({ schoolId, alertId: answer.alert.id, userId: actor.id, opened: true })
+	events.forEach(live.publish)
+	if (events[0]?.name === "alert:started") receipts.takeRoll(answer.alert)
+	receipts.acted(actor, answer.alert)
 	return answer
-}
-
-/** A room that cannot be found never blocks a send: the origin is then not given. */
-async function standingIn(db: Db, actor: Actor, schoolId: string, roomId: string | null | undefined): Promise<Actor> {
-	if (roomId === undefined || roomId === actor.roomId) return actor
-	const place = roomId ? await findPlace(db, schoolId, roomId) : undefined
-	return { ...actor, roomId: null, roomName: null, ...place }
 }

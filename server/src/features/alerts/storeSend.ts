@@ -8,10 +8,13 @@ import type { Db } from "../../db/database"
 import type { Actor } from "../auth/authenticate"
 import { linkDrill } from "../drills/linkDrill"
 import { openHelpRequest } from "../help/openHelpRequest"
+import { requestEvent } from "../help/requestEvent"
 import { appendToLog } from "../incidents/appendToLog"
 import { shutGate } from "../incidents/gates"
+import type { LockedSchool } from "../incidents/locks"
 import { carryChips } from "../replies/carryChips"
-import { endIncident, insertAlert, type LockedSchool, raiseSeq, updateAlert } from "./queries"
+import { endIncident } from "./endIncident"
+import { insertAlert, raiseSeq, updateAlert } from "./writes"
 
 interface DecidedSend {
 	send: SendAlertBody
@@ -44,7 +47,7 @@ export async function storeSend(tx: Db, decided: DecidedSend): Promise<{ answer:
 	for (const kind of helpAskedBy({ type: send.type, isDrill, ...details })) {
 		const source = send.type === "codeBlue" ? "codeBlue" : "codeYellow"
 		const request = await openHelpRequest(tx, { alert, actor: sender, kind, source, late: false, at })
-		events.push({ name: "help:opened", schoolId: alert.schoolId, request })
+		events.push(requestEvent(request))
 	}
 	return { answer: { outcome, alert, seq }, events }
 }

@@ -7,7 +7,7 @@ import { Refusal } from "../../http/refusal"
 import { readAlert } from "../alerts/queries"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
-import { readStudents } from "./queries"
+import { readAttendance } from "./queries"
 import { giveWayToAlerts, inSlowLane } from "./slowLane"
 import { storeSheet } from "./storeSheet"
 
@@ -21,20 +21,20 @@ export async function sendSheet(deps: Deps, actor: Actor, alertId: string, sheet
 
 async function takeSheet(deps: Deps, actor: Actor, alert: Alert, sheet: SheetBody): Promise<SheetAnswer> {
 	const { db, live, receipts, clock } = deps
-	const { id: alertId, schoolId } = alert
+	const { schoolId } = alert
 	await giveWayToAlerts(deps)
-	await storeSheet(db, { alert, actor, sheet, at: clock.now().toISOString() })
+	await storeSheet(db, sheet, { alert, actor, at: clock.now().toISOString() })
 	await giveWayToAlerts(deps)
 
 	// Read after the commit: of two sheets at once, the later then sees both, and its entries have the higher version.
 	const studentIds = [...new Set(sheet.marks.map((mark) => mark.studentId))]
-	const entries = await readStudents(db, alert.incidentId, studentIds)
+	const entries = await readAttendance(db, alert.incidentId, studentIds)
 	if (entries.length === 0) throw new Refusal(404, "notFound", "None of these students is on the school's roster.")
 
 	// A replay is published too, since the server that stored it may have died before it could tell anyone.
 	const event: LiveEvent = { name: "attendance:marked", schoolId, markedBy: actor.id, entries }
 	live.publish(event)
-	receipts.add({ schoolId, alertId, userId: actor.id, opened: true })
+	receipts.acted(actor, alert)
 
 	const visible = eventVisibleTo(actor, event)
 	const known = new Set(entries.map((entry) => entry.studentId))

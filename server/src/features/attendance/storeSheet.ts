@@ -1,10 +1,9 @@
 import type { SheetBody } from "@musterbell/core/contract/attendance"
-import type { Alert } from "@musterbell/core/model/alert"
 import { attendanceStatuses } from "@musterbell/core/model/attendance"
 import { sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { placeholders, prepared } from "../../db/prepared"
-import type { Actor } from "../auth/authenticate"
+import { type Act, during, signedBy } from "../incidents/act"
 import { passGate } from "../incidents/gates"
 
 const { schoolId, incidentId, alertId, isDrill } = placeholders("schoolId", "incidentId", "alertId", "isDrill")
@@ -57,19 +56,10 @@ const insertSheet = prepared((db) =>
 		.from(sql`stored`),
 )
 
-interface SentSheet {
-	alert: Alert
-	actor: Actor
-	sheet: SheetBody
-	at: string
-}
-
 /**
  * Appends the marks that are new, and their line in the log. It is one statement whatever the sheet's size, so no
  * lock is held while this process is busy with the next class.
  */
-export async function storeSheet(db: Db, { alert, actor, sheet, at }: SentSheet): Promise<void> {
-	const during = { schoolId: alert.schoolId, incidentId: alert.incidentId, alertId: alert.id, isDrill: alert.isDrill }
-	const by = { actorId: actor.id, actorName: actor.name, roomId: actor.roomId, roomName: actor.roomName }
-	await insertSheet(db).execute({ ...during, ...by, at, classId: sheet.classId, marks: JSON.stringify(sheet.marks) })
+export async function storeSheet(db: Db, { classId, marks }: SheetBody, { alert, actor, at }: Act): Promise<void> {
+	await insertSheet(db).execute({ ...during(alert), ...signedBy(actor), at, classId, marks: JSON.stringify(marks) })
 }

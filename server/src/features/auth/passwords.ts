@@ -4,10 +4,10 @@ import { Refusal } from "../../http/refusal"
 
 /** More at once would fill the thread pool, and a morning of sign-ins would delay everything else. */
 const hashing = pLimit(2)
-const longestWait = 2000
+const mostWaiting = 2000
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-	if (hashing.pendingCount >= longestWait) throw new Refusal(429, "busy", "Too many people are signing in. Try again.")
+	if (hashing.pendingCount >= mostWaiting) throw new Refusal(429, "busy", "Too many people are signing in. Try again.")
 	return hashing(work)
 }
 

@@ -72,21 +72,20 @@ const upsertDeliveries = prepared((db) =>
 )
 
 export interface DeliveryNews {
-	alertId: string
 	/** Records everyone who should hear of the alert. Taking it again adds only those who have joined the staff since. */
 	takesRoll: boolean
 	/** For each user's id, whether they have the alert open. The first time of each kind is kept. */
 	reached: Map<string, boolean>
 }
 
-export async function recordDeliveries(db: Db, news: DeliveryNews, now: string): Promise<void> {
-	await upsertDeliveries(db).execute({ ...news, now, reached: Object.fromEntries(news.reached) })
+export async function recordDeliveries(db: Db, alertId: string, news: DeliveryNews, now: string): Promise<void> {
+	await upsertDeliveries(db).execute({ ...news, alertId, now, reached: Object.fromEntries(news.reached) })
 }
 
 export function takeRoll(db: Db, alertId: string, now: string): Promise<void> {
-	return recordDeliveries(db, { alertId, takesRoll: true, reached: new Map() }, now)
+	return recordDeliveries(db, alertId, { takesRoll: true, reached: new Map() }, now)
 }
 
 export function markReached(db: Db, alertId: string, reached: DeliveryNews["reached"], now: string): Promise<void> {
-	return recordDeliveries(db, { alertId, takesRoll: false, reached }, now)
+	return recordDeliveries(db, alertId, { takesRoll: false, reached }, now)
 }

@@ -1,21 +1,24 @@
 import { setTimeout as delay, setImmediate as nextTurn } from "node:timers/promises"
-import type { Acknowledgement } from "@musterbell/core/contract/events"
 import type { Alert } from "@musterbell/core/model/alert"
 import { isDatabaseAway } from "../../db/failures"
 import type { Deps } from "../../deps"
 import { type DeliveryNews, listDeliveries, recordDeliveries } from "./queries"
 
+type AlertAddress = Pick<Alert, "id" | "schoolId">
+
 export interface Receipts {
-	/** Takes the roll of a new alert, and shows it to the office. */
-	expect(alert: Pick<Alert, "id" | "schoolId">): void
-	/** Someone's device has acknowledged an alert, or they have acted on it. */
-	add(receipt: Acknowledgement & { schoolId: string; userId: string }): void
+	/** Records everyone who should hear of a new alert, and shows them to the office. */
+	takeRoll(alert: AlertAddress): void
+	/** Someone's device says that it has the alert. */
+	acknowledged(userId: string, alert: AlertAddress, opened: boolean): void
+	/** Whoever acts on an alert has opened it, whatever their device has said. */
+	acted(actor: { id: string }, alert: AlertAddress): void
 	/** Writes what is waiting. */
 	close(): Promise<void>
 }
 
 interface Batch extends DeliveryNews {
-	schoolId: string
+	alert: AlertAddress
 }
 
 const lullMs = 10
@@ -29,9 +32,11 @@ export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "liv
 	let closing = false
 	let stillComing = false
 
-	function batchFor(schoolId: string, alertId: string): Batch {
-		const batch = waiting.get(schoolId + alertId) ?? { schoolId, alertId, takesRoll: false, reached: new Map() }
-		waiting.set(schoolId + alertId, batch)
+	function batchFor(alert: AlertAddress): Batch {
+		// A device may name any alert, so the school is part of the key.
+		const key = alert.schoolId + alert.id
+		const batch = waiting.get(key) ?? { alert, takesRoll: false, reached: new Map() }
+		waiting.set(key, batch)
 		stillComing = true
 		writing ??= writeUntilEmpty()
 		return batch
@@ -57,29 +62,30 @@ export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "liv
 		writing = null
 	}
 
-	async function write({ schoolId, alertId, takesRoll, reached }: Batch): Promise<void> {
+	async function write({ alert, takesRoll, reached }: Batch): Promise<void> {
 		const now = clock.now().toISOString()
-		await recordDeliveries(db, { alertId, takesRoll, reached }, now)
-		const deliveries = await listDeliveries(db, alertId, now, takesRoll ? undefined : [...reached.keys()])
-		if (deliveries.length > 0) live.publish({ name: "delivery:updated", schoolId, deliveries })
+		await recordDeliveries(db, alert.id, { takesRoll, reached }, now)
+		const deliveries = await listDeliveries(db, alert.id, now, takesRoll ? undefined : [...reached.keys()])
+		if (deliveries.length > 0) live.publish({ name: "delivery:updated", schoolId: alert.schoolId, deliveries })
 	}
 
-	async function retry({ schoolId, alertId, takesRoll, reached }: Batch, error: unknown): Promise<void> {
-		log.warn({ error, alertId }, "Could not record who was reached")
+	async function retry({ alert, takesRoll, reached }: Batch, error: unknown): Promise<void> {
+		log.warn({ error, alertId: alert.id }, "Could not record who was reached")
 		if (closing || !isDatabaseAway(error)) return
 		await delay(retryMs)
-		if (takesRoll) receipts.expect({ id: alertId, schoolId })
-		reached.forEach((opened, userId) => receipts.add({ schoolId, alertId, userId, opened }))
+		if (takesRoll) receipts.takeRoll(alert)
+		reached.forEach((opened, userId) => receipts.acknowledged(userId, alert, opened))
 	}
 
 	const receipts: Receipts = {
-		expect(alert) {
-			batchFor(alert.schoolId, alert.id).takesRoll = true
+		takeRoll(alert) {
+			batchFor(alert).takesRoll = true
 		},
-		add({ schoolId, alertId, userId, opened }) {
-			const { reached } = batchFor(schoolId, alertId)
+		acknowledged(userId, alert, opened) {
+			const { reached } = batchFor(alert)
 			reached.set(userId, reached.get(userId) || opened)
 		},
+		acted: (actor, alert) => receipts.acknowledged(actor.id, alert, true),
 		async close() {
 			closing = true
 			await writing

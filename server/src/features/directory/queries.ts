@@ -11,7 +11,6 @@ import { floors, rooms } from "../../db/schema/places"
 import { classes, students } from "../../db/schema/roster"
 import { schools } from "../../db/schema/schools"
 import { found } from "../../http/refusal"
-import type { Place } from "../auth/authenticate"
 import { classFields, floorFields, roomFields, schoolFields, studentFields } from "./fields"
 
 /** The rows that a school has now: its own, less the archived. */
@@ -37,15 +36,6 @@ export async function listClasses(db: Db, schoolId: string): Promise<SchoolClass
 
 export async function listStudents(db: Db, schoolId: string): Promise<Student[]> {
 	return byName(await db.select(studentFields).from(students).where(keptBy(students, schoolId)))
-}
-
-/** Finds an archived room too: a device may have chosen it from its own copy, and the name still says where. */
-export async function findPlace(db: Db, schoolId: string, roomId: string): Promise<Place | undefined> {
-	const [place] = await db
-		.select({ roomId: rooms.id, roomName: rooms.name })
-		.from(rooms)
-		.where(and(eq(rooms.id, roomId), eq(rooms.schoolId, schoolId)))
-	return place
 }
 
 /** Tells devices that their copy is out of date. It locks the school against alerts, so make it a transaction's last step. */

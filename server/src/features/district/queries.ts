@@ -4,19 +4,13 @@ import { pick } from "../../db/pick"
 import { placeholders, prepared } from "../../db/prepared"
 import { alerts } from "../../db/schema/alerts"
 import { incidents } from "../../db/schema/incidents"
-import { marks, replies } from "../../db/schema/responses"
+import { replies } from "../../db/schema/responses"
 import { schools } from "../../db/schema/schools"
 import { users } from "../../db/schema/users"
 import { isCurrentUser } from "../../db/userFacts"
 import { schoolFields } from "../directory/fields"
 
-const { districtId, schoolIds, alertIds, incidentIds, now } = placeholders(
-	"districtId",
-	"schoolIds",
-	"alertIds",
-	"incidentIds",
-	"now",
-)
+const { districtId, schoolIds, alertIds, now } = placeholders("districtId", "schoolIds", "alertIds", "now")
 
 export const districtSchools = prepared((db) => {
 	const lastDrill = db
@@ -48,16 +42,3 @@ export const repliesToAlerts = prepared((db) =>
 		.from(replies)
 		.where(isAnyOf(replies.alertId, alertIds)),
 )
-
-/** Every mark of each student whom someone reported missing, in the order in which they were stored. */
-export const marksOfReported = prepared((db) => {
-	const reported = db
-		.select(pick(marks, "incidentId", "studentId"))
-		.from(marks)
-		.where(and(isAnyOf(marks.incidentId, incidentIds), eq(marks.status, "missing")))
-	return db
-		.select()
-		.from(marks)
-		.where(sql`(${marks.incidentId}, ${marks.studentId}) in ${reported}`)
-		.orderBy(marks.position)
-})

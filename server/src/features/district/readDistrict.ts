@@ -1,11 +1,11 @@
 import type { DistrictSchool } from "@musterbell/core/contract/district"
 import { groupBy } from "@musterbell/core/lib/groupBy"
 import { progressOf } from "@musterbell/core/live/progress"
-import { attendanceFrom } from "@musterbell/core/rules/studentStatus"
 import type { Deps } from "../../deps"
+import { readReportedStudents } from "../attendance/queries"
 import type { Actor } from "../auth/authenticate"
 import { forbidden } from "../auth/authorise"
-import { districtSchools, marksOfReported, repliesToAlerts, staffOfSchools } from "./queries"
+import { districtSchools, repliesToAlerts, staffOfSchools } from "./queries"
 
 /** Each query covers every school at once, so a large district costs no more of them than a small one. */
 export async function readDistrict(
@@ -17,14 +17,15 @@ export async function readDistrict(
 	const schools = await districtSchools(db).execute({ districtId: actor.districtId })
 
 	const inForce = schools.flatMap(({ alert }) => alert ?? [])
-	const [staff, replies, marks] = await Promise.all([
+	const incidentIds = inForce.map(({ incidentId }) => incidentId)
+	const [staff, replies, reported] = await Promise.all([
 		staffOfSchools(db).execute({ schoolIds: inForce.map(({ schoolId }) => schoolId), now }),
 		repliesToAlerts(db).execute({ alertIds: inForce.map(({ id }) => id) }),
-		marksOfReported(db).execute({ incidentIds: inForce.map(({ incidentId }) => incidentId) }),
+		readReportedStudents(db, incidentIds),
 	])
 	const staffBySchool = groupBy(staff, ({ schoolId }) => schoolId)
 	const repliesByAlert = groupBy(replies, ({ alertId }) => alertId)
-	const reportedBySchool = groupBy(attendanceFrom(marks), ({ schoolId }) => schoolId)
+	const reportedBySchool = groupBy(reported, ({ schoolId }) => schoolId)
 
 	return schools.map((school) => ({
 		...school,

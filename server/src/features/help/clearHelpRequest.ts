@@ -8,23 +8,25 @@ import { found } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { appendToLog } from "../incidents/appendToLog"
-import { listOwnReplies, lockPerson, saveReply } from "../replies/queries"
+import { lockPerson } from "../incidents/locks"
+import { listOwnReplies, saveReply } from "../replies/queries"
 import { replyEvent } from "../replies/replyEvent"
 import { readRequest, updateRequests } from "./queries"
 import { requestEvent } from "./requestEvent"
 
 export async function clearHelpRequest(deps: Deps, actor: Actor, id: string): Promise<HelpRequest> {
-	const { schoolId, incidentId, userId, alertId } = await readRequest(deps.db, id)
+	const { db, live, receipts, clock } = deps
+	const { schoolId, incidentId, userId, alertId } = await readRequest(db, id)
 	authorise(actor, "clearHelp", schoolId)
 
-	const { request, reply } = await transaction(deps.db, async (tx) => {
+	const { request, reply } = await transaction(db, async (tx) => {
 		await lockPerson(tx, { schoolId, userId })
 		const request = await readRequest(tx, id)
 		const [reply] = await listOwnReplies(tx, { incidentId, userId })
 		// Someone else was first. The chip may be on again by now, for a new request.
 		if (request.status !== "open") return { request, reply }
 
-		const at = deps.clock.now().toISOString()
+		const at = clock.now().toISOString()
 		const event = { kind: "helpCleared", help: request.kind, forName: request.userName } as const
 		await appendToLog(tx, { alert: { id: alertId, incidentId }, actor, at, event })
 		return {
@@ -33,9 +35,9 @@ export async function clearHelpRequest(deps: Deps, actor: Actor, id: string): Pr
 		}
 	})
 
-	deps.live.publish(requestEvent(request))
-	if (reply) deps.live.publish(replyEvent(schoolId, reply))
-	deps.receipts.add({ schoolId, alertId, userId: actor.id, opened: true })
+	live.publish(requestEvent(request))
+	if (reply) live.publish(replyEvent(schoolId, reply))
+	receipts.acted(actor, { id: alertId, schoolId })
 	return request
 }
 

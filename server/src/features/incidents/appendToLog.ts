@@ -5,6 +5,7 @@ import type { Db } from "../../db/database"
 import { placeholders, prepared } from "../../db/prepared"
 import { incidentLog } from "../../db/schema/incidentLog"
 import type { Actor } from "../auth/authenticate"
+import { signedBy } from "./act"
 
 interface Entry {
 	/** The client's own id, for what it may send twice. */
@@ -24,14 +25,7 @@ const insertEntry = prepared((db) =>
 
 /** False if an entry with this id is already there. */
 export async function appendToLog(tx: Db, { id = randomUUID(), alert, actor, at, event }: Entry): Promise<boolean> {
-	const by = { actorId: actor.id, actorName: actor.name, roomId: actor.roomId, roomName: actor.roomName }
-	const { rowCount } = await insertEntry(tx).execute({
-		id,
-		incidentId: alert.incidentId,
-		alertId: alert.id,
-		at,
-		event,
-		...by,
-	})
+	const entry = { id, incidentId: alert.incidentId, alertId: alert.id, at, event, ...signedBy(actor) }
+	const { rowCount } = await insertEntry(tx).execute(entry)
 	return rowCount === 1
 }

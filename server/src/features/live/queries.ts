@@ -1,30 +1,13 @@
 import { and, eq, gt, or, sql, type SQL, type SQLWrapper } from "drizzle-orm"
-import { isAnyOf } from "../../db/anyOf"
 import { pick } from "../../db/pick"
 import { placeholders, prepared } from "../../db/prepared"
-import { alerts } from "../../db/schema/alerts"
 import { helpRequests, marks, replies } from "../../db/schema/responses"
-import { schools } from "../../db/schema/schools"
 
-const { schoolId, schoolIds, alertId, incidentId, onlyFor, lateSince } = placeholders(
-	"schoolId",
-	"schoolIds",
-	"alertId",
-	"incidentId",
-	"onlyFor",
-	"lateSince",
-)
+const { schoolId, alertId, incidentId } = placeholders("schoolId", "alertId", "incidentId")
+const { onlyFor, lateSince } = placeholders("onlyFor", "lateSince")
 
 /** Spares a teacher's refetch the whole school's rows. What they may see is still for `stateVisibleTo` to say. */
 const concernsReader = (userId: SQLWrapper): SQL => sql`coalesce(${userId} = ${onlyFor}, true)`
-
-export const latestAlerts = prepared((db) =>
-	db
-		.select({ schoolId: schools.id, ...pick(schools, "seq", "directoryVersion"), alert: alerts })
-		.from(schools)
-		.leftJoin(alerts, eq(alerts.id, schools.latestAlertId))
-		.where(isAnyOf(schools.id, schoolIds)),
-)
 
 export const liveReplies = prepared((db) =>
 	db

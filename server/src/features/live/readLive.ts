@@ -5,10 +5,11 @@ import { can } from "@musterbell/core/rules/permissions"
 import { attendanceFrom } from "@musterbell/core/rules/studentStatus"
 import type { Deps } from "../../deps"
 import { found } from "../../http/refusal"
+import { latestAlerts } from "../alerts/queries"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { listDeliveries } from "../deliveries/queries"
-import { latestAlerts, liveMarks, liveReplies, liveRequests } from "./queries"
+import { liveMarks, liveReplies, liveRequests } from "./queries"
 
 /** For this long, what arrived after End stays on the screens. */
 const lateHours = 24

@@ -6,14 +6,15 @@ import type { Deps } from "../../deps"
 import { found, notFound } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { forbidden } from "../auth/authorise"
-import { findPlace, readSchool } from "../directory/queries"
+import { inNoRoom, inRoom } from "../directory/inRoom"
+import { readSchool } from "../directory/queries"
 import { followPerson } from "../replies/followPerson"
 
 /** The choice lasts until midnight at the school. Null goes back to the home room now. */
 export async function changeRoom({ db, live, clock }: Deps, actor: Actor, roomId: string | null): Promise<void> {
 	const { schoolId } = actor
 	if (!schoolId) throw forbidden()
-	const chosen = roomId ? await findPlace(db, schoolId, roomId) : undefined
+	const chosen = await inRoom(db, actor, schoolId, roomId)
 	if (roomId && !chosen) throw notFound()
 
 	const now = clock.now()
@@ -25,8 +26,7 @@ export async function changeRoom({ db, live, clock }: Deps, actor: Actor, roomId
 		const { homeRoomId } = found(
 			await tx.update(users).set(choice).where(eq(users.id, actor.id)).returning({ homeRoomId: users.homeRoomId }),
 		)
-		const place = chosen ?? (homeRoomId ? await findPlace(tx, schoolId, homeRoomId) : undefined)
-		const moved = { ...actor, roomId: null, roomName: null, ...place }
+		const moved = chosen ?? (await inRoom(tx, actor, schoolId, homeRoomId)) ?? inNoRoom(actor)
 		return followPerson(tx, { schoolId, actor: moved, at: now.toISOString(), dayBegan: today.began })
 	})
 	events.forEach(live.publish)

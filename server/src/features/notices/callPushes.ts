@@ -7,9 +7,9 @@ import { eq } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { marks } from "../../db/schema/responses"
 import { found } from "../../http/refusal"
+import { alertInForce } from "../alerts/queries"
 import { readReportedStudents } from "../attendance/queries"
 import { readRequest } from "../help/queries"
-import { alertInForce } from "../incidents/alertInForce"
 import { listDevices, pushErrand } from "./devices"
 import type { Errand, ListErrands, TimedDeps } from "./errand"
 
@@ -32,7 +32,7 @@ export const missingPush: ListErrands = async (deps, { subjectId }) => {
 
 /** The missing marks that were sent with this one, less those of students who have since been found. */
 async function stillMissingFrom(db: Db, { incidentId, markedBy, markedAt }: Mark): Promise<Mark[]> {
-	return (await readReportedStudents(db, incidentId))
+	return (await readReportedStudents(db, [incidentId]))
 		.flatMap(missingMarks)
 		.filter((mark) => mark.markedBy === markedBy && mark.markedAt === markedAt)
 }

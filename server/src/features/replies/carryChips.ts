@@ -28,7 +28,7 @@ export async function carryChips(tx: Db, replaced: Alert, alert: Alert): Promise
 	await shutGate(tx, "change", alert.schoolId)
 	const troubled = await repliesInTrouble(tx).execute({ alertId: replaced.id })
 	const anyMissing = troubled.some(({ kinds }) => kinds.includes("studentsMissing"))
-	const reported = anyMissing ? await readReportedStudents(tx, alert.incidentId) : []
+	const reported = anyMissing ? await readReportedStudents(tx, [alert.incidentId]) : []
 	const stillLooking = new Set(reported.flatMap(missingMarks).map((mark) => mark.markedBy))
 
 	const carried = troubled.flatMap(({ userId, userName, roomId, ...reply }) => {

@@ -1,11 +1,12 @@
 import type { LiveEvent } from "@musterbell/core/contract/events"
 import type { Db } from "../../db/database"
+import { alertInForce } from "../alerts/queries"
 import type { Actor } from "../auth/authenticate"
 import { listOwnLateRequests, listOwnRequests, moveOpenRequests } from "../help/queries"
 import { requestEvent } from "../help/requestEvent"
-import { alertInForce } from "../incidents/alertInForce"
 import { appendToLog } from "../incidents/appendToLog"
-import { listOwnReplies, lockPerson, saveReply } from "./queries"
+import { lockPerson } from "../incidents/locks"
+import { listOwnReplies, saveReply } from "./queries"
 import { replyEvent } from "./replyEvent"
 
 interface Move {

@@ -1,42 +1,13 @@
-import type { Alert } from "@musterbell/core/model/alert"
 import type { Reply } from "@musterbell/core/model/reply"
-import { and, desc, eq, getTableColumns, sql } from "drizzle-orm"
+import { and, eq, getTableColumns, sql } from "drizzle-orm"
 import type { Db } from "../../db/database"
 import { placeholders, prepared } from "../../db/prepared"
 import { alerts } from "../../db/schema/alerts"
 import { replies } from "../../db/schema/responses"
 import { found } from "../../http/refusal"
-import { passGate } from "../incidents/gates"
+import { newestAlertFirst } from "../alerts/queries"
 
-const { schoolId, userId, incidentId } = placeholders("schoolId", "userId", "incidentId")
-
-const personLock = prepared((db) =>
-	db
-		.select({ end: passGate("end", schoolId), change: passGate("change", schoolId) })
-		.from(sql`pg_advisory_xact_lock(hashtext('person'), hashtext(${userId}))`),
-)
-
-/** Whatever changes a person's chips or requests holds this first. Their school's alert stays as it is meanwhile. */
-export async function lockPerson(tx: Db, person: { schoolId: string; userId: string }): Promise<void> {
-	await personLock(tx).execute(person)
-}
-
-/** The alert in force has no end, and a null sorts first. */
-const newestAlertFirst = [desc(alerts.endedAt), desc(alerts.startedAt)]
-
-const newestAlert = prepared((db) =>
-	db
-		.select()
-		.from(alerts)
-		.where(eq(alerts.incidentId, incidentId))
-		.orderBy(...newestAlertFirst)
-		.limit(1),
-)
-
-/** The incident's alert in force or, once it is over, its last. */
-export async function readNewestAlert(tx: Db, incidentId: string): Promise<Alert> {
-	return found(await newestAlert(tx).execute({ incidentId }))
-}
+const { userId, incidentId } = placeholders("userId", "incidentId")
 
 const repliesOfPerson = prepared((db) =>
 	db

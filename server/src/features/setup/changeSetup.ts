@@ -6,9 +6,9 @@ import { transaction } from "../../db/transaction"
 import { isCurrentUser } from "../../db/userFacts"
 import type { Deps } from "../../deps"
 import { Refusal } from "../../http/refusal"
+import { alertInForce } from "../alerts/queries"
 import type { Actor } from "../auth/authenticate"
 import { authorise, forbidden } from "../auth/authorise"
-import { alertInForce } from "../incidents/alertInForce"
 
 export interface Change {
 	tx: Db
