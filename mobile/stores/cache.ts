@@ -1,13 +1,13 @@
 import type { LiveState } from "@musterbell/core/live/liveState"
-import type { Directory } from "@musterbell/core/model/directory"
 import type { Drill } from "@musterbell/core/model/drill"
 import type { Me } from "@musterbell/core/model/user"
 import type { KeyValueStorage } from "../services/device"
+import type { PackedDirectory } from "./packedDirectory"
 
 interface Cached {
 	user: Me
 	live: { userId: string; state: LiveState }
-	directory: Directory
+	directory: PackedDirectory
 	drills: Drill[]
 	lastContact: string
 }

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Connected } from "./base"
 import { cacheIn } from "./cache"
 import type { Live } from "./live"
+import { packDirectory, unpackDirectory } from "./packedDirectory"
 
 interface DirectoryState {
 	schools: Record<string, Directory>
@@ -25,7 +26,7 @@ export function startDirectory({ user, storage, connection, refetch }: Connected
 	function refresh(schoolId: string): Promise<boolean> {
 		return refetch<Directory>(`/schools/${schoolId}/directory`, (directory) => {
 			put(directory)
-			if (schoolId === user.schoolId) cache.write("directory", directory)
+			if (schoolId === user.schoolId) cache.write("directory", packDirectory(directory))
 		})
 	}
 
@@ -42,7 +43,7 @@ export function startDirectory({ user, storage, connection, refetch }: Connected
 
 	connection.onCatchUp(() => versionAskedFor.clear())
 	void cache.read("directory").then((cached) => {
-		if (cached?.school.id === user.schoolId) put(cached)
+		if (cached?.school.id === user.schoolId) put(unpackDirectory(cached))
 		live.subscribe(refreshStale)
 		refreshStale()
 	})
