@@ -2,7 +2,8 @@ import { once } from "node:events"
 import { createServer as createHttpServer, type Server as HttpServer } from "node:http"
 import type { AddressInfo } from "node:net"
 import type { RequestHandler } from "express"
-import type { Database } from "./db/database"
+import { type Database, warmUp } from "./db/database"
+import { createLanes } from "./db/lanes"
 import type { Deps } from "./deps"
 import { collectReceipts } from "./features/deliveries/receipts"
 import { startTimedWork } from "./features/notices/startTimedWork"
@@ -52,6 +53,7 @@ const keepAliveTimeout = 75_000
 export async function createServer(parts: ServerParts): Promise<RunningServer> {
 	const { database, mailer, pushSender, clock, log, serveConsole, settings } = parts
 	const { db, alertDb, bulkDb, eventPool } = database
+	await warmUp(alertDb)
 
 	const http = createHttpServer({ keepAliveTimeout }).listen({
 		host: settings.host,
@@ -63,9 +65,10 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
 
 	const io = createSocketServer(eventPool, log)
 	const live = createLive(io, { db, clock, log })
-	const receipts = collectReceipts({ db, live, clock, log })
+	const lanes = createLanes()
+	const receipts = collectReceipts({ db, lanes, live, clock, log })
 	const { publicUrl = url, trustProxy = 0, hasPushRelay = false } = settings
-	const deps: Deps = { db, alertDb, bulkDb, live, receipts, mailer, clock, log, publicUrl, hasPushRelay }
+	const deps: Deps = { db, alertDb, bulkDb, lanes, live, receipts, mailer, clock, log, publicUrl, hasPushRelay }
 
 	acceptDevices(io, deps)
 	io.attach(http.on("request", createApi(deps, trustProxy, serveConsole)))
@@ -73,6 +76,7 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
 	const background = [
 		startTimedWork(deps, pushSender),
 		repeat(1000, watchForGaps(io, eventPool, deps), log),
+		repeat(1000, () => warmUp(alertDb), log),
 		// Sessions expire, substitutes' accounts end and subscriptions lapse with no call to say so.
 		repeat(15_000, () => dropRevoked(io, deps), log),
 	]

@@ -1,4 +1,5 @@
 import type { Pooled } from "./db/database"
+import type { Lanes } from "./db/lanes"
 import type { Receipts } from "./features/deliveries/receipts"
 import type { Log } from "./log"
 import type { Clock } from "./ports/clock"
@@ -10,6 +11,7 @@ export interface Deps {
 	db: Pooled
 	alertDb: Pooled
 	bulkDb: Pooled
+	lanes: Lanes
 	live: Live
 	receipts: Receipts
 	mailer: Mailer

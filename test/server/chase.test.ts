@@ -1,8 +1,9 @@
 import { isReached } from "@musterbell/core/model/delivery"
 import { smtpMailer } from "@musterbell/server/adapters/smtpMailer"
 import { rooms } from "@musterbell/server/db/schema/places"
+import { rounds } from "@musterbell/server/db/schema/rounds"
 import type { Mail } from "@musterbell/server/ports/mailer"
-import { eq } from "drizzle-orm"
+import { and, eq } from "drizzle-orm"
 import { expect, test } from "vitest"
 import { ok } from "../harness/client"
 import type { Person } from "../harness/person"
@@ -63,6 +64,13 @@ test("whoever is not reached after ten seconds is pushed again and e-mailed, onc
 	)
 	expect(deliveries).toMatchObject([{ userId: colleague.id }])
 	expect(deliveries.some(isReached)).toBe(false)
+})
+
+test("the timed work leaves alone a roll that was taken with the first receipts", async () => {
+	const { teacher } = await world.school()
+	const alert = await teacher.send("hold")
+	const isItsRoll = and(eq(rounds.kind, "roll"), eq(rounds.subjectId, alert.id))
+	await expect.poll(() => world.db.select().from(rounds).where(isItsRoll)).toMatchObject([{ attempt: 0, freeAt: null }])
 })
 
 test("a change of room, or a late tap on the alert before, does not show that someone knows of this one", async () => {

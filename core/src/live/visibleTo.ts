@@ -18,7 +18,8 @@ function seesRequest(viewer: Viewer, request: HelpRequest): boolean {
 }
 
 /** Staff follow a student who was reported missing, since the child may be with them. Otherwise, only their own marks. */
-function visibleEntries(viewer: Viewer, entries: AttendanceEntry[]): AttendanceEntry[] {
+export function entriesVisibleTo(viewer: Viewer, entries: AttendanceEntry[]): AttendanceEntry[] {
+	if (can(viewer.role, "monitor")) return entries
 	return entries.flatMap((entry) => {
 		if (entry.wasMissing) return entry
 		const own = standingMarks(entry).find((mark) => mark.markedBy === viewer.id)
@@ -31,7 +32,7 @@ export function stateVisibleTo(viewer: Viewer, state: LiveState): LiveState {
 	const isOwn = (record: { userId: string }): boolean => record.userId === viewer.id
 	const visible = ({ helpRequests, attendance }: LiveState["late"]): LiveState["late"] => ({
 		helpRequests: helpRequests.filter((request) => seesRequest(viewer, request)),
-		attendance: visibleEntries(viewer, attendance),
+		attendance: entriesVisibleTo(viewer, attendance),
 	})
 	return {
 		...state,
@@ -59,7 +60,7 @@ export function eventVisibleTo(viewer: Viewer, event: LiveEvent): LiveEvent | nu
 		case "help:cleared":
 			return seesRequest(viewer, event.request) ? event : null
 		case "attendance:marked": {
-			const entries = visibleEntries(viewer, event.entries)
+			const entries = entriesVisibleTo(viewer, event.entries)
 			return entries.length > 0 ? { ...event, entries } : null
 		}
 		case "delivery:updated":

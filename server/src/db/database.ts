@@ -8,7 +8,7 @@ export type Pooled = Db & { $client: pg.Pool }
 
 export interface Database {
 	db: Pooled
-	/** Kept warm for sending alerts, which must never wait behind a storm of attendance. */
+	/** For sending alerts, which must never wait behind a storm of attendance. */
 	alertDb: Pooled
 	/** For imports, reports and migrations, whose statements may take their time. */
 	bulkDb: Pooled
@@ -19,7 +19,7 @@ export interface Database {
 
 export const drizzleOptions = { casing: "snake_case" } as const
 
-const patienceMs = 5000
+export const patienceMs = 5000
 
 /** A process that goes silent inside a transaction must not keep a school locked. */
 const prompt: pg.PoolConfig = { query_timeout: patienceMs, idle_in_transaction_session_timeout: patienceMs }
@@ -50,4 +50,10 @@ export function openDatabase(url: string, log: Log): Database {
 			await Promise.all(pools.map((pool) => pool.end()))
 		},
 	}
+}
+
+/** A pool keeps its `min` connections but does not open them, and by the time of an alert the database may be full. */
+export async function warmUp(db: Pooled): Promise<void> {
+	const { min = 0 } = db.$client.options
+	if (db.$client.totalCount < min) await Promise.all(Array.from({ length: min }, () => db.execute("select 1")))
 }

@@ -1,8 +1,7 @@
-import { DrizzleQueryError } from "drizzle-orm"
 import { drizzle } from "drizzle-orm/node-postgres"
 import type pg from "pg"
-import { type Db, drizzleOptions, type Pooled } from "./database"
-import { isDatabaseAway } from "./failures"
+import { type Db, drizzleOptions, patienceMs, type Pooled } from "./database"
+import { asQueryFailure, isDatabaseAway } from "./failures"
 
 const dbOfConnection = new WeakMap<pg.PoolClient, Db>()
 
@@ -11,9 +10,7 @@ const dbOfConnection = new WeakMap<pg.PoolClient, Db>()
  * `prepared` queries are built once, and it discards a connection that failed instead of waiting on its rollback.
  */
 export async function transaction<Result>(pooled: Pooled, work: (tx: Db) => Promise<Result>): Promise<Result> {
-	const connection = await pooled.$client.connect().catch((cause: Error) => {
-		throw new DrizzleQueryError("begin", [], cause)
-	})
+	const connection = await pooled.$client.connect().catch(asQueryFailure)
 	const tx = dbOfConnection.get(connection) ?? drizzle(connection, drizzleOptions)
 	dbOfConnection.set(connection, tx)
 
@@ -30,4 +27,9 @@ export async function transaction<Result>(pooled: Pooled, work: (tx: Db) => Prom
 	} finally {
 		connection.release(broken)
 	}
+}
+
+/** From here on, PostgreSQL ends the transaction if this process goes silent. Only `bulkDb` lacks that by itself. */
+export async function endIfSilent(tx: Db): Promise<void> {
+	await tx.execute(`set local idle_in_transaction_session_timeout = ${patienceMs}`)
 }

@@ -29,7 +29,7 @@ export interface Route {
 
 interface RouteOptions {
 	status?: number
-	/** Its session is checked on the pool that is kept for alerts. */
+	/** Heavy work gives way to it, and its session is checked on the pool that is kept for alerts. */
 	urgent?: boolean
 }
 
@@ -39,15 +39,13 @@ export function route<Path extends Signature>(
 	answer: (call: Call<ParamNames<Path>> & { actor: Actor }) => Promise<unknown>,
 	{ status = 200, urgent = false }: RouteOptions = {},
 ): Route {
-	return {
-		signature,
-		status,
-		async answer(call) {
-			const { deps, request } = call
-			const actor = await authenticate(deps, bearerToken(request.headers), urgent ? deps.alertDb : deps.db)
-			return answer({ ...call, actor })
-		},
+	async function answerActor(call: Call): Promise<unknown> {
+		const { deps, request } = call
+		const actor = await authenticate(deps, bearerToken(request.headers), urgent ? deps.alertDb : deps.db)
+		return answer({ ...call, actor })
 	}
+
+	return { signature, status, answer: urgent ? (call) => call.deps.lanes.urgent(() => answerActor(call)) : answerActor }
 }
 
 export function publicRoute(signature: Signature, answer: (call: Call) => Promise<unknown>): Route {

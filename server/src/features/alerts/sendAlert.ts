@@ -17,23 +17,25 @@ const refusals: Record<SendRefusal, string> = {
 }
 
 export async function sendAlert(deps: Deps, actor: Actor, schoolId: string, send: SendAlertBody): Promise<SendAnswer> {
-	const { alertDb, live, receipts, clock } = deps
+	const { alertDb, lanes, live, receipts, clock } = deps
 	authorise(actor, send.isDrill ? "startDrill" : "sendAlert", schoolId)
 
-	const { answer, events } = await transaction(alertDb, async (tx) => {
-		// A room that cannot be found never blocks a send: the origin is then not given.
-		const sender = (await inRoom(tx, actor, schoolId, send.originRoomId)) ?? inNoRoom(actor)
-		const school = await lockSchool(tx, schoolId)
-		const { inForce, seen, earlierAnswer } = await readSituation(tx, school, send)
-		if (earlierAnswer) return { answer: earlierAnswer, events: [] }
+	const { answer, events } = await lanes.ofSchool(schoolId, () =>
+		transaction(alertDb, async (tx) => {
+			// A room that cannot be found never blocks a send: the origin is then not given.
+			const sender = (await inRoom(tx, actor, schoolId, send.originRoomId)) ?? inNoRoom(actor)
+			const school = await lockSchool(tx, schoolId)
+			const { inForce, seen, earlierAnswer } = await readSituation(tx, school, send)
+			if (earlierAnswer) return { answer: earlierAnswer, events: [] }
 
-		const decision = decideSend(send, inForce, seen)
-		if ("refusal" in decision) throw new Refusal(409, decision.refusal, refusals[decision.refusal])
-		return storeSend(tx, { send, decision, sender, school, inForce, at: clock.now().toISOString() })
-	})
+			const decision = decideSend(send, inForce, seen)
+			if ("refusal" in decision) throw new Refusal(409, decision.refusal, refusals[decision.refusal])
+			return storeSend(tx, { send, decision, sender, school, inForce, at: clock.now().toISOString() })
+		}),
+	)
 
 	events.forEach(live.publish)
-	if (events[0]?.name === "alert:started") receipts.takeRoll(answer.alert)
+	if (events.some(({ name }) => name === "alert:started")) receipts.takeRoll(answer.alert)
 	receipts.acted(actor, answer.alert)
 	return answer
 }

@@ -1,6 +1,7 @@
-import { DrizzleQueryError, getTableName } from "drizzle-orm"
+import { getTableName } from "drizzle-orm"
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible"
 import type { Pooled } from "../../db/database"
+import { asQueryFailure } from "../../db/failures"
 import { rateLimits } from "../../db/schema/sessions"
 import { Refusal } from "../../http/refusal"
 
@@ -25,11 +26,6 @@ function limiter(db: Pooled, attempt: Attempt): RateLimiterPostgres {
 		points: limits[attempt].points,
 		duration: windowSeconds,
 	})
-}
-
-/** The limiter goes to the pool directly, so its failures are made to look like any other query's. */
-function asQueryFailure(cause: Error): never {
-	throw new DrizzleQueryError("rate limit", [], cause)
 }
 
 export async function countAttempt(db: Pooled, attempt: Attempt, userId: string): Promise<void> {

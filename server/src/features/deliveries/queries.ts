@@ -7,6 +7,7 @@ import { placeholders, prepared } from "../../db/prepared"
 import { alerts } from "../../db/schema/alerts"
 import { deliveries } from "../../db/schema/deliveries"
 import { rooms } from "../../db/schema/places"
+import { rounds } from "../../db/schema/rounds"
 import { users } from "../../db/schema/users"
 import { currentRoomId, hasDevice, isCurrentUser } from "../../db/userFacts"
 
@@ -84,6 +85,14 @@ export async function recordDeliveries(db: Db, alertId: string, news: DeliveryNe
 
 export function takeRoll(db: Db, alertId: string, now: string): Promise<void> {
 	return recordDeliveries(db, alertId, { takesRoll: true, reached: new Map() }, now)
+}
+
+/** Finishes the round in which the timed work would take the roll of a process that died first. */
+export async function noteRollTaken(db: Db, alertId: string): Promise<void> {
+	await db
+		.insert(rounds)
+		.values({ kind: "roll", subjectId: alertId, version: 1, attempt: 0, served: [] })
+		.onConflictDoNothing()
 }
 
 export function markReached(db: Db, alertId: string, reached: DeliveryNews["reached"], now: string): Promise<void> {

@@ -2,7 +2,7 @@ import { setTimeout as delay, setImmediate as nextTurn } from "node:timers/promi
 import type { Alert } from "@musterbell/core/model/alert"
 import { isDatabaseAway } from "../../db/failures"
 import type { Deps } from "../../deps"
-import { type DeliveryNews, listDeliveries, recordDeliveries } from "./queries"
+import { type DeliveryNews, listDeliveries, noteRollTaken, recordDeliveries } from "./queries"
 
 type AlertAddress = Pick<Alert, "id" | "schoolId">
 
@@ -26,7 +26,8 @@ const longestGatherMs = 200
 const retryMs = 1000
 
 /** A whole school answers within the same instant, so receipts are written and published in batches. */
-export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "live" | "clock" | "log">): Receipts {
+export function collectReceipts(deps: Pick<Deps, "db" | "lanes" | "live" | "clock" | "log">): Receipts {
+	const { db, lanes, live, clock, log } = deps
 	const waiting = new Map<string, Batch>()
 	let writing: Promise<void> | null = null
 	let closing = false
@@ -55,6 +56,7 @@ export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "liv
 	async function writeUntilEmpty(): Promise<void> {
 		while (waiting.size > 0) {
 			await untilLull()
+			await lanes.giveWay()
 			const batches = [...waiting.values()]
 			waiting.clear()
 			await Promise.all(batches.map((batch) => write(batch).catch((error) => retry(batch, error))))
@@ -67,6 +69,7 @@ export function collectReceipts({ db, live, clock, log }: Pick<Deps, "db" | "liv
 		await recordDeliveries(db, alert.id, { takesRoll, reached }, now)
 		const deliveries = await listDeliveries(db, alert.id, now, takesRoll ? undefined : [...reached.keys()])
 		if (deliveries.length > 0) live.publish({ name: "delivery:updated", schoolId: alert.schoolId, deliveries })
+		if (takesRoll) await noteRollTaken(db, alert.id)
 	}
 
 	async function retry({ alert, takesRoll, reached }: Batch, error: unknown): Promise<void> {

@@ -10,6 +10,7 @@ import type { Db } from "../../db/database"
 import { floors, rooms } from "../../db/schema/places"
 import { classes, students } from "../../db/schema/roster"
 import { schools } from "../../db/schema/schools"
+import { endIfSilent } from "../../db/transaction"
 import { found } from "../../http/refusal"
 import { classFields, floorFields, roomFields, schoolFields, studentFields } from "./fields"
 
@@ -40,6 +41,7 @@ export async function listStudents(db: Db, schoolId: string): Promise<Student[]>
 
 /** Tells devices that their copy is out of date. It locks the school against alerts, so make it a transaction's last step. */
 export async function raiseDirectoryVersion(tx: Db, schoolId: string): Promise<void> {
+	await endIfSilent(tx)
 	await tx
 		.update(schools)
 		.set({ directoryVersion: sql`${schools.directoryVersion} + 1` })

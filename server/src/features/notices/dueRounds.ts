@@ -9,6 +9,8 @@ import { schools } from "../../db/schema/schools"
 
 /** The first moment of an alert belongs to the sockets and their acknowledgements. */
 export const socketsFirstMs = 250
+/** The process that stored an alert has taken its roll by now, unless it died. */
+const rollOverdueMs = 2000
 const chaseAfterMs = 10_000
 /** An end, a call for help or a missing student that is older than this is no longer sent. */
 const newsMs = 3_600_000
@@ -63,7 +65,7 @@ const ofDrills = sql`select 'reminderPush', ${drills.id}, ${drills.version} from
 /** Every round that the records call for at the placeholder `now`, as the table `due`, whether or not it is done. */
 export const dueRounds = sql`(${sql.join(
 	[
-		ofAlerts("roll", or(hasLasted(socketsFirstMs), isRecent(alerts.endedAt))),
+		ofAlerts("roll", or(hasLasted(rollOverdueMs), isRecent(alerts.endedAt))),
 		ofAlerts("alertPush", hasLasted(socketsFirstMs)),
 		ofAlerts("chasePush", hasLasted(chaseAfterMs)),
 		ofAlerts("chaseMail", hasLasted(chaseAfterMs)),

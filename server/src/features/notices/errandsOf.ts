@@ -6,7 +6,6 @@ import { helpPush, missingPush } from "./callPushes"
 import type { ListErrands } from "./errand"
 import { reminderPush } from "./reminderPush"
 
-/** The process that stored the alert takes its roll at once, unless it is killed first. */
 const roll: ListErrands = async ({ db, clock }, { subjectId }) => {
 	await takeRoll(db, subjectId, clock.now().toISOString())
 	return []
