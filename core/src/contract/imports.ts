@@ -1,6 +1,14 @@
 import { z } from "zod"
 
-export const importLimits = { files: 40, uploadMegabytes: 100, unzippedMegabytes: 400, rows: 2_000_000 }
+export const importLimits = {
+	files: 40,
+	uploadMegabytes: 100,
+	unzippedMegabytes: 400,
+	rows: 2_000_000,
+	workbookCells: 10_000_000,
+	/** How many times its own size a workbook may be when unzipped. */
+	workbookGrowth: 100,
+}
 
 export const importKinds = ["students", "staff", "classes", "rooms"] as const
 export type ImportKind = (typeof importKinds)[number]

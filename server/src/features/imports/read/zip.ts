@@ -8,6 +8,7 @@ export async function unzip(
 	upload: Upload,
 	allowance: Allowance,
 	wanted: (path: string) => boolean,
+	mostGrowth = Infinity,
 ): Promise<Upload[]> {
 	const zip = await yauzl.fromBufferPromise(upload.bytes)
 	allowance.zipEntries(zip.entryCount)
@@ -20,9 +21,13 @@ export async function unzip(
 		allowance.unzippedBytes(entry.uncompressedSize)
 		entries.push(entry)
 	}
+	if (entries.reduce((total, entry) => total + entry.uncompressedSize, 0) > upload.bytes.length * mostGrowth) {
+		throw new UnreadableFiles(`${upload.name} unzips to more than ${mostGrowth} times its size. Save it as CSV UTF-8.`)
+	}
 	const files: Upload[] = []
-	for (const entry of entries)
+	for (const entry of entries) {
 		files.push({ name: `${upload.name}/${entry.fileName}`, bytes: await inflate(zip, entry) })
+	}
 	return files
 }
 
