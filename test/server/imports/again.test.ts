@@ -32,6 +32,12 @@ test("with no ids, a student is known by name and grade, and namesakes are both 
 	expect((await school.roster()).students).toEqual(["Maya Ortiz | 7", "Maya Ortiz | 7", "Maya Ortiz | 8"])
 })
 
+test("a student with no id who is stored in grade 0 is the same child as the file's kindergartner", async () => {
+	const school = await emptySchool(world)
+	await ok(school.admin.post(`/schools/${school.id}/students`, { name: "Maya Ortiz", grade: "0" }))
+	expect(changesIn(await school.apply(students(",Maya Ortiz,0")))).toEqual(["Maya Ortiz: grade from 0 to K"])
+})
+
 test("those absent from the file stay unless the person chooses, and a bad row is not an absence", async () => {
 	const school = await importedSchool()
 	const before = await school.roster()

@@ -46,6 +46,11 @@ test("a suffix stays at the end of a name", async () => {
 	expect(await studentsIn(text)).toEqual(names.map(() => "Luis King Jr. | K"))
 })
 
+test("PowerSchool's grade 0 is K, and those below it stay as written", async () => {
+	const text = "LastFirst,Grade_Level\nMaya Ortiz,0\nBen Adler,00\nIda Brandt,-1"
+	expect(await studentsIn(text)).toEqual(["Maya Ortiz | K", "Ben Adler | K", "Ida Brandt | -1"])
+})
+
 test.each([
 	["3,Adler, Ben,Adler,7", /more cells than the header/],
 	["1,Ben,Adler,7", /same id as “Maya Ortiz” in row 2/],

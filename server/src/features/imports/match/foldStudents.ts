@@ -1,12 +1,14 @@
 import { idKey, nameKey } from "@musterbell/core/rules/matchKeys"
 import type { Row } from "../read/rows"
+import { tidyGrade } from "../read/tidy"
 import { quoted } from "./ledger"
 
 /** Above this many rows for each name, a file is a timetable, and a repeated name is the same child. */
 const timetableRowsPerName = 1.4
 
-export function nameAndGrade({ name, grade }: { name?: string; grade?: string }): string {
-	return `${nameKey(name)}|${idKey(grade)}`
+/** A stored grade is tidied as a file's is, so that a child kept under "0" or "7th" is not added again. */
+export function nameAndGrade({ name, grade = "" }: { name?: string; grade?: string }): string {
+	return `${nameKey(name)}|${idKey(tidyGrade(grade))}`
 }
 
 /** Gathers each student's rows, under the first of them: a file may have one for each contact or class. */

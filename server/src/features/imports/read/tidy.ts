@@ -4,6 +4,8 @@ const needsNoTidying = /^[\w-]*$/
 const fullWidth = /[！-～]/g
 const meansNothing = /^(#[A-Z/0]+[!?]|#N\/A|[Nn]\/[Aa]|NULL|NaN|-+)$/
 const numeral = /^-?\d+(\.\d+)?(e[+-]?\d+)?$/i
+/** PowerSchool writes 0. Its grades below that mean different things from state to state, so they stay as written. */
+const kindergarten = /^(0|kg?|kindergarten)$/i
 const nameSuffix = /^([JS][Rr]|II|III|IV|RN|LPN|Ph\.?D|Ed\.?D)\.?$/
 
 /** A cell as it looks: one line, no stray spaces or invisible characters, and blank where it says "nothing". */
@@ -38,5 +40,6 @@ export function tidyNumber(text: string): string {
 /** "Grade 7", "7th" and "07" are all "7". Of OneRoster's list of grades, the first is taken. */
 export function tidyGrade(grade: string): string {
 	const [first = ""] = grade.split(",")
-	return tidyNumber(first.replace(/^grade | grade$/i, "").replace(/(?<=\d)(st|nd|rd|th)$/i, "")).replace(/^kg?$/i, "K")
+	const plain = tidyNumber(first.replace(/^grade | grade$/i, "").replace(/(?<=\d)(st|nd|rd|th)$/i, ""))
+	return kindergarten.test(plain) ? "K" : plain
 }
