@@ -6,9 +6,7 @@ import { email, id, optionalText, requiredText, text } from "./fields"
 const longestName = 120
 const longestLabel = 40
 const mostCorners = 200
-const largestClass = 5000
-const mostCoTeachers = 50
-const mostClassesEach = 200
+export const classLimits = { students: 5000, coTeachers: 50, forOneStudent: 200 }
 export const mostInvitations = 1000
 
 /** On one line, however it was pasted. */
@@ -104,17 +102,17 @@ export const staffBody = z.object({
 export const classBody = z.object({
 	name: name("Name the class, such as Science 7."),
 	teacherId: optionalId,
-	coTeacherIds: ids(mostCoTeachers).default([]),
+	coTeacherIds: ids(classLimits.coTeachers).default([]),
 	period: optionalText(longestLabel),
 	roomId: optionalId,
-	studentIds: ids(largestClass).default([]),
+	studentIds: ids(classLimits.students).default([]),
 })
 
 export const studentBody = z.object({
 	name: name("Enter the student's name."),
 	grade: text(longestLabel).default(""),
 	/** When given, the student is put in these classes and taken out of the others. */
-	classIds: ids(mostClassesEach).optional(),
+	classIds: ids(classLimits.forOneStudent).optional(),
 })
 
 export const invitationsBody = z.object({ userIds: ids(mostInvitations) })

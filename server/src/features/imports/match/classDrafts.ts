@@ -2,6 +2,7 @@ import { idKey, nameKey } from "@musterbell/core/rules/matchKeys"
 import type { Roster } from "../read/roster"
 import { isDeleted, type Row } from "../read/rows"
 import { tidyName } from "../read/tidy"
+import type { Finder } from "./finder"
 
 /** A row's word for someone in a class. */
 export interface Mention {
@@ -18,14 +19,24 @@ export interface ClassDraft {
 	students: Mention[]
 }
 
-export function draftClasses({ classes, students, enrolments }: Roster): ClassDraft[] {
+export function draftClasses({ classes, students, enrolments }: Roster, staff: Finder): ClassDraft[] {
 	const drafts = new Map<string, ClassDraft>()
 	const ids = new Set(classes.map(({ classId }) => classId))
 	const idsByKey = new Map([...ids].map((id) => [idKey(id), id]))
+	const teachersByText = new Map<string, string>()
+
+	/** One row may name a teacher, and the next give the same teacher's address. */
+	function teacherOf(row: Row): string {
+		const text = [row.teacherId, row.teacher].join("|")
+		const teacher = teachersByText.get(text) ?? staff.find(teachersOn(row)[0] ?? {}) ?? text
+		teachersByText.set(text, teacher)
+		return teacher
+	}
 
 	/** The id as the classes' own file writes it, or else what tells one class from another. */
-	function keyOf({ classId, className, period, teacherId, teacher }: Row): string {
-		if (!classId) return nameKey([className, period, teacherId, teacher].join("|"))
+	function keyOf(row: Row): string {
+		const { classId, className, period } = row
+		if (!classId) return nameKey([className, period, teacherOf(row)].join("|"))
 		return ids.has(classId) ? classId : (idsByKey.get(idKey(classId)) ?? classId)
 	}
 

@@ -24,12 +24,16 @@ export class Finder {
 		if (email) this.index(`surname ${fullName.split(" ").at(-1)}`, id)
 	}
 
-	byId(sourceId: string): string | undefined {
+	find({ sourceId, name }: Person): string | undefined {
+		return (sourceId ? this.byId(sourceId) : undefined) ?? (name ? this.byName(name) : undefined)
+	}
+
+	private byId(sourceId: string): string | undefined {
 		return this.ids.get(`id ${sourceId}`) ?? this.ids.get(`number ${idKey(sourceId)}`) ?? undefined
 	}
 
 	/** By an e-mail address, a full name or, for staff, a name such as "Ms. Reyes". */
-	byName(text: string): string | undefined {
+	private byName(text: string): string | undefined {
 		const name = nameKey(text)
 		const untitled = name.replace(honorific, "")
 		const keys = [`email ${text.toLowerCase()}`, `name ${name}`, `name ${untitled}`, `surname ${untitled}`]

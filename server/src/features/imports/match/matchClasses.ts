@@ -7,6 +7,7 @@ import type { Row } from "../read/rows"
 import { absentFrom } from "./absent"
 import { betterSpelling, faultIn, faultInId } from "./checks"
 import { draftClasses, type ClassDraft, type Mention } from "./classDrafts"
+import { watchClassLimits } from "./classLimits"
 import { droppedIn, listedIn, membersAfter, strangersIn, type Membership } from "./classMembers"
 import type { Finder } from "./finder"
 import { Ledger, quoted } from "./ledger"
@@ -25,26 +26,32 @@ interface Context extends Pick<Reading, "deltas" | "names"> {
 export function matchClasses(roster: Roster, records: ClassRecord[], context: Context): Ledger<ClassRecord> {
 	const { students, staff, rooms, deltas } = context
 	const ledger = new Ledger<ClassRecord>()
-	const drafts = draftClasses({ ...roster, students: roster.students.filter((row) => students.idOfRow.has(row)) })
+	const admitted = roster.students.filter((row) => students.idOfRow.has(row))
+	const drafts = draftClasses({ ...roster, students: admitted }, staff.finder)
 	const teaching = membership(drafts, "teachers", staff.finder, context)
 	const learning = membership(drafts, "students", students.finder, context)
 	const teacherOfRow = new Map(drafts.map(({ row, teachers }) => [row, listedIn(teachers, teaching)[0]]))
 	const pairs = pairUp([...teacherOfRow.keys()], records, likenesses(teacherOfRow))
+	const faultInMembers = watchClassLimits(records)
 
 	for (const draft of drafts) {
 		const { row } = draft
 		const before = pairs.get(row)
-		const fault = faultInClass(row, before)
-		if (fault) {
-			ledger.leaveOut(row, fault)
-			continue
-		}
-		const name = row.className ? betterSpelling(row.className, before?.name) : (before?.name ?? "")
 		// A teacher whom the office chose stays for as long as the files offer nobody that we know.
 		const offered = teacherOfRow.get(row)
 		const kept =
 			before?.teacherId && !droppedIn(draft.teachers, teaching).has(before.teacherId) ? before.teacherId : null
 		const teacherId = (deltas.enrolments ? (kept ?? offered) : (offered ?? kept)) ?? null
+		const members = {
+			coTeacherIds: membersAfter(before?.coTeacherIds ?? [], draft.teachers, teaching).filter((id) => id !== teacherId),
+			studentIds: membersAfter(before?.studentIds ?? [], draft.students, learning),
+		}
+		const name = row.className ? betterSpelling(row.className, before?.name) : (before?.name ?? "")
+		const fault = faultInClass(row, before) ?? faultInMembers({ name, ...members }, before)
+		if (fault) {
+			ledger.leaveOut(row, fault)
+			continue
+		}
 		ledger.enter(before, {
 			id: before?.id ?? randomUUID(),
 			sourceId: before?.sourceId ?? (row.classId || null),
@@ -52,8 +59,7 @@ export function matchClasses(roster: Roster, records: ClassRecord[], context: Co
 			period: row.period || (before?.period ?? null),
 			roomId: rooms.idOf(row) ?? before?.roomId ?? null,
 			teacherId,
-			coTeacherIds: membersAfter(before?.coTeacherIds ?? [], draft.teachers, teaching).filter((id) => id !== teacherId),
-			studentIds: membersAfter(before?.studentIds ?? [], draft.students, learning),
+			...members,
 		})
 		for (const stranger of strangersIn(draft.teachers, teaching)) {
 			ledger.report(stranger.row, `${notFound(stranger, "staff", context)}, so ${quoted(name)} comes in without them.`)
@@ -69,8 +75,7 @@ export function matchClasses(roster: Roster, records: ClassRecord[], context: Co
 function membership(drafts: ClassDraft[], part: "teachers" | "students", finder: Finder, context: Context): Membership {
 	const ids = new Map<Mention, string>()
 	for (const mention of drafts.flatMap((draft) => draft[part])) {
-		const { row, sourceId, name } = mention
-		const id = sourceId ? (finder.byId(sourceId) ?? (name && finder.byName(name))) : context.students.idOfRow.get(row)
+		const id = mention.sourceId ? finder.find(mention) : context.students.idOfRow.get(mention.row)
 		if (id) ids.set(mention, id)
 	}
 	const mentioned = new Set(ids.values())

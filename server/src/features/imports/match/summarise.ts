@@ -1,4 +1,5 @@
 import type { KindSummary, Listing } from "@musterbell/core/contract/imports"
+import { byName } from "../../../db/byName"
 import type { Ledger } from "./ledger"
 
 const mostListed = 200
@@ -26,7 +27,7 @@ export function summarise<Item extends { id: string; name: string }>(
 		changed: listing(ledger.changed, ({ before, patch }) => `${before.name}: ${differences(before, patch)}`),
 		unchanged: ledger.unchanged,
 		leftOut: ledger.leftOut,
-		absent: listing(ledger.absent, ({ name }) => name),
+		absent: listing(byName(ledger.absent), ({ name }) => name),
 		removed: remove ? ledger.absent.length : 0,
 	}
 }
