@@ -60,6 +60,23 @@ test("the drill log holds one school year's drills, by the school's clock, with 
 	expect((await admin.get(`${path}?year=31`)).body.error.fields).toHaveProperty("year")
 })
 
+test("the drill log counts staff as each drill's report does: once each, and only if reached by the end", async () => {
+	const school = await newSchool()
+	const { admin, teacher, colleague, nurse } = school
+	const first = await runDrill(school, "hold")
+	await teacher.reply(await admin.send("secure", { isDrill: true }), "roomSecured")
+	const changed = await teacher.send("evacuate")
+	await nurse.reply(changed, "roomSecured")
+	await admin.end(changed)
+	now += 1000
+	await colleague.reply(changed, "roomSecured")
+
+	const reports = await Promise.all([first, changed].map((drill) => reportWithRoll(admin, drill, 4)))
+	const { drills } = await ok<DrillLog>(admin.get(`/schools/${school.id}/drill-log`))
+	const figures = [{ staff: { total: 4, reached: 2 } }, { staff: { total: 4, reached: 3 } }]
+	expect([drills, reports]).toMatchObject([figures, figures])
+})
+
 test("the drill log names no student, even through its notes", async () => {
 	const school = await newSchool()
 	const drill = await runDrill(school, "lockdown")

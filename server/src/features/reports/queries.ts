@@ -2,18 +2,16 @@ import { groupBy } from "@musterbell/core/lib/groupBy"
 import type { AlertType } from "@musterbell/core/model/alert"
 import type { HelpRequest } from "@musterbell/core/model/helpRequest"
 import type { Incident } from "@musterbell/core/model/incident"
-import type { RollEntry, TimelineEntry } from "@musterbell/core/model/report"
-import { and, desc, eq, isNotNull, min, sql, type SQL, type SQLWrapper } from "drizzle-orm"
+import type { TimelineEntry } from "@musterbell/core/model/report"
+import { and, desc, eq, isNotNull, sql, type SQL } from "drizzle-orm"
 import { isAnyOf } from "../../db/anyOf"
 import type { Db } from "../../db/database"
 import { pick } from "../../db/pick"
 import { alerts } from "../../db/schema/alerts"
-import { deliveries } from "../../db/schema/deliveries"
 import { incidentLog } from "../../db/schema/incidentLog"
 import { incidents } from "../../db/schema/incidents"
 import { helpRequests } from "../../db/schema/responses"
 import { schools } from "../../db/schema/schools"
-import { showsAwareness } from "../incidents/showsAwareness"
 
 export const noteFields = pick(incidents, "conditions", "weather", "problems")
 
@@ -49,33 +47,6 @@ export async function listIncidents(db: Db, condition: SQL | undefined, limit = 
 		const changedTo: AlertType[] = [...new Set(chain.map(({ type }) => type))].slice(1)
 		return { ...row, ...first, changedTo }
 	})
-}
-
-/** One entry for each person, however many alerts the incident had. */
-export function readRoll(db: Db, incidentId: string): Promise<RollEntry[]> {
-	const acts = db
-		.select({ actorId: incidentLog.actorId, firstAt: min(incidentLog.at).as("first_at") })
-		.from(incidentLog)
-		.where(and(eq(incidentLog.incidentId, incidentId), showsAwareness))
-		.groupBy(incidentLog.actorId)
-		.as("acts")
-	const atStart = <Value>(column: SQLWrapper): SQL<Value> => sql`(array_agg(${column} order by ${alerts.startedAt}))[1]`
-
-	return db
-		.select({
-			userId: deliveries.userId,
-			userName: atStart<string>(deliveries.userName),
-			roomId: atStart<string | null>(deliveries.roomId),
-			roomName: atStart<string | null>(deliveries.roomName),
-			reachedAt: sql`min(least(${deliveries.deliveredAt}, ${acts.firstAt}))`.mapWith(deliveries.deliveredAt),
-			emailedAt: min(deliveries.emailedAt),
-		})
-		.from(alerts)
-		.innerJoin(deliveries, eq(deliveries.alertId, alerts.id))
-		.leftJoin(acts, eq(acts.actorId, deliveries.userId))
-		.where(eq(alerts.incidentId, incidentId))
-		.groupBy(deliveries.userId)
-		.orderBy(deliveries.userId)
 }
 
 export async function readTimeline(db: Db, { id, endedAt }: Incident): Promise<TimelineEntry[]> {

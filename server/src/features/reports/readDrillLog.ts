@@ -1,14 +1,18 @@
 import { alertTypes } from "@musterbell/core/model/alert"
+import type { Incident } from "@musterbell/core/model/incident"
 import type { DrillLog, LoggedDrill } from "@musterbell/core/model/report"
 import { schoolYearBegins, schoolYearOf } from "@musterbell/core/reports/schoolYear"
-import { staffFigures } from "@musterbell/core/reports/staffFigures"
 import { and, eq, gte, lt, min } from "drizzle-orm"
+import { isAnyOf } from "../../db/anyOf"
+import type { Db } from "../../db/database"
 import { incidents } from "../../db/schema/incidents"
 import type { Deps } from "../../deps"
+import { found } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { authorise } from "../auth/authorise"
 import { readSchool } from "../directory/queries"
-import { listIncidents, readRoll } from "./queries"
+import { listIncidents } from "./queries"
+import { rollCount } from "./roll"
 import { keepFigures } from "./studentRecord"
 
 export async function readDrillLog(
@@ -26,11 +30,7 @@ export async function readDrillLog(
 	const isDrill = and(eq(incidents.schoolId, schoolId), eq(incidents.isDrill, true))
 	const inYear = [gte(startedAt, schoolYearBegins(year, timeZone)), lt(startedAt, schoolYearBegins(year + 1, timeZone))]
 
-	const drills: LoggedDrill[] = []
-	for (const drill of (await listIncidents(db, and(isDrill, ...inYear))).reverse()) {
-		const { total, reached } = staffFigures(await readRoll(db, drill.id), drill)
-		drills.push({ ...drill, staff: { total, reached }, students: await keepFigures(db, drill) })
-	}
+	const drills = await withFigures(db, (await listIncidents(db, and(isDrill, ...inYear))).reverse())
 	const totals = alertTypes
 		.map((type) => ({ type, count: drills.filter((drill) => drill.type === type).length }))
 		.filter(({ count }) => count > 0)
@@ -43,4 +43,19 @@ export async function readDrillLog(
 	const years = Array.from({ length: thisYear - firstYear + 1 }, (_, ago) => thisYear - ago)
 
 	return { schoolName, timeZone, year, years, drills, totals }
+}
+
+async function withFigures(db: Db, drills: Incident[]): Promise<LoggedDrill[]> {
+	const ids = drills.map(({ id }) => id)
+	const figures = await db
+		.select({ id: incidents.id, staff: rollCount(db), students: incidents.studentFigures })
+		.from(incidents)
+		.where(isAnyOf(incidents.id, ids))
+
+	const logged: LoggedDrill[] = []
+	for (const drill of drills) {
+		const { staff, students } = found(figures.filter(({ id }) => id === drill.id))
+		logged.push({ ...drill, staff, students: students ?? (await keepFigures(db, drill)) })
+	}
+	return logged
 }

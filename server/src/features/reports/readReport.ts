@@ -4,13 +4,14 @@ import { missingReports, neverMarked } from "@musterbell/core/reports/studentFig
 import { byName, sortedBy } from "../../db/byName"
 import type { Deps } from "../../deps"
 import type { Actor } from "../auth/authenticate"
-import { endedIncident } from "./endedIncident"
-import { listRequests, readRoll, readTimeline } from "./queries"
+import { listRequests, readTimeline } from "./queries"
+import { readEndedIncident } from "./readEndedIncident"
+import { readRoll } from "./roll"
 import { figuresOf, readStudentRecord } from "./studentRecord"
 
 /** It reads nothing of today's staff, rooms or roster, so it is the same whatever has become of them. */
 export async function readReport({ bulkDb: db }: Deps, actor: Actor, incidentId: string): Promise<Report> {
-	const incident = await endedIncident(db, actor, "monitor", incidentId)
+	const incident = await readEndedIncident(db, actor, "monitor", incidentId)
 	const roll = sortedBy(await readRoll(db, incidentId), ({ userName }) => userName)
 	const timeline = await readTimeline(db, incident)
 	const record = await readStudentRecord(db, incidentId)

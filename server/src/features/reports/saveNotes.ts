@@ -7,12 +7,12 @@ import type { Deps } from "../../deps"
 import { found, invalid } from "../../http/refusal"
 import type { Actor } from "../auth/authenticate"
 import { listStudents } from "../directory/queries"
-import { endedIncident } from "./endedIncident"
 import { noteFields } from "./queries"
+import { readEndedIncident } from "./readEndedIncident"
 import { readStudentRecord, studentNames } from "./studentRecord"
 
 export async function saveNotes({ bulkDb: db }: Deps, actor: Actor, id: string, changes: NotesBody): Promise<Notes> {
-	const incident = await endedIncident(db, actor, "manageSchool", id)
+	const incident = await readEndedIncident(db, actor, "manageSchool", id)
 	if (Object.keys(changes).length === 0) return incident.notes
 	if (incident.isDrill) {
 		// After a purge the drill itself knows no names, so today's roster counts too.

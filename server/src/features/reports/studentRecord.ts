@@ -4,7 +4,6 @@ import type { NamedStudent, StudentFigures } from "@musterbell/core/model/report
 import { studentFigures } from "@musterbell/core/reports/studentFigures"
 import { and, eq, isNull } from "drizzle-orm"
 import type { Db } from "../../db/database"
-import { pick } from "../../db/pick"
 import { incidents } from "../../db/schema/incidents"
 import { marks } from "../../db/schema/responses"
 import { found } from "../../http/refusal"
@@ -37,16 +36,12 @@ export function studentNames({ marks, unmarked }: StudentRecord): string[] {
 	return [...new Set([...marks.map(({ studentName }) => studentName), ...unmarked.map(({ name }) => name)])]
 }
 
-/** Reads an incident's marks only the first time, so that a year's log does not read every mark of the year. */
+/** Works the figures out and stores them, so that a year's log does not read every mark of the year again. */
 export async function keepFigures(db: Db, incident: Incident): Promise<StudentFigures> {
-	const isIt = eq(incidents.id, incident.id)
-	const kept = found(await db.select(pick(incidents, "studentFigures")).from(incidents).where(isIt))
-	if (kept.studentFigures) return kept.studentFigures
-
 	const studentFigures = figuresOf(await readStudentRecord(db, incident.id), incident)
 	await db
 		.update(incidents)
 		.set({ studentFigures })
-		.where(and(isIt, isNull(incidents.studentFigures)))
+		.where(and(eq(incidents.id, incident.id), isNull(incidents.studentFigures)))
 	return studentFigures
 }

@@ -10,7 +10,7 @@ import { authorise } from "../auth/authorise"
 import { listIncidents } from "./queries"
 
 /** The incident, if this person has the permission at its school, and it is over. */
-export async function endedIncident(db: Db, actor: Actor, permission: Permission, id: string): Promise<Incident> {
+export async function readEndedIncident(db: Db, actor: Actor, permission: Permission, id: string): Promise<Incident> {
 	const isIt = eq(incidents.id, id)
 	const { schoolId, endedAt } = found(
 		await db
