@@ -8,7 +8,7 @@ import type { User } from "@musterbell/core/model/user"
 import { apiClient, ok } from "./client"
 import { connectDevice } from "./device"
 
-export interface Account extends User {
+export interface Account extends Omit<User, "pushToken"> {
 	password: string
 	token: string
 }

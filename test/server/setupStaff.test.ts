@@ -112,8 +112,8 @@ test("no password hash and no push token leaves the server with a list or an edi
 
 	const answers = [await staff(admin).find(teacher), await ok(staff(admin).edit(teacher, { name: "Lee" }))]
 
-	expect(answers).toMatchObject([{ hearingGap: null }, { hearingGap: null }])
-	expect(JSON.stringify(answers)).not.toMatch(/argon2|password|token/i)
+	expect(answers).toMatchObject(Array(2).fill({ hearingGap: null, pushToken: "hidden" }))
+	expect(JSON.stringify(answers.map(({ pushToken, ...rest }) => rest))).not.toMatch(/argon2|password|token/i)
 })
 
 test("school details need numbers that can be dialled and a real time zone", async () => {

@@ -4,6 +4,8 @@ import type { User } from "./user"
 /** A user as their administrators see them. */
 export interface StaffMember extends User {
 	schoolId: string
+	/** Says only whether they have a device: whoever knew its token could claim it, and so silence their phone. */
+	pushToken: "hidden" | null
 	/** The last day, at the school, on which a substitute's account works: 2031-06-30. */
 	endDate: string | null
 	hasEnded: boolean

@@ -11,6 +11,7 @@ export interface User {
 	email: string
 	role: Role
 	homeRoomId: string | null
+	pushToken: string | null
 }
 
 /** A user as they see themselves, on the device that asks. */
@@ -21,7 +22,6 @@ export interface Me extends User {
 	/** When the room they chose gives way to their home room again. */
 	currentRoomUntil: string | null
 	hasPassword: boolean
-	pushToken: string | null
 	notificationsAllowed: boolean | null
 	/** Only through a relay can the server wake a closed app. */
 	hasPushRelay: boolean

@@ -29,6 +29,7 @@ export async function listStaff(db: Db, which: SQL | undefined, now: string): Pr
 		.where(which)
 	return byName(rows).map(({ accessEndsAt, timeZone, hasDevice, notificationsDenied, ...member }) => ({
 		...member,
+		pushToken: hasDevice ? "hidden" : null,
 		endDate: accessEndsAt && endDateOf(accessEndsAt, timeZone),
 		hearingGap: hearingGapOf({ ...member, hasDevice, notificationsDenied }, now),
 	}))
