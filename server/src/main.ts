@@ -4,6 +4,7 @@ import { smtpMailer } from "./adapters/smtpMailer"
 import { createServer } from "./createServer"
 import { openDatabase } from "./db/database"
 import { migrateDatabase } from "./db/migrate"
+import { failureWords } from "./failureWords"
 import { consoleFolder } from "./folders"
 import { builtConsole } from "./http/builtConsole"
 import { createLog } from "./log"
@@ -41,8 +42,8 @@ async function main(): Promise<void> {
 
 main().then(
 	() => process.exit(0),
-	(error: NodeJS.ErrnoException) => {
-		console.error(`Musterbell could not run:\n${error.message || error.code}`)
+	(error: Error) => {
+		console.error(`Musterbell could not run:\n${failureWords(error)}`)
 		process.exit(1)
 	},
 )

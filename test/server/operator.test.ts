@@ -101,13 +101,15 @@ test("help needs no settings, and a command works before the server has ever sta
 	const { url, drop } = await throwawayDatabase()
 	onTestFinished(drop)
 
-	const [help, unset, fresh] = await Promise.all([
+	const [help, unset, readOnly, fresh] = await Promise.all([
 		runOperator({ DATABASE_URL: "" }, "--help"),
 		runOperator({ DATABASE_URL: "" }, "list"),
+		runOperator({ ...settings, PGOPTIONS: "-c default_transaction_read_only=on" }, "list"),
 		runOperator({ ...settings, DATABASE_URL: url }, "list"),
 	])
 
 	expect(help).toMatchObject({ code: 0, stdout: expect.stringContaining("add-school") })
 	expect(unset).toMatchObject({ code: 1, stderr: expect.stringContaining("DATABASE_URL needs") })
+	expect(readOnly).toMatchObject({ code: 1, stderr: expect.stringMatching(/DATABASE_URL: .* read-only/) })
 	expect(fresh).toMatchObject({ code: 0, stdout: expect.stringContaining("no schools yet") })
 })

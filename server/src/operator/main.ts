@@ -1,5 +1,5 @@
 import { Argument, program } from "commander"
-import { DrizzleQueryError } from "drizzle-orm"
+import { failureWords } from "../failureWords"
 import { addDistrictAdmin, addSchoolAdmin, removeDistrictAdmin } from "./administrators"
 import { inviteAgain } from "./invitations"
 import { listEverything } from "./list"
@@ -71,8 +71,7 @@ program
 	.option("--yes", "do not ask first")
 	.action((options) => withParts((parts) => purge(parts, options)))
 
-await program.parseAsync().catch((failure) => {
-	const error: NodeJS.ErrnoException = failure instanceof DrizzleQueryError ? failure.cause : failure
-	console.error(`error: ${error.message || error.code}`)
+await program.parseAsync().catch((error: Error) => {
+	console.error(`error: ${failureWords(error)}`)
 	process.exitCode = 1
 })
