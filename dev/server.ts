@@ -24,6 +24,7 @@ const server = await createServer({
 	pushSender,
 	clock: systemClock,
 	log,
+	importProgram: new URL("../server/src/features/imports/importWorker.ts", import.meta.url),
 	serveConsole(request, response, next) {
 		// Fast Refresh evaluates code, and a browser complains of the opener policy on plain http.
 		response.removeHeader("Content-Security-Policy")

@@ -27,6 +27,8 @@ export interface ServerParts {
 	pushSender: PushSender | null
 	clock: Clock
 	log: Log
+	/** The program that reads an import's files: features/imports/importWorker.ts, or its bundle. */
+	importProgram: URL
 	/** Answers whatever is not a call of the API. */
 	serveConsole?: RequestHandler
 	settings: {
@@ -51,7 +53,7 @@ export interface RunningServer {
 const keepAliveTimeout = 75_000
 
 export async function createServer(parts: ServerParts): Promise<RunningServer> {
-	const { database, mailer, pushSender, clock, log, serveConsole, settings } = parts
+	const { database, mailer, pushSender, clock, log, importProgram, serveConsole, settings } = parts
 	const { db, alertDb, bulkDb, eventPool } = database
 	await warmUp(alertDb)
 
@@ -68,7 +70,20 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
 	const lanes = createLanes()
 	const receipts = collectReceipts({ db, lanes, live, clock, log })
 	const { publicUrl = url, trustProxy = 0, hasPushRelay = false } = settings
-	const deps: Deps = { db, alertDb, bulkDb, lanes, live, receipts, mailer, clock, log, publicUrl, hasPushRelay }
+	const deps: Deps = {
+		db,
+		alertDb,
+		bulkDb,
+		lanes,
+		live,
+		receipts,
+		mailer,
+		clock,
+		log,
+		importProgram,
+		publicUrl,
+		hasPushRelay,
+	}
 
 	acceptDevices(io, deps)
 	io.attach(http.on("request", createApi(deps, trustProxy, serveConsole)))

@@ -17,6 +17,7 @@ export interface Deps {
 	mailer: Mailer
 	clock: Clock
 	log: Log
+	importProgram: URL
 	publicUrl: string
 	hasPushRelay: boolean
 }

@@ -23,6 +23,7 @@ async function main(): Promise<void> {
 		pushSender: settings.PUSH_RELAY_URL ? relayPushSender(settings.PUSH_RELAY_URL) : null,
 		clock: systemClock,
 		log,
+		importProgram: new URL("importWorker.js", import.meta.url),
 		serveConsole: builtConsole(consoleFolder),
 		settings: {
 			host: settings.HOST,

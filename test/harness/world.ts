@@ -38,6 +38,7 @@ export async function startWorld({ settings, ...parts }: WorldOptions = {}) {
 		},
 		clock,
 		log,
+		importProgram: new URL("../../server/dist/importWorker.js", import.meta.url),
 		settings: { host: "127.0.0.1", port: 0, ...settings },
 		...parts,
 	})

@@ -11,9 +11,6 @@ interface Fixtures {
 	open(person: Login | null, options?: AppOptions): Promise<App>
 }
 
-// A process that the server forks inherits this, and so can run from source.
-process.execArgv.push("--import", "tsx")
-
 export const test = base.extend<Fixtures>({
 	entry: ["production", { option: true }],
 	worldOptions: [{}, { option: true }],

@@ -19,7 +19,7 @@ export async function importRoster(
 	authorise(actor, "manageSchool", schoolId)
 	const { uploads, options } = await receive()
 
-	return withWorker(uploads, async (worker): Promise<ImportReport> => {
+	return withWorker(deps.importProgram, uploads, async (worker): Promise<ImportReport> => {
 		const reading = await worker.read(options)
 		if (reading.status === "refused") throw invalid({ files: reading.message })
 		if (reading.status !== "read" && options.apply) throw unanswered(reading)

@@ -1,6 +1,5 @@
 import { fork } from "node:child_process"
 import { once } from "node:events"
-import { extname } from "node:path"
 import { text } from "node:stream/consumers"
 import type { ImportOptions } from "@musterbell/core/contract/imports"
 import pLimit from "p-limit"
@@ -15,8 +14,6 @@ interface ImportWorker {
 	stop(): void
 }
 
-/** It lies beside this code, as source and as a bundle. */
-const workerFile = new URL(`./importWorker${extname(import.meta.url)}`, import.meta.url)
 const patienceMs = 120_000
 const twoAtATime = pLimit(2)
 
@@ -25,20 +22,21 @@ const twoAtATime = pLimit(2)
  * can claim billions of cells: a thread that ran out of memory could take the server with it.
  */
 export function withWorker<Result>(
+	program: URL,
 	uploads: Upload[],
 	work: (worker: ImportWorker) => Promise<Result>,
 ): Promise<Result> {
 	return twoAtATime(() => {
-		const worker = startWorker(uploads)
+		const worker = startWorker(program, uploads)
 		return work(worker).finally(worker.stop)
 	})
 }
 
-function startWorker(uploads: Upload[]): ImportWorker {
+function startWorker(program: URL, uploads: Upload[]): ImportWorker {
 	const megabytes = uploads.reduce((total, { bytes }) => total + bytes.length, 0) / 2 ** 20
 	// Ample for honest files of this size, so that a small one that is not fails early.
 	const heapMegabytes = Math.min(1536, Math.ceil(256 + 200 * megabytes))
-	const child = fork(workerFile, {
+	const child = fork(program, {
 		execArgv: [...process.execArgv, `--max-old-space-size=${heapMegabytes}`, "--max-semi-space-size=8"],
 		serialization: "advanced",
 		stdio: ["ignore", "ignore", "pipe", "ipc"],
