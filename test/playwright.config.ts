@@ -3,6 +3,7 @@ import { chromiumOptions } from "./browser/harness/chromium"
 
 export default defineConfig({
 	testDir: "browser",
+	globalSetup: "./harness/buildServer.ts",
 	forbidOnly: !!process.env.CI,
 	fullyParallel: true,
 	workers: 2,

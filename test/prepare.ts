@@ -1,32 +1,30 @@
-import { spawnSync } from "node:child_process"
-import { fileURLToPath } from "node:url"
-import { quietExpo } from "../dev/quietExpo"
+import { exec } from "node:child_process"
+import { promisify } from "node:util"
 import { findPostgres } from "../dev/postgres"
+import { quietExpo } from "../dev/quietExpo"
 import { findChromium } from "./browser/harness/chromium"
 
-// Checks what the tests need, and builds what they run. `npm run bundles -w test -- web` builds just that.
+// Checks what the tests need, and exports the app that they open. `npm run bundles -w test -- web` exports just that.
 
 const exportWeb = "npx expo export --platform web --source-maps"
-const builds = {
-	server: { folder: "../server", command: "npm run build" },
+const bundles = {
 	web: { folder: "../mobile", command: exportWeb },
-	dev: { folder: "../dev", command: exportWeb },
+	dev: { folder: "../dev", command: `${exportWeb} --no-minify` },
 }
 
-function build(name: string) {
-	if (!Object.hasOwn(builds, name)) throw new Error(`Choose from: ${Object.keys(builds).join(", ")}.`)
-	const { folder, command } = builds[name as keyof typeof builds]
+async function build(name: string) {
+	if (!Object.hasOwn(bundles, name)) throw new Error(`Choose from: ${Object.keys(bundles).join(", ")}.`)
+	const { folder, command } = bundles[name as keyof typeof bundles]
 	console.log(`Building the ${name} bundle`)
-	const cwd = fileURLToPath(new URL(folder, import.meta.url))
-	const { status, stdout, stderr } = spawnSync(command, { cwd, env: quietExpo, shell: true, encoding: "utf8" })
-	if (status !== 0) throw new Error(stdout + stderr)
+	await promisify(exec)(command, { cwd: new URL(folder, import.meta.url), env: quietExpo })
 }
 
 try {
 	await findPostgres()
 	findChromium()
 	const chosen = process.argv.slice(2)
-	for (const name of chosen.length > 0 ? chosen : Object.keys(builds)) build(name)
+	// Side by side, since on two cores each uses only one.
+	await Promise.all((chosen.length > 0 ? chosen : Object.keys(bundles)).map(build))
 } catch (error) {
 	console.error((error as Error).message)
 	process.exitCode = 1
