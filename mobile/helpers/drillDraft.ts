@@ -8,32 +8,43 @@ import { wallFormats } from "../services/dateField"
 /** A drill as its form holds it: by the school's clock on the wall, wherever the device is. */
 export interface DrillDraft {
 	type: AlertType | null
-	date: string
-	time: string
+	scheduledAt: { date: string; time: string }
 	reminderMinutes: string
 }
 
-function wallTimeOf(instant: string, timeZone: string): Pick<DrillDraft, "date" | "time"> {
+function wallTimeOf(instant: string, timeZone: string): DrillDraft["scheduledAt"] {
 	const wall = wallClock(instant, timeZone)
 	return { date: wall.format(wallFormats.date), time: wall.format(wallFormats.time) }
 }
 
+function nextWeekday(timeZone: string): string {
+	let day = wallClock(new Date(), timeZone).add(1, "day")
+	while (["Sat", "Sun"].includes(day.format("ddd"))) day = day.add(1, "day")
+	return day.format(wallFormats.date)
+}
+
 export function draftOf(drill: Drill | undefined, timeZone: string): DrillDraft {
 	if (drill) {
-		return { type: drill.type, ...wallTimeOf(drill.scheduledAt, timeZone), reminderMinutes: `${drill.reminderMinutes}` }
+		return {
+			type: drill.type,
+			scheduledAt: wallTimeOf(drill.scheduledAt, timeZone),
+			reminderMinutes: `${drill.reminderMinutes}`,
+		}
 	}
-	const tomorrow = wallClock(new Date(), timeZone).add(1, "day").format(wallFormats.date)
-	return { type: null, date: tomorrow, time: "10:00", reminderMinutes: `${reminderLead.usual}` }
+	const scheduledAt = { date: nextWeekday(timeZone), time: "10:00" }
+	return { type: null, scheduledAt, reminderMinutes: `${reminderLead.usual}` }
 }
 
 /** Throws a ZodError that names each field at fault. */
 export function bodyOf(draft: DrillDraft, timeZone: string, edited?: Drill): DrillBody {
+	const { date, time } = draft.scheduledAt
+
 	function showsAsDrafted(instant: string): boolean {
-		const { date, time } = wallTimeOf(instant, timeZone)
-		return date === draft.date && time === draft.time
+		const shown = wallTimeOf(instant, timeZone)
+		return shown.date === date && shown.time === time
 	}
 
-	const wall = dayjs.utc(`${draft.date}T${draft.time}:00Z`)
+	const wall = dayjs.utc(`${date}T${time}:00Z`)
 	const drafted = wall.isValid() ? instantAt(wall, timeZone) : ""
 	// When the clocks go back an hour comes twice, and an edit must not move the drill to the other one.
 	const scheduledAt = edited && showsAsDrafted(edited.scheduledAt) ? edited.scheduledAt : drafted

@@ -13,8 +13,9 @@ interface DrillsState {
 
 export interface Drills extends StoreApi<DrillsState> {
 	refresh(): Promise<void>
-	/** With no id, schedules a new drill. */
-	save(body: DrillBody, id?: string): Promise<void>
+	/** Safe to repeat with the same `draftId`. */
+	schedule(draftId: string, body: DrillBody): Promise<void>
+	edit(id: string, body: DrillBody): Promise<void>
 	remove(id: string): Promise<void>
 }
 
@@ -38,9 +39,13 @@ export function startDrills({ user, api, storage, connection, live, refetch }: B
 		if (others) keep(others.concat(saved ?? []).sort((a, b) => a.scheduledAt.localeCompare(b.scheduledAt)))
 	}
 
-	async function save(body: DrillBody, id?: string): Promise<void> {
-		const saved = await (id ? api.patch<Drill>(`${path}/${id}`, body) : api.post<Drill>(path, body))
+	async function schedule(draftId: string, body: DrillBody): Promise<void> {
+		const saved = await api.post<Drill>(path, { ...body, draftId })
 		put(saved.id, saved)
+	}
+
+	async function edit(id: string, body: DrillBody): Promise<void> {
+		put(id, await api.patch<Drill>(`${path}/${id}`, body))
 	}
 
 	async function remove(id: string): Promise<void> {
@@ -65,5 +70,5 @@ export function startDrills({ user, api, storage, connection, live, refetch }: B
 			if (event.name === "alert:started") markRun(event.alert)
 		})
 	}
-	return { ...store, refresh, save, remove }
+	return { ...store, refresh, schedule, edit, remove }
 }

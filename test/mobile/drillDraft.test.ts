@@ -7,7 +7,8 @@ import { afterEach, beforeEach, describe, expect, test, vi } from "vitest"
 import type { ZodError } from "zod"
 
 const chicago = "America/Chicago"
-const draft: DrillDraft = { type: "hold", date: "2030-03-11", time: "10:15", reminderMinutes: "15" }
+const on = (date: string, time = "10:15") => ({ scheduledAt: { date, time } })
+const draft: DrillDraft = { type: "hold", ...on("2030-03-11"), reminderMinutes: "15" }
 const drillAt = (scheduledAt: string, reminderMinutes = 15) =>
 	({ id: crypto.randomUUID(), version: 1, type: "hold", alertId: null, scheduledAt, reminderMinutes }) as Drill
 
@@ -27,16 +28,14 @@ describe.each([chicago, "Europe/Lisbon", "Pacific/Auckland"])("on a phone in %s"
 	beforeEach(() => void vi.stubEnv("TZ", zone))
 
 	test("a time is the school's, on either side of a change of the clocks", () => {
-		expect(bodyOf({ ...draft, date: "2030-03-09" }, chicago).scheduledAt).toBe("2030-03-09T16:15:00.000Z")
+		expect(bodyOf({ ...draft, ...on("2030-03-09") }, chicago).scheduledAt).toBe("2030-03-09T16:15:00.000Z")
 		expect(bodyOf(draft, chicago).scheduledAt).toBe("2030-03-11T15:15:00.000Z")
 		expect(draftOf(drillAt("2030-03-11T15:15:00.000Z"), chicago)).toEqual(draft)
 		expect(zoneNote(chicago) === undefined).toBe(zone === chicago)
 	})
 
 	test("a time that the phone's own clocks skip can still be chosen", () => {
-		expect(bodyOf({ ...draft, date: "2030-03-31", time: "01:30" }, chicago).scheduledAt).toBe(
-			"2030-03-31T06:30:00.000Z",
-		)
+		expect(bodyOf({ ...draft, ...on("2030-03-31", "01:30") }, chicago).scheduledAt).toBe("2030-03-31T06:30:00.000Z")
 	})
 
 	test("editing a drill in the hour that comes twice does not move it", () => {
@@ -52,14 +51,18 @@ describe.each([chicago, "Europe/Lisbon", "Pacific/Auckland"])("on a phone in %s"
 	})
 })
 
+test("on a Friday, a new drill is offered for Monday", () => {
+	expect(draftOf(undefined, chicago)).toMatchObject(on("2030-03-11", "10:00"))
+})
+
 test("each fault is named beside its field", () => {
-	expect(faultsIn({ date: "2030-03-10", time: "02:30" })).toEqual({
+	expect(faultsIn(on("2030-03-10", "02:30"))).toEqual({
 		scheduledAt: expect.stringContaining("clocks skip"),
 	})
-	expect(faultsIn({ date: "2030-03-08", time: "11:59" })).toEqual({
+	expect(faultsIn(on("2030-03-08", "11:59"))).toEqual({
 		scheduledAt: expect.stringContaining("has passed"),
 	})
-	for (const blank of [{ date: "" }, { time: "" }])
+	for (const blank of [on(""), on("2030-03-11", "")])
 		expect(faultsIn(blank)).toEqual({ scheduledAt: "Choose a date and a time." })
 	for (const reminderMinutes of ["", "4", "1441", "7.5", "soon"]) {
 		expect(faultsIn({ reminderMinutes })).toEqual({ reminderMinutes: expect.stringContaining("from 5 to 1440") })

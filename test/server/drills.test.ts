@@ -40,6 +40,19 @@ test("all staff see the drills, earliest first, and hear of each change", async 
 	await expect.poll(() => device.heard("drill:changed")).toHaveLength(4)
 })
 
+test("a drill saved again after a lost answer is one drill, as it was last sent", async () => {
+	const { admin, list, drill } = await schoolWithDrill()
+	const body = { draftId: crypto.randomUUID(), type: "hold", scheduledAt: inMinutes(60) }
+	const [first, second] = await Promise.all([ok(admin.post(list, body)), ok(admin.post(list, body))])
+	expect(second).toEqual(first)
+	const changed = await ok(admin.post(list, { ...body, type: "secure" }))
+	expect(changed).toMatchObject({ id: first.id, type: "secure" })
+
+	const other = await world.school()
+	expect((await other.admin.post(`/schools/${other.id}/drills`, body)).status).toBe(404)
+	expect(await ok(admin.get(list))).toEqual([drill, changed])
+})
+
 test("only the school's own office changes its drills", async () => {
 	const { teacher, districtAdmin, list, path, drill } = await schoolWithDrill()
 	for (const reader of [teacher, districtAdmin]) {

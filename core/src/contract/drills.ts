@@ -2,6 +2,7 @@ import { z } from "zod"
 import { dayjs } from "../lib/dayjs"
 import { alertTypes } from "../model/alert"
 import type { Drill } from "../model/drill"
+import { id } from "./fields"
 
 export type DrillBody = Pick<Drill, "type" | "scheduledAt" | "reminderMinutes">
 
@@ -24,8 +25,14 @@ function timeAhead(now: Date): z.ZodType<string> {
 		.transform((time) => dayjs(time).toISOString())
 }
 
-export function newDrillBody(now: Date): z.ZodType<DrillBody> {
-	return z.object({ type, scheduledAt: timeAhead(now), reminderMinutes: reminderMinutes.default(reminderLead.usual) })
+export function newDrillBody(now: Date): z.ZodType<DrillBody & { draftId?: string }> {
+	return z.object({
+		type,
+		scheduledAt: timeAhead(now),
+		reminderMinutes: reminderMinutes.default(reminderLead.usual),
+		/** Made by the client, so that saving again after a lost answer adds no second drill. */
+		draftId: id.optional(),
+	})
 }
 
 export function drillChangesBody(now: Date): z.ZodType<Partial<DrillBody>> {

@@ -3,13 +3,13 @@ import { alertTypes } from "@musterbell/core/model/alert"
 import type { Drill } from "@musterbell/core/model/drill"
 import { alertNames } from "@musterbell/core/rules/announcement"
 import { type ReactElement, useState } from "react"
-import { shallow } from "zustand/shallow"
 import { useServices } from "../../contexts/ServicesContext"
 import { useStores } from "../../contexts/StoresContext"
 import { alertLook } from "../../helpers/alertLook"
-import { bodyOf, draftOf, type DrillDraft } from "../../helpers/drillDraft"
+import { bodyOf, draftOf } from "../../helpers/drillDraft"
 import { zoneNote } from "../../helpers/drillWords"
-import { useAction } from "../../hooks/useAction"
+import { useForm } from "../../hooks/useForm"
+import { newId } from "../../lib/newId"
 import { Button } from "../ui/Button"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
 import { Message } from "../ui/Message"
@@ -30,30 +30,23 @@ const typeOptions = alertTypes.map((type) => ({
 	tint: alertLook[type],
 }))
 
-const fieldNames = { type: "the type", scheduledAt: "the date or time", reminderMinutes: "the reminder" }
-
 export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 	const { DateField } = useServices().device
 	const { drills } = useStores()
 	const [untouched] = useState(() => draftOf(drill, timeZone))
-	const [draft, setDraft] = useState(untouched)
-	const save = useAction(async () => {
-		await drills.save(bodyOf(draft, timeZone, drill), drill?.id)
+	const [draftId] = useState(newId)
+	const form = useForm(untouched, async (draft) => {
+		const body = bodyOf(draft, timeZone, drill)
+		await (drill ? drills.edit(drill.id, body) : drills.schedule(draftId, body))
 		onClose()
 	})
+	const when = form.field("scheduledAt")
+	const { date, time } = when.value
 
-	function handleChange(change: Partial<DrillDraft>): void {
-		setDraft((current) => ({ ...current, ...change }))
-	}
-
-	// On a small phone the field at fault may be out of sight.
-	const atFault = Object.entries(fieldNames).flatMap(([field, name]) => (save.fields[field] ? name : []))
 	const footer = (
 		<>
-			{!!save.error && (
-				<Message kind="error" text={atFault.length > 0 ? `Check ${atFault.join(" and ")}.` : save.error} />
-			)}
-			<Button label="Save drill" busy={save.busy} onPress={save.run} />
+			{!!form.error && <Message kind="error" text={form.error} />}
+			<Button label="Save drill" busy={form.busy} onPress={form.submit} />
 		</>
 	)
 
@@ -61,33 +54,25 @@ export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 		<Sheet
 			title={drill ? "Edit drill" : "Schedule a drill"}
 			subtitle="It never starts by itself: you start it."
-			dirty={!shallow(draft, untouched)}
+			dirty={form.dirty}
 			footer={footer}
 			onClose={onClose}
 		>
-			<ChoiceGroup
-				label="Type"
-				options={typeOptions}
-				value={draft.type}
-				error={save.fields.type}
-				onChange={(type) => handleChange({ type })}
-			/>
-			<DateField label="Date" mode="date" value={draft.date} onChange={(date) => handleChange({ date })} />
+			<ChoiceGroup label="Type" options={typeOptions} {...form.field("type")} />
+			<DateField label="Date" mode="date" value={date} onChange={(date) => when.onChange({ date, time })} />
 			<DateField
 				label="Time"
 				mode="time"
-				value={draft.time}
+				value={time}
 				hint={zoneNote(timeZone)}
-				error={save.fields.scheduledAt}
-				onChange={(time) => handleChange({ time })}
+				error={when.error}
+				onChange={(time) => when.onChange({ date, time })}
 			/>
 			<TextField
 				label="Reminder, in minutes before"
 				inputMode="numeric"
-				value={draft.reminderMinutes}
 				hint={`Goes to all staff. From ${reminderLead.shortest} to ${reminderLead.longest} (a day).`}
-				error={save.fields.reminderMinutes}
-				onChangeText={(reminderMinutes) => handleChange({ reminderMinutes })}
+				{...form.text("reminderMinutes")}
 			/>
 		</Sheet>
 	)

@@ -1,8 +1,8 @@
-import { longestNote, type NotesBody, notesBody } from "@musterbell/core/contract/reports"
+import { longestNote, notesBody } from "@musterbell/core/contract/reports"
 import { type Incident, type NoteKind, noteKinds, noteNames, type Notes } from "@musterbell/core/model/incident"
-import { type ReactElement, useState } from "react"
+import type { ReactElement } from "react"
 import { useStores } from "../../contexts/StoresContext"
-import { useAction } from "../../hooks/useAction"
+import { useForm } from "../../hooks/useForm"
 import { Button } from "../ui/Button"
 import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
@@ -18,24 +18,24 @@ const hints: Record<NoteKind, string> = {
 
 export function NotesSheet({ incident, onSaved, onClose }: Props): ReactElement {
 	const { api } = useStores()
-	const [changes, setChanges] = useState<NotesBody>({})
-	const save = useAction(async () => {
+	const { conditions, weather, problems } = incident.notes
+	const written = { conditions: conditions ?? "", weather: weather ?? "", problems: problems ?? "" }
+	const form = useForm(written, async (_draft, changes) => {
 		onSaved(await api.patch<Notes>(`/incidents/${incident.id}/notes`, notesBody.parse(changes)))
 		onClose()
 	})
-	const textOf = (kind: NoteKind): string => changes[kind] ?? incident.notes[kind] ?? ""
 
 	const footer = (
 		<>
-			{!!save.error && !noteKinds.some((kind) => save.fields[kind]) && <Message kind="error" text={save.error} />}
-			<Button label="Save notes" busy={save.busy} onPress={save.run} />
+			{!!form.error && <Message kind="error" text={form.error} />}
+			<Button label="Save notes" busy={form.busy} onPress={form.submit} />
 		</>
 	)
 	return (
 		<Sheet
 			title="Notes"
 			subtitle={incident.isDrill ? "These go into the drill log, so name no student." : "The district can read these."}
-			dirty={noteKinds.some((kind) => textOf(kind) !== (incident.notes[kind] ?? ""))}
+			dirty={form.dirty}
 			onClose={onClose}
 			footer={footer}
 		>
@@ -45,10 +45,8 @@ export function NotesSheet({ incident, onSaved, onClose }: Props): ReactElement 
 					multiline
 					label={noteNames[kind]}
 					hint={hints[kind]}
-					value={textOf(kind)}
-					onChangeText={(text) => setChanges({ ...changes, [kind]: text })}
-					error={save.fields[kind]}
 					maxLength={longestNote}
+					{...form.text(kind)}
 				/>
 			))}
 		</Sheet>
