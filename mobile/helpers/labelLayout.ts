@@ -25,9 +25,13 @@ export function labelLayout(name: string, { width, height }: Size, hasIcon: bool
 		tried(text.length, 1, true),
 		tried(Math.max(longestWord, text.length * 0.65), 2, false),
 	].reduce((a, b) => (b.fontSize > a.fontSize ? b : a))
+	if (best.fontSize >= smallestFont) return best
+
+	// Long names often begin alike, and the number is what is on the door.
+	const number = text.match(/\S*\d\d\S*/)?.[0]
+	if (number && number !== text) return labelLayout(number, { width, height }, hasIcon)
 
 	const cutShort = tried(Math.min(text.length, 10), 1, false)
-	const readable = [best, cutShort].find(({ fontSize }) => fontSize >= smallestFont)
-	if (readable) return readable
+	if (cutShort.fontSize >= smallestFont) return cutShort
 	return { ...best, text: null, iconSize: Math.max(1, Math.floor(Math.min(18, width * 0.8, height * 0.8))) }
 }

@@ -4,7 +4,7 @@ import type { Person, Place } from "@musterbell/core/live/places"
 import type { AttendanceStatus, Mark } from "@musterbell/core/model/attendance"
 import type { Delivery } from "@musterbell/core/model/delivery"
 import { replyNames } from "@musterbell/core/model/reply"
-import { roomLook } from "./alertLook"
+import { placeLook } from "./placeLook"
 import { recentTime } from "./time"
 
 export function deliveryWords({ deliveredAt, openedAt, emailedAt, hasDevice }: Delivery, timeZone: string): string {
@@ -36,9 +36,9 @@ export function markWords(mark: Mark, shown: AttendanceStatus): string | null {
 
 export function tallyWords({ present, missing, elsewhere, absent, unmarked }: Tally): string {
 	const counts = { missing, "not yet marked": unmarked, present, elsewhere, absent }
-	return dotted(...Object.entries(counts).map(([word, count]) => count > 0 && `${count} ${word}`))
+	return dotted(...Object.entries(counts).map(([word, count]) => count > 0 && `${count}\u00a0${word}`))
 }
 
-export function placeWords({ state, pinned, isRoom }: Place): string {
-	return dotted(roomLook[state].label, pinned && "Origin", !isRoom && "No room")
+export function placeWords(place: Place): string {
+	return dotted(placeLook(place).label, place.pinned && "Origin", !place.isRoom && "No room")
 }

@@ -23,6 +23,7 @@ test("check 10: the dashboard lists every school, live, and opens one's map read
 
 	const alert = await cedar.teacher.send("lockdown")
 	await expect(heading(page, "Lockdown at Cedar Ridge")).toBeVisible()
+	await expect(schools).toContainText(["0% replied"])
 	await expectAccessible(page)
 
 	await page.getByRole("tab", { name: "Schools" }).click()
@@ -37,6 +38,7 @@ test("check 10: the dashboard lists every school, live, and opens one's map read
 	await page.getByRole("tab", { name: "Overview" }).click()
 	await expect(page.getByText("Medical · Room 101")).toBeVisible()
 	await expect(page.getByRole("button", { name: /^(Clear|Found|End alert)/ })).toHaveCount(0)
+	await expectAccessible(page)
 	await expect.poll(() => spoken[0]).toMatch(/^Lockdown at Cedar Ridge\./)
 })
 
@@ -45,7 +47,9 @@ test("a district's answers are kept for the next school until the list is left",
 	const { page, played } = await open(alder.districtAdmin)
 	const drillSwitch = page.getByRole("switch", { name: "Drill" })
 
+	await expectAccessible(page)
 	await button(page, "Send alert").click()
+	await expectAccessible(page)
 	await page.getByRole("radio", { name: "Alder Creek" }).click()
 	await drillSwitch.click()
 	await button(page, "Shelter drill at Alder Creek").click()

@@ -1,9 +1,15 @@
 import { wallClock } from "@musterbell/core/rules/schoolTime"
-import { expect } from "@playwright/test"
+import { expect, type Route } from "@playwright/test"
 import { ok } from "../harness/client"
 import { expectAccessible } from "./harness/axe"
 import { hold } from "./harness/hold"
 import { test } from "./harness/test"
+
+async function loseAnswerToCreate(route: Route) {
+	if (route.request().method() !== "POST") return route.continue()
+	await route.fetch()
+	await route.abort()
+}
 
 test("the office schedules, edits and deletes a drill in the school's time, and staff follow each change", async ({
 	world,
@@ -28,11 +34,14 @@ test("the office schedules, edits and deletes a drill in the school's time, and 
 	await form.getByLabel("Date").fill(day.format("YYYY-MM-DD"))
 	await form.getByLabel("Time").fill("10:15")
 	await form.getByLabel("Reminder").fill("90")
-	await office.setOffline(true)
+	office.expectLog(/ERR_FAILED/)
+	await page.route("**/drills", loseAnswerToCreate)
 	await save()
 	await expect(form.getByRole("alert")).toContainText("No connection")
-	await office.setOffline(false)
+	await page.unrouteAll({ behavior: "wait" })
 	await save()
+	await expect(form).toHaveCount(0)
+	expect(await ok(school.admin.get(`/schools/${school.id}/drills`))).toHaveLength(1)
 
 	await teacher.page.getByText(`Evacuate · ${day.format("ddd D MMM")}, 10:15 AM`).click()
 	await expect(teacher.page.getByText("Reminder 1 h 30 min before")).toBeVisible()
@@ -46,6 +55,7 @@ test("the office schedules, edits and deletes a drill in the school's time, and 
 	await expectAccessible(page)
 
 	await page.getByRole("button", { name: "Delete Lockdown drill" }).click()
+	await expectAccessible(page)
 	await form.getByRole("button", { name: "Delete drill" }).click()
 	for (const app of [office, teacher]) await expect(app.page.getByText("No drills planned")).toBeVisible()
 })

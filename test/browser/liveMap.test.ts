@@ -3,6 +3,7 @@ import sharp from "sharp"
 import { ok } from "../harness/client"
 import { formWith } from "../harness/uploads"
 import { expectAccessible } from "./harness/axe"
+import { screens } from "./harness/openApp"
 import { test } from "./harness/test"
 import { card, middleOf, openTab, tapRoom } from "./officeScreen"
 
@@ -10,7 +11,7 @@ test("the map opens on the origin's floor, and leaves out nobody on another floo
 	world,
 	open,
 }) => {
-	const { id, admin, teacher, colleague, nurse } = await world.school()
+	const { id, admin, teacher, colleague, nurse } = await world.school({ teachers: 10, classSize: 1 })
 	const upper = await ok(admin.post(`/schools/${id}/floors`, { label: "Upper floor" }))
 	const polygon = [
 		{ x: 0, y: 0 },
@@ -35,8 +36,17 @@ test("the map opens on the origin's floor, and leaves out nobody on another floo
 	await expect(card(page, "Jo Lindqvist")).toContainText("Needs admin help")
 	await expectAccessible(page)
 
-	await card(page, "All rooms").getByRole("button").first().press("Enter")
+	const list = card(page, "All rooms")
+	await expect(list.getByRole("button", { name: /^Library.*Origin/ })).toBeVisible()
+	await list.getByRole("button").first().press("Enter")
+
+	// Turning a tablet keeps the sheet, the chosen room and the floor.
+	await page.setViewportSize(screens.tablet)
+	await expect(page.getByText("Lockdown · Alder Creek Middle")).toBeHidden()
 	await expect(page.getByRole("dialog", { name: "Room 102" })).toContainText(/Dana Reyes\s*Injured/)
+	await page.keyboard.press("Escape")
+	await expect(card(page, "Jo Lindqvist")).toBeVisible()
+	await expect(page.getByRole("img", { name: "Sent from Room 102" })).toBeVisible()
 })
 
 test("a plan that fails to load still shows its rooms, which zoom, pan and take taps", async ({ world, open }) => {

@@ -1,4 +1,5 @@
-import type { Locator, Page } from "@playwright/test"
+import { expect, type Locator, type Page } from "@playwright/test"
+import sharp from "sharp"
 
 export const card = (page: Page, name: string) => page.getByRole("group", { name, exact: true })
 
@@ -20,4 +21,16 @@ export async function tapRoom(page: Page, name: string) {
 export async function openTab(page: Page, name: "Map" | "Overview") {
 	await page.getByRole("button", { name: "End alert" }).waitFor()
 	await page.getByRole("tab", { name }).click()
+}
+
+const colours = { red: "c62828", orange: "f59e1b", purple: "7238b8", green: "1b7a3d", grey: "c3cad6" }
+
+/** Reads the pixel itself, at the room's left side, where there is no label. */
+export async function expectColour(page: Page, name: string, colour: keyof typeof colours) {
+	async function painted() {
+		const { x, y, height } = (await room(page, name).boundingBox())!
+		const picture = await page.screenshot({ clip: { x: x + 8, y: y + height / 2, width: 1, height: 1 } })
+		return (await sharp(picture).raw().toBuffer()).toString("hex", 0, 3)
+	}
+	await expect.poll(painted).toBe(colours[colour])
 }

@@ -95,6 +95,7 @@ test("in a drill the one person offline is e-mailed, and the report and the log 
 	await page.getByRole("textbox", { name: "Problems" }).fill("Maya Ortiz went back for a coat")
 	await page.getByRole("button", { name: "Save notes" }).click()
 	await expect(page.getByText("Leave out “Maya Ortiz”")).toBeVisible()
+	await expectAccessible(page)
 	await page.getByRole("textbox", { name: "Problems" }).fill("No wifi in the café")
 	await page.getByRole("button", { name: "Save notes" }).click()
 	await expect(card("Notes")).toContainText("No wifi in the café")

@@ -40,6 +40,10 @@ test("a label drops the word Room, then wraps, and leaves only its icon where no
 	expect(labelLayout("Room 104", { width: 16, height: 16 }, true)).toMatchObject({ text: null, iconSize: 12 })
 })
 
+test("a name too long for its room shows its number", () => {
+	expect(labelLayout("Advanced Chemistry Laboratory B12", { width: 70, height: 90 }, true).text).toBe("B12")
+})
+
 test("zooming keeps what is under the pointer there", () => {
 	const pointer = { x: 200, y: 150 }
 	const under = toPlan(viewportOf(wholePlan, plan, frame), pointer)

@@ -3,9 +3,12 @@ import { alertNames } from "@musterbell/core/rules/announcement"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useStore } from "zustand"
 import { SchoolContext } from "../../contexts/SchoolContext"
+import { useStores } from "../../contexts/StoresContext"
 import { useNarrow } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
+import { withNews } from "../../helpers/districtRows"
 import { inverse, theme } from "../../helpers/theme"
 import { AlertFacts } from "../alerts/AlertFacts"
 import { ChangeAlertButton } from "../alerts/ChangeAlertButton"
@@ -15,12 +18,16 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { IconDisc } from "../ui/IconDisc"
 import { Text } from "../ui/Text"
+import { AlertProgress } from "./AlertProgress"
 
 export function SchoolAlertCard({ alert }: { alert: Alert }): ReactElement {
 	const { navigate } = useNavigation()
 	const narrow = useNarrow()
 	const { schoolId } = alert
 	const { fill, ink, icon } = alertLook[alert.type]
+	const { district, live } = useStores()
+	const listed = useStore(district, ({ schools }) => schools?.find(({ id }) => id === schoolId))
+	const news = useStore(live, ({ schools }) => schools[schoolId])
 
 	return (
 		<SchoolContext value={schoolId}>
@@ -35,7 +42,8 @@ export function SchoolAlertCard({ alert }: { alert: Alert }): ReactElement {
 					</View>
 					<AlertFacts alert={alert} />
 				</View>
-				<View style={styles.part}>
+				<View role="group" aria-label={alert.schoolName} style={styles.part}>
+					{listed && <AlertProgress progress={withNews(listed, news)} />}
 					<Button label="Map and overview" icon="map" onPress={() => navigate("School", { schoolId })} />
 					<ChangeAlertButton alert={alert} />
 					<Escalation alert={alert} />

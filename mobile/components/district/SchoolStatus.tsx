@@ -9,13 +9,13 @@ import { theme } from "../../helpers/theme"
 import { recentTime, shortDate } from "../../helpers/time"
 import { DrillPill } from "../alerts/DrillPill"
 import { Pill } from "../ui/Pill"
-import { ProgressBar } from "../ui/ProgressBar"
 import { Text } from "../ui/Text"
+import { AlertProgress } from "./AlertProgress"
 
 type Props = { school: DistrictSchool; readiness?: Readiness }
 
 export function SchoolStatus({ school, readiness }: Props): ReactElement {
-	const { alert, replyPercent, missingCount, timeZone } = school
+	const { alert, timeZone } = school
 	if (!alert) return <IdleStatus school={school} readiness={readiness} />
 	const look = alertLook[alert.type]
 
@@ -28,15 +28,7 @@ export function SchoolStatus({ school, readiness }: Props): ReactElement {
 					since {recentTime(alert.startedAt, timeZone)}
 				</Text>
 			</View>
-			<ProgressBar label="Staff who have replied" value={replyPercent} total={100} />
-			<View style={[styles.line, styles.apart]}>
-				<Text variant="small" muted>
-					{replyPercent}% replied
-				</Text>
-				<Text variant="small" bold color={missingCount > 0 ? theme.colors.purple : theme.colors.muted}>
-					{missingCount} missing
-				</Text>
-			</View>
+			<AlertProgress progress={school} />
 		</>
 	)
 }
@@ -67,5 +59,4 @@ function IdleStatus({ school, readiness }: Props): ReactElement {
 
 const styles = StyleSheet.create({
 	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
-	apart: { justifyContent: "space-between" },
 })

@@ -1,8 +1,8 @@
 import { needsHelp, type Place } from "@musterbell/core/live/places"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { roomLook } from "../../helpers/alertLook"
 import { placeWords } from "../../helpers/officeWords"
+import { placeLook } from "../../helpers/placeLook"
 import { theme } from "../../helpers/theme"
 import type { LiveMap } from "../../hooks/useLiveMap"
 import { Button } from "../ui/Button"
@@ -15,7 +15,7 @@ export function OffPlan({ map }: { map: LiveMap }): ReactElement | null {
 	const title = map.floor ? "Not on the plan" : "Rooms and people"
 
 	function renderTile(place: Place): ReactElement {
-		const look = roomLook[place.state]
+		const look = placeLook(place)
 		return (
 			<Button
 				key={place.id}

@@ -20,7 +20,7 @@ export function OriginPin({ place, viewport }: { place: Place; viewport: Viewpor
 			aria-label={`Sent from ${place.name}`}
 			style={[styles.pin, { left: tip.x - width / 2, top: tip.y - height }]}
 		>
-			<Svg width={width} height={height} viewBox="0 0 36 50">
+			<Svg aria-hidden width={width} height={height} viewBox="0 0 36 50">
 				<Path
 					d="M18 48C11 37 2 28 2 18a16 16 0 0 1 32 0c0 10-9 19-16 30Z"
 					fill={theme.colors.text}

@@ -25,7 +25,7 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
 			<ListRow
 				key={person.id}
 				divider
-				icon={look.icon}
+				icon="person"
 				tint={look}
 				title={person.name}
 				subtitle={personWords(person, timeZone)}
@@ -53,12 +53,7 @@ export function PlaceDetails({ place }: { place: Place }): ReactElement {
 			{listing && (
 				<StudentsSheet
 					title={`Students: ${place.name}`}
-					students={students.map((entry) => ({
-						id: entry.studentId,
-						name: entry.studentName,
-						grade: entry.grade,
-						entry,
-					}))}
+					students={students.map((entry) => ({ id: entry.studentId, name: entry.studentName, entry }))}
 					onClose={() => setListing(false)}
 				/>
 			)}

@@ -2,8 +2,8 @@ import { dotted } from "@musterbell/core/lib/words"
 import { isDrawn, needsHelp, type Place } from "@musterbell/core/live/places"
 import { useState, type ReactElement } from "react"
 import { View } from "react-native"
-import { roomLook } from "../../helpers/alertLook"
 import { placeWords } from "../../helpers/officeWords"
+import { placeLook } from "../../helpers/placeLook"
 import type { LiveMap } from "../../hooks/useLiveMap"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
@@ -11,10 +11,15 @@ import { Sheet } from "../ui/Sheet"
 import { ShortList } from "../ui/ShortList"
 import { PlaceDetails } from "./PlaceDetails"
 
+/** What the eye finds at once on the plan is never behind "Show more". */
+const standsOut = (place: Place): boolean => needsHelp(place) || place.pinned
+
 /** The map in words, for a screen reader, a keyboard or large text: every floor at once, the worst first. */
 export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 	const [openId, setOpenId] = useState<string | null>(null)
 	const open = map.places.find((place) => place.id === openId)
+	const foremost = map.places.filter(standsOut)
+	const others = map.places.filter((place) => !standsOut(place))
 	if (map.places.length === 0) return null
 
 	function renderPlace(place: Place): ReactElement {
@@ -22,7 +27,7 @@ export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 		if (!map.active)
 			return <ListRow key={place.id} divider title={place.name} subtitle={isDrawn(place) ? floor : "Not on the plan"} />
 
-		const look = roomLook[place.state]
+		const look = placeLook(place)
 		const subtitle = dotted(placeWords(place), floor, place.isRoom && place.people.map(({ name }) => name).join(", "))
 		return (
 			<ListRow
@@ -39,11 +44,7 @@ export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 
 	return (
 		<Card rows title="All rooms" count={map.active ? "Most urgent first" : map.places.length}>
-			<ShortList
-				items={map.places}
-				first={Math.max(10, map.places.filter(needsHelp).length)}
-				renderItem={renderPlace}
-			/>
+			<ShortList items={[...foremost, ...others]} first={Math.max(10, foremost.length)} renderItem={renderPlace} />
 			{open && (
 				<Sheet title={open.name} subtitle={placeWords(open)} onClose={() => setOpenId(null)}>
 					<View>

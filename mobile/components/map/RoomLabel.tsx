@@ -1,6 +1,7 @@
 import type { Point } from "@musterbell/core/model/room"
 import { memo, useMemo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { labelLayout } from "../../helpers/labelLayout"
 import { labelBox } from "../../helpers/polygon"
 import { theme, type Tint } from "../../helpers/theme"
@@ -21,6 +22,8 @@ type Props = {
 export const badgeSize = 24
 
 export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look, urgent }: Props): ReactElement {
+	// A label must fit its room, so it grows with the zoom and not with the size of text.
+	const textScale = useTextScale()
 	const box = useMemo(() => labelBox(polygon), [polygon])
 	const room = { width: box.width * viewport.scale, height: box.height * viewport.scale }
 	const badged = urgent && Math.min(room.width, room.height) < badgeSize
@@ -48,8 +51,7 @@ export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look
 					center
 					color={look.ink}
 					numberOfLines={lines}
-					allowFontScaling={false}
-					style={{ fontSize, lineHeight: fontSize * 1.25 }}
+					style={{ fontSize: fontSize / textScale, lineHeight: (fontSize * 1.25) / textScale }}
 				>
 					{text}
 				</Text>

@@ -1,34 +1,40 @@
 import { dotted } from "@musterbell/core/lib/words"
 import type { Alert } from "@musterbell/core/model/alert"
 import { announce } from "@musterbell/core/rules/announcement"
-import { can } from "@musterbell/core/rules/permissions"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useTextScale } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { recentTime } from "../../helpers/time"
 import { useSchool } from "../../hooks/useSchool"
 import { useTimeZone } from "../../hooks/useTimeZone"
-import { useUser } from "../../hooks/useUser"
 import { DrillPill } from "../alerts/DrillPill"
-import { EndAlertButton } from "../alerts/EndAlertButton"
 import { DialButton } from "../live/DialButton"
 import { Elapsed } from "../live/Elapsed"
 import { LivePill } from "../live/LivePill"
 import { Button } from "../ui/Button"
 import { IconButton } from "../ui/IconButton"
 import { IconDisc } from "../ui/IconDisc"
-import { Text } from "../ui/Text"
+import { Pinned, Text } from "../ui/Text"
 
-type Props = { alert: Alert; onBack?: () => void }
+type Props = {
+	alert: Alert
+	onBack?: () => void
+	/** Left out for someone who may only watch. */
+	onEnd?: () => void
+}
+
+/** With less than this for the words and the timer, the buttons take a line of their own. */
+const leastWidth = 560
 
 /** The desk's header while an alert is in force. */
-export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactElement {
+export const AlertBar = memo(function AlertBar({ alert, onBack, onEnd }: Props): ReactElement {
 	const navigation = useNavigation()
 	const insets = useSafeAreaInsets()
-	const inCharge = can(useUser().role, "endAlert")
+	const textScale = useTextScale()
 	const schoolName = useSchool()?.name
 	const startedAt = recentTime(alert.startedAt, useTimeZone())
 	const { fill, ink, icon } = alertLook[alert.type]
@@ -41,41 +47,45 @@ export const AlertBar = memo(function AlertBar({ alert, onBack }: Props): ReactE
 
 	return (
 		<View style={[styles.bar, { backgroundColor: fill, paddingTop: insets.top + theme.spacing.sm }]}>
-			<View style={styles.what}>
-				{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
-				<IconDisc icon={icon} tint={{ fill: ink, ink: fill }} size={48} />
-				<View style={styles.words}>
-					<Text variant="title" role="heading" aria-level={1} color={ink} numberOfLines={1}>
-						{dotted(name, schoolName)}
+			<Pinned>
+				<View style={[styles.what, { flexBasis: leastWidth * textScale }]}>
+					{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
+					<IconDisc icon={icon} tint={{ fill: ink, ink: fill }} size={48} />
+					<View style={styles.words}>
+						<Text variant="title" role="heading" aria-level={1} color={ink} numberOfLines={1}>
+							{dotted(name, schoolName)}
+						</Text>
+						<Text color={ink}>
+							{dotted(alert.originRoomName ? `From ${place}` : place, alert.senderName, startedAt)}
+						</Text>
+						{details.length > 0 && (
+							<Text bold color={ink}>
+								{dotted(...details)}
+							</Text>
+						)}
+					</View>
+					{alert.isDrill && <DrillPill />}
+					<LivePill />
+					<Text variant="display" color={ink} style={styles.timer}>
+						<Elapsed since={alert.startedAt} />
 					</Text>
-					<Text color={ink}>{dotted(alert.originRoomName ? `From ${place}` : place, alert.senderName, startedAt)}</Text>
-					{details.length > 0 && (
-						<Text bold color={ink}>
-							{dotted(...details)}
-						</Text>
-					)}
 				</View>
-			</View>
-			<View style={styles.controls}>
-				{alert.isDrill && <DrillPill />}
-				<LivePill />
-				<Text variant="display" color={ink} style={styles.timer}>
-					<Elapsed since={alert.startedAt} />
-				</Text>
-				{!alert.isDrill && (
-					<>
-						<Text variant="caption" color={ink} style={styles.note}>
-							Musterbell does not call emergency services.
-						</Text>
-						<DialButton compact to="emergency" tint={outlined} />
-					</>
-				)}
-				{inCharge && alert.isDrill && (
-					<Button compact label="Real emergency" icon="warning" tint={outlined} onPress={() => handleSend(true)} />
-				)}
-				{inCharge && <Button compact label="Change alert" tint={outlined} onPress={() => handleSend(false)} />}
-				{inCharge && <EndAlertButton compact alert={alert} variant="secondary" icon={undefined} />}
-			</View>
+				<View style={styles.controls}>
+					{!alert.isDrill && (
+						<>
+							<Text variant="caption" color={ink} style={styles.note}>
+								{"Musterbell does not call\nemergency services."}
+							</Text>
+							<DialButton compact to="emergency" tint={outlined} />
+						</>
+					)}
+					{onEnd && alert.isDrill && (
+						<Button compact label="Real emergency" icon="warning" tint={outlined} onPress={() => handleSend(true)} />
+					)}
+					{onEnd && <Button compact label="Change alert" tint={outlined} onPress={() => handleSend(false)} />}
+					{onEnd && <Button compact label="End alert" variant="secondary" onPress={onEnd} />}
+				</View>
+			</Pinned>
 		</View>
 	)
 })
@@ -93,13 +103,12 @@ const styles = StyleSheet.create({
 	what: {
 		flexGrow: 1,
 		flexShrink: 1,
-		flexBasis: 360,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.spacing.sm,
 	},
 	words: { flex: 1 },
 	controls: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.sm },
-	note: { maxWidth: 136, textAlign: "right" },
+	note: { textAlign: "right" },
 	timer: { paddingHorizontal: theme.spacing.xxs },
 })

@@ -1,27 +1,35 @@
-import type { ReactElement, ReactNode } from "react"
+import { can } from "@musterbell/core/rules/permissions"
+import { type ReactElement, type ReactNode, useCallback, useState } from "react"
 import { useSchool } from "../../hooks/useSchool"
-import { useWatch, type Watch } from "../../hooks/useWatch"
+import { useUser } from "../../hooks/useUser"
+import { useWatch } from "../../hooks/useWatch"
 import { useWide } from "../../hooks/useWide"
+import { EndAlertSheet } from "../alerts/EndAlertSheet"
 import { AlertStrip } from "../live/AlertStrip"
 import { LivePill } from "../live/LivePill"
 import { OfflineStrip } from "../live/OfflineStrip"
-import { DeskMap } from "../map/DeskMap"
-import { PhoneMap } from "../map/PhoneMap"
-import { Overview } from "../overview/Overview"
 import { Screen } from "../ui/Screen"
 import { AlertBar } from "./AlertBar"
 import { NotLoaded } from "./NotLoaded"
+import { OfficePanes, type ViewName } from "./OfficePanes"
 
-export type ViewName = "Map" | "Overview"
-
-type Props = { view: ViewName; onBack?: () => void; footer?: ReactNode }
+type Props = {
+	view: ViewName
+	/** Chooses the view, where the app's own tabs do not. */
+	tabs?: ReactNode
+	onBack?: () => void
+}
 
 /** One school's map or overview, at either width. Each control shows only to a role that may use it. */
-export function OfficeView({ view, onBack, footer }: Props): ReactElement {
+export function OfficeView({ view, tabs, onBack }: Props): ReactElement {
 	const watch = useWatch()
 	const wide = useWide()
 	const school = useSchool()
 	const alert = watch?.live.alert
+	const [endingId, setEndingId] = useState<string>()
+	const handleEnd = useCallback(() => setEndingId(alert?.id), [alert?.id])
+	const onEnd = can(useUser().role, "endAlert") ? handleEnd : undefined
+	const bar = wide && alert ? <AlertBar alert={alert} onBack={onBack} onEnd={onEnd} /> : undefined
 
 	return (
 		<Screen
@@ -29,24 +37,19 @@ export function OfficeView({ view, onBack, footer }: Props): ReactElement {
 			subtitle={school?.name}
 			onBack={onBack}
 			right={<LivePill />}
-			header={wide && alert ? <AlertBar alert={alert} onBack={onBack} /> : undefined}
+			header={bar}
 			strips={
 				<>
-					{!(wide && alert) && <AlertStrip />}
+					{!bar && <AlertStrip />}
 					<OfflineStrip />
 				</>
 			}
-			footer={footer}
-			scroll={!watch || (view === "Overview" && !wide)}
+			footer={!wide && tabs}
+			scroll={!watch}
 		>
 			{/* Each alert starts afresh: on its own floor, with the whole plan in sight. */}
-			{watch ? <Body key={alert?.id} view={view} watch={watch} /> : <NotLoaded />}
+			{watch ? <OfficePanes key={alert?.id} view={view} watch={watch} tabs={tabs} onEnd={onEnd} /> : <NotLoaded />}
+			{alert && alert.id === endingId && <EndAlertSheet alert={alert} onClose={() => setEndingId(undefined)} />}
 		</Screen>
 	)
-}
-
-function Body({ view, watch }: { view: ViewName; watch: Watch }): ReactElement {
-	const wide = useWide()
-	const overview = view === "Overview" ? <Overview watch={watch} /> : undefined
-	return wide ? <DeskMap watch={watch} beside={overview} /> : (overview ?? <PhoneMap watch={watch} />)
 }

@@ -1,13 +1,13 @@
 import { needingAttention, openRequests, unreachedFirst } from "@musterbell/core/live/counts"
 import { headcount } from "@musterbell/core/live/headcount"
-import { can } from "@musterbell/core/rules/permissions"
 import { useMemo, type ReactElement } from "react"
-import { useUser } from "../../hooks/useUser"
+import { endIsNews } from "../../helpers/endIsNews"
+import { useNow } from "../../hooks/useNow"
 import type { Watch } from "../../hooks/useWatch"
-import { useWide } from "../../hooks/useWide"
-import { EndAlertButton } from "../alerts/EndAlertButton"
+import { EndedCard } from "../alerts/EndedCard"
 import { Readiness } from "../readiness/Readiness"
 import { RecordLinks } from "../reports/RecordLinks"
+import { Button } from "../ui/Button"
 import { ClassAttendance } from "./ClassAttendance"
 import { HelpRequests } from "./HelpRequests"
 import { LateArrivals } from "./LateArrivals"
@@ -15,28 +15,31 @@ import { NotReached } from "./NotReached"
 import { StudentsNeedingAttention } from "./StudentsNeedingAttention"
 import { Totals } from "./Totals"
 
+type Props = { watch: Watch; onEnd?: () => void }
+
 /** The overview's cards: the same in the hand and beside the map. */
-export function Overview({ watch }: { watch: Watch }): ReactElement {
+export function Overview({ watch, onEnd }: Props): ReactElement {
 	return (
 		<>
 			{watch.live.alert ? <DuringAlert {...watch} /> : <BetweenAlerts {...watch} />}
+			{watch.live.alert && onEnd && <Button label="End alert" icon="stop-circle" variant="dark" onPress={onEnd} />}
 			<RecordLinks />
 		</>
 	)
 }
 
-function BetweenAlerts({ live, directory }: Watch): ReactElement {
+function BetweenAlerts({ live: { late, lastEnded }, directory }: Watch): ReactElement {
+	const now = useNow(60_000)
 	return (
 		<>
-			<LateArrivals late={live.late} />
+			<LateArrivals late={late} />
+			{lastEnded && endIsNews(lastEnded, now) && <EndedCard alert={lastEnded} />}
 			<Readiness schoolId={directory.school.id} />
 		</>
 	)
 }
 
 function DuringAlert({ live, directory }: Watch): ReactElement {
-	const mayEnd = can(useUser().role, "endAlert")
-	const wide = useWide()
 	const staff = useMemo(() => unreachedFirst(live.deliveries), [live.deliveries])
 	const count = useMemo(() => headcount(live.attendance, directory), [live.attendance, directory])
 	const attention = useMemo(() => needingAttention(live.attendance), [live.attendance])
@@ -49,7 +52,6 @@ function DuringAlert({ live, directory }: Watch): ReactElement {
 			<LateArrivals late={live.late} />
 			<NotReached staff={staff} />
 			<ClassAttendance students={directory.students} count={count} />
-			{live.alert && mayEnd && !wide && <EndAlertButton alert={live.alert} />}
 		</>
 	)
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { useTextScale } from "../../contexts/TextScale"
+import { useNarrow, useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { Icon } from "../ui/Icon"
@@ -22,6 +22,7 @@ const leastWidth = 130
 
 export function StatCard({ label, value, total, restLabel, onPress }: Props): ReactElement {
 	const flexBasis = leastWidth * useTextScale()
+	const narrow = useNarrow()
 	const rest = `${total - value} ${restLabel}`
 
 	return (
@@ -30,19 +31,19 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 			onPress={onPress}
 			style={[styles.stat, { flexBasis }]}
 		>
-			<Card style={styles.card}>
-				<Text variant="small" muted style={styles.line}>
+			<Card style={[styles.card, narrow && styles.tight]}>
+				<Text variant="small" muted>
 					{label}
 				</Text>
-				<View style={[styles.line, styles.figureLine]}>
+				<View style={styles.figureLine}>
 					<Text variant="display" style={styles.figure}>
 						{value}
 						<Text variant="small" muted>{` of\u00a0${total}`}</Text>
 					</Text>
-					<Icon name="chevron-forward" size={16} color={theme.colors.muted} />
+					{!narrow && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
 				</View>
 				<ProgressBar label={label} value={value} total={total} />
-				<Text variant="small" muted style={styles.line}>
+				<Text variant="small" muted>
 					{rest}
 				</Text>
 			</Card>
@@ -52,8 +53,8 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 
 const styles = StyleSheet.create({
 	stat: { flexGrow: 1, flexShrink: 1, borderRadius: theme.radius.lg },
-	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm, paddingHorizontal: 14 },
-	line: { marginRight: -theme.spacing.xs },
+	card: { flexGrow: 1, gap: 2, paddingVertical: theme.spacing.sm },
+	tight: { paddingHorizontal: theme.spacing.sm },
 	figureLine: { flexDirection: "row", alignItems: "center" },
 	figure: { flex: 1 },
 })

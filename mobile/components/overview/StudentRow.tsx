@@ -39,7 +39,7 @@ export const StudentRow = memo(function StudentRow({ entry }: { entry: Attendanc
 				<View key={mark.id} style={styles.mark}>
 					{!!markWords(mark, entry.status) && (
 						<Text variant="small" style={styles.words}>
-							{markWords(mark, entry.status)}
+							{markWords(mark, entry.status)}&nbsp;·
 						</Text>
 					)}
 					<Text variant="small" muted style={styles.words}>
@@ -52,6 +52,6 @@ export const StudentRow = memo(function StudentRow({ entry }: { entry: Attendanc
 })
 
 const styles = StyleSheet.create({
-	mark: { flexDirection: "row", flexWrap: "wrap", columnGap: 6 },
+	mark: { flexDirection: "row", flexWrap: "wrap", columnGap: theme.spacing.xxs },
 	words: { flexShrink: 1 },
 })

@@ -5,6 +5,7 @@ import { Fragment, type ReactElement } from "react"
 import { FlatList } from "react-native"
 import useSWRInfinite from "swr/infinite"
 import { useAction } from "../../hooks/useAction"
+import { useConnection } from "../../hooks/useConnection"
 import { useLiveEvent } from "../../hooks/useLiveEvent"
 import { useRefreshOnReturn } from "../../hooks/useRefreshOnReturn"
 import type { ApiError } from "../../services/apiError"
@@ -30,6 +31,8 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
 		revalidateOnMount: true,
 	})
 	const refresh = useAction(() => mutate())
+	// Offline, the screen's own strip says so, and the list is fetched again on return.
+	const offline = useConnection().status === "offline"
 	const isShown = useIsFocused()
 	useRefreshOnReturn(mutate)
 	useLiveEvent(({ name }) => isShown && name === "alert:ended" && mutate())
@@ -71,7 +74,7 @@ export function PagedList<Item extends { id: string }>(props: Props<Item>): Reac
 					))}
 				</Card>
 			)}
-			ListHeaderComponent={(!wantsOlder && failure) || null}
+			ListHeaderComponent={(!wantsOlder && !offline && failure) || null}
 			ListEmptyComponent={empty}
 			ListFooterComponent={(wantsOlder && failure) || older || null}
 			refreshing={refresh.busy}

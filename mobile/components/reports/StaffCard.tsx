@@ -26,7 +26,7 @@ export function StaffCard({ staff }: { staff: StaffFigures }): ReactElement {
 				onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
 			>
 				{width > 0 && (
-					<Svg width={width} height={height}>
+					<Svg aria-hidden width={width} height={height}>
 						<Path d={area} fill={colors.brandSoft} />
 						<Path d={grid} stroke={colors.grey} strokeDasharray="2 4" />
 						<Path d={line} fill="none" stroke={colors.brand} strokeWidth={2.5} strokeLinejoin="round" />

@@ -1,4 +1,5 @@
 import type { DistrictReadiness } from "@musterbell/core/contract/district"
+import { dotted } from "@musterbell/core/lib/words"
 import { useFocusEffect } from "@react-navigation/native"
 import { type ReactElement, useCallback, useState } from "react"
 import { FlatList } from "react-native"
@@ -61,7 +62,7 @@ export function SchoolsScreen(): ReactElement {
 	return (
 		<Screen
 			title="Schools"
-			subtitle={inAlert > 0 ? `${districtName} · ${inAlert} of ${rows.length} in alert` : districtName}
+			subtitle={dotted(inAlert > 0 && `${inAlert} of ${rows.length} in alert`, districtName)}
 			right={<LivePill />}
 			strips={
 				<>

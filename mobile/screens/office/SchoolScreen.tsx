@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { WatchedSchool } from "../../components/live/WatchedSchool"
-import { OfficeView, type ViewName } from "../../components/office/OfficeView"
+import type { ViewName } from "../../components/office/OfficePanes"
+import { OfficeView } from "../../components/office/OfficeView"
 import { Chip } from "../../components/ui/Chip"
 import { theme } from "../../helpers/theme"
 import { useWide } from "../../hooks/useWide"
@@ -12,10 +13,9 @@ const views = [
 	{ name: "Overview", icon: "people" },
 ] as const
 
-/** One school as its district sees it. A desk shows the map and the overview together, and a phone each in turn. */
+/** One school as its district sees it. It opens with the map in sight, which at a desk stands beside the overview. */
 export function SchoolScreen({ route, navigation }: ScreenProps<"School">): ReactElement {
-	const [view, setView] = useState<ViewName>("Map")
-	const wide = useWide()
+	const [view, setView] = useState<ViewName>(useWide() ? "Overview" : "Map")
 
 	const tabs = (
 		<View role="tablist" aria-label="Views of the school" style={styles.tabs}>
@@ -35,12 +35,12 @@ export function SchoolScreen({ route, navigation }: ScreenProps<"School">): Reac
 
 	return (
 		<WatchedSchool schoolId={route.params.schoolId}>
-			<OfficeView view={wide ? "Overview" : view} onBack={navigation.goBack} footer={!wide && tabs} />
+			<OfficeView view={view} tabs={tabs} onBack={navigation.goBack} />
 		</WatchedSchool>
 	)
 }
 
 const styles = StyleSheet.create({
 	tabs: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
-	tab: { flexGrow: 1 },
+	tab: { flexGrow: 1, minWidth: "45%" },
 })
