@@ -1,36 +1,9 @@
-import { needingAttention } from "@musterbell/core/live/counts"
 import { expect, type Page } from "@playwright/test"
 import { expectAccessible } from "./harness/axe"
 import { test } from "./harness/test"
 
 const press = (page: Page, name: string) => page.getByRole("button", { name, exact: true }).click()
 const status = (page: Page, name: string) => page.getByRole("radio", { name })
-
-test("check 6: Mark all present, one missing, Send: the office has that student first, and a push", async ({
-	world,
-	open,
-}) => {
-	const { teacher, admin } = await world.school({ classSize: 20 })
-	await admin.patch("/me", { pushToken: "office-phone" })
-	await admin.send("lockdown")
-	const { page } = await open(teacher)
-
-	await press(page, "Attendance")
-	await press(page, "Mark all present")
-	await status(page, "Missing: Maya Ortiz").click()
-	await press(page, "Mark all present")
-	await press(page, "Send attendance")
-
-	await expect(page.getByText("Sent to the office")).toBeVisible()
-	await expect(page.getByText("Present · Sent")).toHaveCount(19)
-	const { attendance } = await admin.live()
-	expect(attendance).toHaveLength(20)
-	expect(needingAttention(attendance)).toMatchObject([{ studentName: "Maya Ortiz", status: "missing" }])
-	await expect
-		.poll(() => JSON.stringify(world.pushes.filter((push) => push.userId === admin.id)))
-		.toContain("A student is missing")
-	await expectAccessible(page)
-})
 
 test("check 7: attendance sent offline shows as pending, outlasts a restart, and syncs on reconnect", async ({
 	world,

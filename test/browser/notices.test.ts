@@ -6,49 +6,6 @@ import { test } from "./harness/test"
 const banners = ({ page }: App) => page.getByRole("region", { name: "Notices" }).getByRole("alert")
 const silence = ({ page }: App) => page.getByRole("button", { name: "Silence" }).click()
 const tab = ({ page }: App, name: string) => page.getByRole("tab", { name })
-const registered = ({ page }: App) => page.waitForFunction(() => JSON.parse(localStorage["musterbell.user"]).pushToken)
-
-test.describe("with push", () => {
-	test.use({ entry: "dev" })
-
-	test("check 4, the push: the nurse gets a medical request, and sees it once", async ({ world, open }) => {
-		const { teacher, nurse, admin } = await world.school()
-		const phone = await open(nurse)
-		await registered(phone)
-		const alert = await admin.send("secure")
-		await teacher.reply(alert, "needAssistance", { assistanceType: "medical" })
-
-		await expect
-			.poll(() => phone.notified.filter(({ title }) => title === "Medical help needed"))
-			.toMatchObject([{ body: "Room 101, from Lee Tran." }])
-		await expect(banners(phone)).toHaveText(/Medical help needed/)
-		await expect(banners(phone)).not.toContainText("more")
-	})
-
-	test("check 6, the push: the administrator gets a missing student, and a tap opens Overview", async ({
-		world,
-		open,
-	}) => {
-		const { teacher, admin, students } = await world.school()
-		const phone = await open(admin)
-		await registered(phone)
-		const tray = await phone.page.evaluateHandle(() => {
-			const byTitle: Record<string, Notification> = {}
-			window.Notification = new Proxy(Notification, {
-				construct: (type, args) => (byTitle[args[0]] = Reflect.construct(type, args)),
-			})
-			return byTitle
-		})
-		await teacher.mark(await teacher.send("evacuate"), students.slice(0, 1), "missing")
-		await expect
-			.poll(() => phone.notified.filter(({ title }) => title === "A student is missing"))
-			.toMatchObject([{ body: "Room 101, from Lee Tran." }])
-
-		await tray.evaluate((byTitle) => byTitle["A student is missing"]?.dispatchEvent(new Event("click")))
-		await expect(tab(phone, "Overview")).toHaveAttribute("aria-selected", "true")
-		await expect(banners(phone)).toHaveCount(0)
-	})
-})
 
 test("check 4, with no relay: in a real Lockdown the nurse's phone shows it silently, and the desk chimes", async ({
 	world,

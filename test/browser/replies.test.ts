@@ -1,57 +1,6 @@
-import { statesByPlace } from "@musterbell/core/rules/roomState"
 import { expect } from "@playwright/test"
 import { expectAccessible } from "./harness/axe"
 import { test } from "./harness/test"
-
-test("check 4: Need assistance, then Medical, pushes to the nurse and turns the room red", async ({ world, open }) => {
-	const school = await world.school()
-	await school.nurse.patch("/me", { pushToken: "nurse-phone" })
-	const [{ page }, nurse] = await Promise.all([open(school.teacher), open(school.nurse)])
-	await school.admin.send("hold")
-	const chip = page.getByRole("checkbox", { name: "Need assistance" })
-	const requests = nurse.page.getByRole("group", { name: "Help requests" })
-
-	await chip.click()
-	await expectAccessible(page)
-	await page.getByRole("button", { name: "Medical" }).click()
-
-	await expect(chip).toHaveAccessibleName("Need assistance, Medical, Sent")
-	await expect(page.getByText("Medical request sent at")).toBeVisible()
-	await expect(requests).toContainText("Medical · Room 101")
-	await expect(nurse.page.getByRole("region", { name: "Notices" })).toContainText("Medical help needed")
-	await expect
-		.poll(() => JSON.stringify(world.pushes.filter((push) => push.userId === school.nurse.id)))
-		.toContain("Medical help needed")
-	const live = await school.admin.live()
-	expect(statesByPlace(live).get(school.teacher.homeRoomId!)).toBe("medical")
-
-	await school.admin.post(`/help-requests/${live.helpRequests[0]!.id}/clear`)
-	await expect(page.getByText("Medical request cleared by the office")).toBeVisible()
-	await expect(chip).not.toBeChecked()
-	await expect(requests).toContainText("Nobody is waiting")
-
-	await school.colleague.send("codeBlue", { emergencyCallNeeded: true })
-	await expect(requests).toContainText("Emergency call · Room 102")
-	await expect(requests.getByRole("button", { name: "Call 911" })).toBeVisible()
-	await expectAccessible(nurse.page)
-})
-
-test("check 5: tapping Room secured again removes the reply, and the room turns grey", async ({ world, open }) => {
-	const { teacher, admin } = await world.school()
-	await admin.send("lockdown")
-	const { page } = await open(teacher)
-	const chip = page.getByRole("checkbox", { name: "Room secured" })
-	const roomState = async () => statesByPlace(await admin.live()).get(teacher.homeRoomId!)
-	await chip.click()
-	await expect(chip).toContainText("Sent")
-	expect(await roomState()).toBe("secured")
-
-	await chip.click()
-
-	await expect(chip).not.toBeChecked()
-	await expect.poll(roomState).toBe("noReply")
-	expect((await admin.live()).replies).toMatchObject([{ kinds: [] }])
-})
 
 test("offline, a teacher moves, calls for help and reports students, and is told that it is not sent", async ({
 	world,

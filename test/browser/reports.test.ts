@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises"
 import { pageSize } from "@musterbell/core/contract/paging"
 import { durationWords } from "@musterbell/core/reports/duration"
+import { incidents } from "@musterbell/server/db/schema/incidents"
 import { expect } from "@playwright/test"
 import { ok } from "../harness/client"
 import { notesPath, readReport, reportWithRoll, untilReached } from "../harness/reports"
@@ -118,10 +119,14 @@ test("markup, a line break or another script in a name is printed as it was type
 	for (const record of [`users/${admin.id}`, `students/${students[0]?.id}`])
 		await ok(admin.patch(`/schools/${id}/${record}`, { name }))
 	await reportWithRoll(admin, await admin.end(await admin.send("hold", { isDrill: true })), 4)
+	await world.db.update(incidents).set({ startedAt: "2020-10-01T15:00:00Z" })
 
 	const { page, printed } = await open(admin)
 	await page.getByRole("tab", { name: "More" }).click()
 	await page.getByRole("button", { name: "Drill log" }).click()
+	await page.getByRole("button", { name: "School year" }).click()
+	await expectAccessible(page)
+	await page.getByRole("radio", { name: "2020–21" }).click()
 	await page.getByRole("button", { name: "Print" }).click()
 	await expect.poll(() => printed[0]).toContain("Signature")
 	await page.getByRole("button", { name: "Hold drill" }).click()
