@@ -46,7 +46,7 @@ export function listDeliveries(db: Db, alertId: string, now: string, userIds?: s
 }
 
 /** Null unless the user is among the `reached`. Looking in JSON takes log time, where an array would be read through. */
-const hasOpened = sql`(${reached}::jsonb -> ${users.id}::text)::boolean`
+const hasOpened = sql`(reached -> ${users.id}::text)::boolean`
 
 // In the order of the table's columns. Sorted, so that two processes which write at once cannot deadlock.
 const upsertDeliveries = prepared((db) =>
@@ -58,6 +58,7 @@ const upsertDeliveries = prepared((db) =>
 					case when ${hasOpened} then ${now}::timestamptz end,
 					null::timestamptz
 				from ${alerts} join ${users} on ${isOnStaff}
+				cross join (select ${reached}::jsonb as reached) as news
 				left join lateral (select id, name from ${rooms} where id = ${currentRoomId(now)} limit 1) as rooms on true
 				where ${alerts.id} = ${alertId} and (${takesRoll} or ${hasOpened} is not null)
 				order by ${users.id}`,
