@@ -3,6 +3,17 @@ import which from "which"
 
 const usualNames = ["chromium", "chromium-browser", "google-chrome"]
 
+const disabledFeatures = [
+	// Each new window would spend a second drawing an address bar that nobody sees.
+	"WebUIOmniboxPopup",
+	"WebUIOmniboxAimPopup",
+	// Playwright turns these off too, but its list gives way to this one.
+	"AvoidUnnecessaryBeforeUnloadCheckSync",
+	"DestroyProfileOnBrowserClose",
+	"MediaRouter",
+	"PaintHolding",
+]
+
 /** Throws with what to install or set, if there is no browser. */
 export function findChromium() {
 	const names = process.env.CHROMIUM ? [process.env.CHROMIUM] : usualNames
@@ -19,10 +30,8 @@ export function chromiumOptions() {
 		args: [
 			"--disable-gpu",
 			"--disable-quic",
-			"--no-first-run",
-			"--disable-background-networking",
-			"--disable-component-update",
-			"--disable-sync",
+			`--disable-features=${disabledFeatures.join()}`,
+			"--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
 		],
 	}
 }
