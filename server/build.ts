@@ -1,6 +1,9 @@
 import { build } from "esbuild"
 import manifest from "./package.json" with { type: "json" }
 
+// core is source. The other two are hundreds of small files, whose loading would slow every start.
+const bundled = ["@musterbell/core", "drizzle-orm", "zod"]
+
 await build({
 	absWorkingDir: import.meta.dirname,
 	entryPoints: {
@@ -12,6 +15,5 @@ await build({
 	bundle: true,
 	platform: "node",
 	format: "esm",
-	// core is source, so it goes into the bundle.
-	external: Object.keys(manifest.dependencies).filter((name) => name !== "@musterbell/core"),
+	external: Object.keys(manifest.dependencies).filter((name) => !bundled.includes(name)),
 })
