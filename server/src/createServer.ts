@@ -45,6 +45,8 @@ export interface RunningServer {
 	url: string
 	http: HttpServer
 	io: SocketServer
+	/** Looks for what is due now, for whoever has moved the clock. */
+	wakeTimedWork(): void
 	/** Lets the calls under way finish, while devices reconnect to another process. */
 	close(): Promise<void>
 }
@@ -88,8 +90,9 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
 	acceptDevices(io, deps)
 	io.attach(http.on("request", createApi(deps, trustProxy, serveConsole)))
 
+	const timedWork = startTimedWork(deps, pushSender)
 	const background = [
-		startTimedWork(deps, pushSender),
+		timedWork,
 		repeat(1000, watchForGaps(io, eventPool, deps), log),
 		repeat(1000, () => warmUp(alertDb), log),
 		// Sessions expire, substitutes' accounts end and subscriptions lapse with no call to say so.
@@ -104,5 +107,5 @@ export async function createServer(parts: ServerParts): Promise<RunningServer> {
 		await io.sockets.adapter.close()
 	}
 
-	return { url, http, io, close }
+	return { url, http, io, wakeTimedWork: timedWork.wake, close }
 }

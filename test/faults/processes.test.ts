@@ -9,7 +9,7 @@ import { until } from "../harness/until"
 import { expectAllToShow, openApp, recovery, twoProcesses } from "./scene"
 
 test("an alert whose server is killed between commit and broadcast reaches everyone, once", async () => {
-	const { production, steady, frail, wire, throughFrail, teacher, colleague, admin } = await twoProcesses()
+	const { steady, frail, startFrail, wire, throughFrail, teacher, colleague, admin } = await twoProcesses()
 	const [phone, office] = [await openApp(frail.url, colleague), await openApp(steady.url, admin)]
 	const send = { id: randomUUID(), seenAlertId: null, emergencyCallNeeded: false }
 
@@ -20,7 +20,7 @@ test("an alert whose server is killed between commit and broadcast reaches every
 	await unanswered
 	await expectAllToShow([office], send.id)
 
-	await production.addProcess({ PORT: new URL(frail.url).port })
+	await startFrail({ PORT: new URL(frail.url).port })
 	await expectAllToShow([phone], send.id)
 	await teacher.send("codeBlue", send)
 	await expect.poll(office.shows, recovery).toMatchObject({ seq: 1, helpRequests: [{ kind: "medical" }] })
@@ -61,14 +61,14 @@ test("large events, sign-outs and limits on guessing cross processes", async () 
 })
 
 test("SIGTERM lets a send under way finish and reach the other process", async () => {
-	const { id, production, frail, throughFrail, teacher, admin } = await twoProcesses()
+	const { id, steady, frail, throughFrail, teacher, admin } = await twoProcesses()
 	const [office, phone] = [await admin.connect(), await throughFrail(teacher).connect()]
 	const waitsForLock = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'"
 
-	const [sending, stopping] = await transaction(production.db, async (tx) => {
+	const [sending, stopping] = await transaction(steady.db, async (tx) => {
 		await lockSchool(tx, id)
 		const sending = throughFrail(teacher).send("lockdown")
-		await until("the send to be under way", async () => (await production.db.execute(waitsForLock)).rowCount)
+		await until("the send to be under way", async () => (await steady.db.execute(waitsForLock)).rowCount)
 		const stopping = frail.stop("SIGTERM")
 		await until("the device to be sent elsewhere", () => !phone.socket.connected)
 		return [sending, stopping]

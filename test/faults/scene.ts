@@ -1,25 +1,34 @@
 import { expect, onTestFinished } from "vitest"
 import { type Person, person } from "../harness/person"
-import { startProduction } from "../harness/production"
+import { startServerProcess } from "../harness/production"
 import { proxyToDatabase } from "../harness/proxy"
 import { until } from "../harness/until"
+import { startWorld } from "../harness/world"
 import { signedInStores } from "../mobile/signedInStores"
 
 /** How long a device may take, untouched, to be right again once a fault is over. */
 export const recovery = { timeout: 5000 }
 
-/** Two real server processes on one database. The frail one reaches it through a proxy. */
+/** Two servers on one database. The frail one has a process of its own, and reaches the database through a proxy. */
 export async function twoProcesses() {
-	const production = await startProduction()
-	const wire = await proxyToDatabase(production.databaseUrl)
-	onTestFinished(async () => {
-		wire.close()
-		await production.close()
-	})
-	const frail = await production.addProcess({ DATABASE_URL: wire.url })
-	const school = await production.school()
+	const steady = await startWorld({ pushSender: null })
+	const wire = await proxyToDatabase(steady.databaseUrl)
+	onTestFinished(steady.close)
+	onTestFinished(wire.close)
+
+	async function startFrail(settings: Record<string, string> = {}) {
+		const mail = { SMTP_URL: steady.mailbox.url, MAIL_FROM: "alerts@district.example" }
+		const started = await startServerProcess({ DATABASE_URL: wire.url, ...mail, ...settings })
+		onTestFinished(async () => void (await started.stop()))
+		return started
+	}
+
+	const [frail, school] = await Promise.all([startFrail(), steady.school()])
+	const listeners =
+		"select from pg_stat_activity where datname = current_database() and query like 'LISTEN%' and state = 'idle'"
+	await until("both to listen", async () => (await steady.db.execute(listeners)).rowCount === 2)
 	const throughFrail = (someone: Person) => person(frail.url, someone, school.id)
-	return { ...school, production, steady: production.server, frail, wire, throughFrail }
+	return { ...school, steady, frail, wire, throughFrail, startFrail }
 }
 
 /** The app's own stores, signed in and live. */

@@ -1,14 +1,14 @@
 import { expect, onTestFinished, test } from "vitest"
-import { startProduction } from "../harness/production"
 import { proxyToServer } from "../harness/proxy"
+import { startWorld } from "../harness/world"
 import { expectAllToShow, openApp } from "./scene"
 
 test("a link that goes silent shows as offline, and the alert arrives when it is back", async () => {
-	const production = await startProduction()
-	const wifi = await proxyToServer(production.url)
-	onTestFinished(production.close)
+	const world = await startWorld()
+	const wifi = await proxyToServer(world.url)
+	onTestFinished(world.close)
 	onTestFinished(wifi.close)
-	const { teacher, colleague } = await production.school()
+	const { teacher, colleague } = await world.school()
 	const phone = await openApp(wifi.url, colleague)
 
 	wifi.silence()

@@ -1,5 +1,5 @@
 import { relayPushSender } from "@musterbell/server/adapters/relayPushSender"
-import { afterAll, afterEach, expect, test } from "vitest"
+import { afterAll, afterEach, expect, onTestFinished, test, vi } from "vitest"
 import { ok } from "../harness/client"
 import type { Person } from "../harness/person"
 import { accept, startRelay } from "../harness/relay"
@@ -99,6 +99,9 @@ test("a retry leaves out the devices that were served, and a dead token is remov
 test("a request that hangs holds up no other notice and no other school, and is given up and tried again", async () => {
 	const [school, other] = await Promise.all([schoolWithPhones(), schoolWithPhones()])
 	const id = crypto.randomUUID()
+	const patience = new AbortController()
+	const timeout = vi.spyOn(AbortSignal, "timeout").mockReturnValue(patience.signal)
+	onTestFinished(() => timeout.mockRestore())
 	let wasGivenUp = false
 	relay.answer = (response, body) =>
 		body.notice.key === `alert:${id}` ? response.on("close", () => (wasGivenUp = true)) : accept(response, body)
@@ -109,6 +112,9 @@ test("a request that hangs holds up no other notice and no other school, and is 
 	await expect.poll(() => [school.nurse, other.nurse].map(titlesFor)).toEqual([["Medical help needed"], ["Secure"]])
 	expect(wasGivenUp).toBe(false)
 
+	expect(timeout).toHaveBeenCalledWith(10_000)
+	timeout.mockRestore()
+	patience.abort()
 	await comeBack()
 	expect(titlesFor(school.teacher)).toEqual(["Evacuate"])
 })

@@ -4,7 +4,7 @@ import pLimit from "p-limit"
 import { kindsWithoutPush, pushKinds, type Round } from "../../db/schema/rounds"
 import type { Deps } from "../../deps"
 import type { PushSender } from "../../ports/pushSender"
-import { repeat } from "../../repeat"
+import { repeat, type Repeating } from "../../repeat"
 import { attemptRound } from "./attemptRound"
 import { socketsFirstMs } from "./dueRounds"
 import { claimRounds } from "./leases"
@@ -13,7 +13,7 @@ import { claimRounds } from "./leases"
 const stopPatienceMs = 2000
 
 /** Once a second, claims and sends the pushes and e-mails that the records call for. Any number of processes may. */
-export function startTimedWork(deps: Deps, pushSender: PushSender | null): { stop(): Promise<void> } {
+export function startTimedWork(deps: Deps, pushSender: PushSender | null): Repeating {
 	const { db, live, clock, log } = deps
 	const kinds = pushSender ? [...pushKinds, ...kindsWithoutPush] : kindsWithoutPush
 	const stopping = new AbortController()
@@ -38,6 +38,7 @@ export function startTimedWork(deps: Deps, pushSender: PushSender | null): { sto
 	})
 
 	return {
+		wake: ticking.wake,
 		async stop() {
 			await ticking.stop()
 			stopping.abort()
