@@ -7,6 +7,7 @@ const isMissing = (mark: Mark): boolean => mark.status === "missing"
 
 /** Where one student stands, from all their marks in the order in which they were stored. */
 export function studentStatus(marks: Mark[]): AttendanceEntry | null {
+	// A report is a missing mark. A find is a mark that names a report, and so answers it.
 	const reports = marks.filter(isMissing)
 	const reported = new Set(reports.map((report) => report.id))
 	const finds = marks.filter((mark) => !isMissing(mark) && mark.resolves.some((id) => reported.has(id)))

@@ -2,7 +2,7 @@ import type { LiveEvent } from "@musterbell/core/contract/events"
 import type { Role } from "@musterbell/core/model/user"
 import { createAdapter } from "@socket.io/postgres-adapter"
 import type pg from "pg"
-import { type DefaultEventsMap, Server } from "socket.io"
+import { type DefaultEventsMap, Server, type Socket } from "socket.io"
 import type { Actor } from "../features/auth/authenticate"
 import type { Log } from "../log"
 
@@ -14,6 +14,7 @@ interface PeerEvents {
 
 export type SocketUser = Pick<Actor, "id" | "sessionId" | "role" | "schoolIds">
 export type SocketServer = Server<DefaultEventsMap, DefaultEventsMap, PeerEvents, SocketUser>
+export type DeviceSocket = Socket<DefaultEventsMap, DefaultEventsMap, PeerEvents, SocketUser>
 
 export const roleRoom = (schoolId: string, role: Role): string => `${role}:${schoolId}`
 export const userRoom = (userId: string): string => `user:${userId}`

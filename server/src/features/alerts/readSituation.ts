@@ -32,5 +32,6 @@ export async function readSituation(tx: Db, school: LockedSchool, send: SendAler
 		if (alert.id === send.seenAlertId) situation.seen = alert
 		if (logged?.kind === "alertSent") situation.earlierAnswer = { outcome: logged.outcome, alert, seq: school.seq }
 	}
+	// A caller who does not say what they saw is taken to have seen the alert in force.
 	return send.seenAlertId === undefined ? { ...situation, seen: situation.inForce } : situation
 }

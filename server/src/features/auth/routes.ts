@@ -1,6 +1,8 @@
 import { linkBody, linkRequestBody, loginBody } from "@musterbell/core/contract/auth"
 import { publicRoute, route, type Route } from "../../http/route"
-import { mailSignInLink, signInWithLink, signInWithPassword, signOut } from "./signIn"
+import { mailSignInLink } from "./mailSignInLink"
+import { signInWithLink, signInWithPassword } from "./signIn"
+import { signOut } from "./signOut"
 
 export const authRoutes: Route[] = [
 	publicRoute("POST /auth/login", ({ deps, body }) => signInWithPassword(deps, loginBody.parse(body))),
