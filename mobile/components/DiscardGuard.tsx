@@ -1,16 +1,17 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native"
 import { type ReactElement, useState } from "react"
-import { opensAlertTab } from "../navigation/navigationRef"
+import { tabOpenedBy } from "../navigation/navigationRef"
+import { useKeptUnderTabs } from "../navigation/useKeptUnderTabs"
 import { ConfirmSheet } from "./ui/ConfirmSheet"
 
-/** Asks before a screen with unsaved work is left. An alert that starts does not wait for the answer. */
+/** Asks before a screen with unsaved work is left. An alert that starts asks nothing, and opens over it. */
 export function DiscardGuard({ when }: { when: boolean }): ReactElement | null {
 	const navigation = useNavigation()
 	const [leaving, setLeaving] = useState<NavigationAction | null>(null)
 
+	useKeptUnderTabs(when)
 	usePreventRemove(when, ({ data: { action } }) => {
-		if (opensAlertTab(action)) navigation.dispatch(action)
-		else setLeaving(action)
+		if (!tabOpenedBy(action)) setLeaving(action)
 	})
 
 	return (

@@ -16,7 +16,8 @@ export function RootStack(): ReactElement {
 		<Stack.Navigator
 			screenLayout={screenLayout}
 			screenListeners={keepSendsClosed}
-			screenOptions={{ headerShown: false, animation }}
+			// Tabs that cover unsaved work must not be swiped away in the middle of an alert.
+			screenOptions={({ route }) => ({ headerShown: false, animation, gestureEnabled: route.name !== "Tabs" })}
 		>
 			{Object.entries(stackScreens).map(([name, component]) => (
 				<Stack.Screen key={name} name={name} component={component as ComponentType} />

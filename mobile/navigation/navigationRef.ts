@@ -8,8 +8,9 @@ export function openTab(screen: TabName): void {
 	if (navigationRef.isReady()) navigationRef.dispatch(StackActions.popTo("Tabs", { screen }))
 }
 
-export function opensAlertTab({ payload }: NavigationAction): boolean {
-	return (payload as { params?: StackParams["Tabs"] } | undefined)?.params?.screen === "Alert"
+/** The tab that this action shows, if it came from `openTab`. */
+export function tabOpenedBy({ payload }: NavigationAction): TabName | undefined {
+	return (payload as { params?: StackParams["Tabs"] } | undefined)?.params?.screen
 }
 
 export function isOnSendScreen(): boolean {

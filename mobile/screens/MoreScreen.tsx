@@ -1,13 +1,13 @@
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { useStore } from "zustand"
-import { AlertStrip } from "../components/live/AlertStrip"
 import { LivePill } from "../components/live/LivePill"
-import { OfflineStrip } from "../components/live/OfflineStrip"
+import { Strips } from "../components/live/Strips"
 import { RecordLinks } from "../components/reports/RecordLinks"
 import { Card } from "../components/ui/Card"
 import { ListRow } from "../components/ui/ListRow"
 import { Screen } from "../components/ui/Screen"
+import { UnsavedWork } from "../components/UnsavedWork"
 import { useStores } from "../contexts/StoresContext"
 import { theme } from "../helpers/theme"
 import { useSchool } from "../hooks/useSchool"
@@ -17,14 +17,9 @@ export function MoreScreen(): ReactElement {
 	const school = useSchool()
 	const denied = useStore(useStores().push, (state) => state.permission === "denied")
 
-	const strips = (
-		<>
-			<AlertStrip />
-			<OfflineStrip />
-		</>
-	)
 	return (
-		<Screen title="More" subtitle={school?.name} right={<LivePill />} strips={strips}>
+		<Screen title="More" subtitle={school?.name} right={<LivePill />} strips={<Strips />}>
+			<UnsavedWork />
 			<Card title="School" rows>
 				<ListRow
 					divider
