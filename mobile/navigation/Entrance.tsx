@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react"
+import { ErrorBoundary } from "react-error-boundary"
 import { useStore } from "zustand"
+import { BrokenApp } from "../components/BrokenApp"
 import { LoadingState } from "../components/ui/LoadingState"
 import { useServices } from "../contexts/ServicesContext"
 import { SignInLinkScreen } from "../screens/SignInLinkScreen"
@@ -7,8 +9,18 @@ import { SignInScreen } from "../screens/SignInScreen"
 import type { SignedInStores } from "../stores/signedIn"
 import { SignedInApp } from "./SignedInApp"
 
+type Props = { signedIn: SignedInStores }
+
+export function Entrance({ signedIn }: Props): ReactElement {
+	return (
+		<ErrorBoundary FallbackComponent={BrokenApp}>
+			<WayIn signedIn={signedIn} />
+		</ErrorBoundary>
+	)
+}
+
 /** Chooses between a mailed link, the sign-in form and the app. */
-export function Entrance({ signedIn }: { signedIn: SignedInStores }): ReactElement {
+function WayIn({ signedIn }: Props): ReactElement {
 	const { device, session } = useServices()
 	const restoring = useStore(session, (state) => state.restoring)
 	const { key, stores } = useStore(signedIn)
