@@ -1,5 +1,5 @@
 import { openURL } from "expo-linking"
-import type { ReactElement } from "react"
+import { type ReactElement, useState } from "react"
 import { useStore } from "zustand"
 import { SignInFrame } from "../components/signIn/SignInFrame"
 import { Button } from "../components/ui/Button"
@@ -7,12 +7,32 @@ import { Message } from "../components/ui/Message"
 import { Text } from "../components/ui/Text"
 import { useServices } from "../contexts/ServicesContext"
 import { useAction } from "../hooks/useAction"
+import { ApiError } from "../services/apiError"
+
+const FOOTNOTE = "A link works once, on one device."
 
 /** Only a tap spends the link: some mail scanners open it in a real browser. */
 export function SignInLinkScreen({ token, onDone }: { token: string; onDone: () => void }): ReactElement {
 	const { device, session } = useServices()
 	const user = useStore(session, (state) => state.user)
-	const signIn = useAction(() => session.signInByLink(token).then(onDone))
+	const [spent, setSpent] = useState(false)
+	const signIn = useAction(() =>
+		session.signInByLink(token).then(onDone, (failure) => {
+			setSpent(failure instanceof ApiError && failure.code === "linkSpent")
+			throw failure
+		}),
+	)
+	const failed = !!signIn.error && <Message kind="error" text={signIn.error} />
+	const stay = user && `Stay as ${user.name}`
+
+	if (spent) {
+		return (
+			<SignInFrame footnote={FOOTNOTE}>
+				{failed}
+				<Button label={stay ?? "Get a new link"} onPress={onDone} />
+			</SignInFrame>
+		)
+	}
 
 	const inBrowser = device.kind === "browser"
 	const appComesFirst = inBrowser && device.isHandheld()
@@ -25,12 +45,12 @@ export function SignInLinkScreen({ token, onDone }: { token: string; onDone: () 
 	)
 
 	return (
-		<SignInFrame footnote="A link works once, on one device.">
+		<SignInFrame footnote={FOOTNOTE}>
 			<Text variant="heading" role="heading" aria-level={2} center>
 				Sign in with your link
 			</Text>
 			{user && <Message kind="warning" text={`${user.name} is signed in here, and will be signed out.`} />}
-			{!!signIn.error && <Message kind="error" text={signIn.error} />}
+			{failed}
 			{appComesFirst && openApp}
 			<Button
 				label={inBrowser ? "Sign in on this browser" : "Sign in"}
@@ -39,7 +59,7 @@ export function SignInLinkScreen({ token, onDone }: { token: string; onDone: () 
 				onPress={signIn.run}
 			/>
 			{inBrowser && !appComesFirst && openApp}
-			<Button label={user ? `Stay as ${user.name}` : "Sign in another way"} variant="quiet" onPress={onDone} />
+			<Button label={stay ?? "Sign in another way"} variant="quiet" onPress={onDone} />
 		</SignInFrame>
 	)
 }

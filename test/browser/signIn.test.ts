@@ -40,6 +40,7 @@ test("a mailed link is spent by a tap, not by being opened, and works once", asy
 	await page.goto(link)
 	await expect(page.getByRole("button", { name: "Open in the Musterbell app" })).toBeVisible()
 	await expect(page).not.toHaveURL(/token/)
+	await expectAccessible(page)
 	await page.goto("about:blank")
 
 	await page.goto(link)
@@ -50,7 +51,7 @@ test("a mailed link is spent by a tap, not by being opened, and works once", asy
 	await page.goto(link)
 	await useLink.click()
 	await expect(page.getByText("This link has been used or has expired.")).toBeVisible()
-	await expectAccessible(page)
+	await expect(useLink).toBeHidden()
 	await page.getByRole("button", { name: `Stay as ${teacher.name}` }).click()
 	await expect(page.getByRole("button", { name: "Send alert" })).toBeVisible()
 })
