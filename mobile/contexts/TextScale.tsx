@@ -2,13 +2,16 @@ import { createContext, type ReactElement, type ReactNode, use, useState } from 
 import { PixelRatio, StyleSheet, Text, useWindowDimensions } from "react-native"
 
 const TextScale = createContext(1)
+const LineWidth = createContext(Infinity)
 const SAMPLE_HEIGHT = 16
+const MARGINS_AND_ICON = 104
 const LARGE_FROM = 1.3
 const NARROW_BELOW = 375
 
 /** Measures a line of text, since a browser that enlarges text does not say so. */
 export function TextScaleProvider({ children }: { children: ReactNode }): ReactElement {
 	const [scale, setScale] = useState(() => PixelRatio.getFontScale())
+	const { width } = useWindowDimensions()
 
 	return (
 		<TextScale value={scale}>
@@ -19,7 +22,7 @@ export function TextScaleProvider({ children }: { children: ReactNode }): ReactE
 			>
 				{"\u00a0"}
 			</Text>
-			{children}
+			<LineWidth value={width - MARGINS_AND_ICON}>{children}</LineWidth>
 		</TextScale>
 	)
 }
@@ -29,9 +32,15 @@ export function useTextScale(): number {
 	return use(TextScale)
 }
 
-/** True once things that sit side by side need a line each. */
+/** The longest line that a card on this screen can hold beside an icon. */
+export function useLineWidth(): number {
+	return use(LineWidth)
+}
+
+/** True once text is so large, for this screen, that things which sit side by side need a line each. */
 export function useLargeText(): boolean {
-	return useTextScale() > LARGE_FROM
+	const narrow = useNarrow()
+	return useTextScale() > LARGE_FROM && narrow
 }
 
 /** True where a line holds few words: on a small phone, or with large text. */

@@ -55,11 +55,13 @@ export const theme = {
 		raised: { boxShadow: "0 8px 28px rgba(17, 24, 39, 0.22)" },
 	},
 	pressed: { opacity: 0.7 },
+	/** Keeps the keyboard's ring clear of a dark fill. */
+	focusRing: { outlineOffset: 2 },
 	disabled: { opacity: 0.45 },
+	/** The space at each side of a header, a strip and a sheet. */
+	gutter: 20,
 	/** The least side of anything that can be tapped. */
 	target: 48,
-	/** How far text grows where it cannot scroll. */
-	pinnedTextScale: 1.4,
 	readableWidth: 720,
 	wideFrom: 1000,
 } as const

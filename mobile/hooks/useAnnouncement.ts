@@ -2,6 +2,8 @@ import { useEffect } from "react"
 import { AccessibilityInfo } from "react-native"
 
 /** Tells a phone's screen reader. A browser's hears the same from `role="alert"`. */
-export function useAnnouncement(text: string): void {
-	useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
+export function useAnnouncement(text: string | null | undefined): void {
+	useEffect(() => {
+		if (text) AccessibilityInfo.announceForAccessibility(text)
+	}, [text])
 }

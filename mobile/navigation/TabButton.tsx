@@ -7,13 +7,21 @@ import { theme } from "../helpers/theme"
 import type { TabName } from "../types/navigation"
 import { tabIcons } from "./tabs"
 
-type Props = { name: TabName; active: boolean; urgent: boolean; onPress: () => void; style?: StyleProp<ViewStyle> }
+type Props = {
+	name: TabName
+	active: boolean
+	urgent: boolean
+	/** How far the label may grow with large text. */
+	maxScale?: number
+	onPress: () => void
+	style?: StyleProp<ViewStyle>
+}
 
 const { colors, tints } = theme
 const calmTints = { active: tints.brand, idle: { fill: colors.surface, ink: colors.muted } }
 const urgentTints = { active: tints.red, idle: tints.redSoft }
 
-export function TabButton({ name, active, urgent, onPress, style }: Props): ReactElement {
+export function TabButton({ name, active, urgent, maxScale, onPress, style }: Props): ReactElement {
 	const state = active ? "active" : "idle"
 	const tint = (urgent ? urgentTints : calmTints)[state]
 
@@ -34,7 +42,7 @@ export function TabButton({ name, active, urgent, onPress, style }: Props): Reac
 				bold={active}
 				color={active ? tint.fill : tint.ink}
 				numberOfLines={1}
-				maxFontSizeMultiplier={1.2}
+				maxFontSizeMultiplier={maxScale}
 			>
 				{name}
 			</Text>

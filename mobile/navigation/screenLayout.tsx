@@ -1,5 +1,7 @@
+import { useIsFocused } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { ErrorBoundary } from "react-error-boundary"
+import { StyleSheet, View } from "react-native"
 import { BrokenScreen } from "../components/BrokenScreen"
 import { WithNotices } from "../components/notices/WithNotices"
 import { useLive } from "../hooks/useLive"
@@ -9,9 +11,11 @@ export function screenLayout({ route, children }: { route: { name: string }; chi
 	const screen = <Guarded>{children}</Guarded>
 	if (route.name === "Tabs") return screen
 	return (
-		<Guarded>
-			<WithNotices>{screen}</WithNotices>
-		</Guarded>
+		<InertWhenBehind>
+			<Guarded>
+				<WithNotices>{screen}</WithNotices>
+			</Guarded>
+		</InertWhenBehind>
 	)
 }
 
@@ -24,3 +28,15 @@ function Guarded({ children }: { children: ReactElement }): ReactElement {
 		</ErrorBoundary>
 	)
 }
+
+/** A browser keeps the other tabs drawn behind this one, where the keyboard would still reach their controls. */
+function InertWhenBehind({ children }: { children: ReactElement }): ReactElement {
+	const inBrowser: object = { inert: !useIsFocused() }
+	return (
+		<View style={styles.fill} {...inBrowser}>
+			{children}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -73,7 +73,6 @@ test("check 2: an Evacuate drill shows DRILL and its destination, and is spoken 
 	await page.getByRole("switch", { name: "Drill" }).click()
 	await button(page, "Evacuate drill").click()
 	await page.getByLabel("Destination").fill("North field")
-	await expectAccessible(page)
 	await hold(button(page, "Hold to send Evacuate drill"))
 
 	await expect(page.getByRole("alert", { name: "Evacuate" })).toContainText("Go to: North field")
@@ -111,6 +110,7 @@ test("check 3: Yes to the emergency call opens no such request in a drill, but d
 
 	await button(page, "End alert").click()
 	await expect(page.getByText("2 help requests are still open.")).toBeVisible()
+	await expectAccessible(page)
 })
 
 test("by keyboard alone, Change alert keeps a drill and Real emergency breaks it", async ({ world, open }) => {
@@ -122,6 +122,7 @@ test("by keyboard alone, Change alert keeps a drill and Real emergency breaks it
 	await button(page, "Change alert").press("Enter")
 	await expect(page.getByText("This ends the Hold drill for everyone.")).toBeVisible()
 	await button(page, "Secure drill").press("Enter")
+	await expectAccessible(page)
 	await button(page, "Send Secure drill").press("Enter")
 	await expect(page.getByRole("alert", { name: "DRILL: Secure" })).toBeVisible()
 
@@ -144,9 +145,35 @@ test("a screen that throws shows a way back, and an alert still sounds and shows
 	await page.route("**/me/activity*", (route) => route.fulfill({ json: [null] }))
 
 	await page.getByRole("tab", { name: "Activity" }).click()
+	await button(page, "Back to Alert").click()
+	await expect(button(page, "Send alert")).toBeVisible()
+	await page.getByRole("tab", { name: "Activity" }).click()
 	await expect(button(page, "Back to Alert")).toBeVisible()
+	await expectAccessible(page)
 	await colleague.send("secure")
 
 	await expect(heading(page, "Secure")).toBeVisible()
 	await expect.poll(() => played).toContain("alarm")
+})
+
+test("an alert opens at once over an unsaved form, and Continue leads back to what was typed", async ({
+	world,
+	open,
+}) => {
+	const { teacher, admin } = await world.school()
+	const { page } = await open(admin)
+	await page.getByRole("tab", { name: "More" }).click()
+	await page.getByRole("button", { name: /^Setup/ }).click()
+	await page.getByRole("button", { name: /^School details/ }).click()
+	await page.getByLabel("Office phone").fill("555-0142")
+
+	const alert = await teacher.send("hold")
+	await expect(heading(page, "Hold")).toBeVisible()
+	await admin.end(alert)
+
+	await button(page, "Continue").click()
+	await expect(page.getByRole("textbox", { name: "Office phone" })).toHaveValue("555-0142")
+	await button(page, "Back").click()
+	await expect(button(page, "Discard")).toBeEnabled()
+	await expectAccessible(page)
 })

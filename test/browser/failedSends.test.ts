@@ -14,6 +14,7 @@ test("an offline send says to call the office, is never queued, and goes out on 
 	await button(page, "Shelter").click()
 	await button(page, "Hold to send Shelter").click()
 	await expect(page.getByRole("dialog").getByText("Choose the hazard.")).toBeVisible()
+	await expectAccessible(page)
 	await page.getByRole("radio", { name: "Hazmat" }).click()
 	await hold(button(page, "Hold to send Shelter"))
 

@@ -1,6 +1,9 @@
 import { expect } from "@playwright/test"
 import { expectAccessible } from "./harness/axe"
+import { screens } from "./harness/openApp"
 import { test } from "./harness/test"
+
+const smallWithKeyboard = { width: 320, height: 310 }
 
 test("offline, a teacher moves, calls for help and reports students, and is told that it is not sent", async ({
 	world,
@@ -22,14 +25,18 @@ test("offline, a teacher moves, calls for help and reports students, and is told
 	await page.getByRole("checkbox", { name: "Students missing" }).click()
 	const students = page.getByRole("dialog").getByRole("checkbox")
 	await expect(students.first()).toContainText("Science 2")
+	await page.setViewportSize(smallWithKeyboard)
+	await expect(students.nth(2)).toBeInViewport({ ratio: 0.9 })
 	for (const [typed, name] of Object.entries({ "BRANDT, zoe": "Zoë Brandt", "gomez an": "Ana Gómez" })) {
 		await page.getByRole("searchbox").fill(typed)
 		await expect(students).toHaveText([new RegExp(`${name}Grade 7 · Science 1`)])
 		await students.click()
 	}
 	await expectAccessible(page)
+	await page.setViewportSize(screens.phone)
 	await page.getByRole("button", { name: "Report 2 students missing" }).click()
 	await expect(page.getByText("Zoë Brandt is missing")).toBeVisible()
+	// Only here does the Alert tab hold pending replies and missing students.
 	await expectAccessible(page)
 
 	await setOffline(false)
@@ -53,6 +60,7 @@ test("a missing student is found by With me, or by saying so when the chip is wi
 		(await admin.live()).attendance.flatMap(({ status, studentName }) => (status === "missing" ? studentName : []))
 
 	await page.getByRole("button", { name: "With me: Maya Ortiz" }).click()
+	await expectAccessible(page)
 	await page.getByRole("button", { name: "Yes, with me" }).click()
 	await expect.poll(missing).toEqual(["Ben Adler", "Zoë Brandt"])
 

@@ -36,6 +36,7 @@ test("Settings tests the alarm on this device alone, changes the password and si
 
 	const signedOut = page.waitForResponse("**/auth/logout")
 	await page.getByRole("button", { name: "Sign out" }).click()
+	await expectAccessible(page)
 	await sheet.getByRole("button", { name: "Sign out" }).click()
 	await expect(page.getByLabel("School e-mail")).toBeVisible()
 	await signedOut

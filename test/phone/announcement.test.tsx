@@ -1,6 +1,8 @@
 import { expect, jest, test } from "@jest/globals"
 import { emptyLiveState } from "@musterbell/core/live/liveState"
 import type { Alert } from "@musterbell/core/model/alert"
+import { Message } from "@musterbell/mobile/components/ui/Message"
+import { TextField } from "@musterbell/mobile/components/ui/TextField"
 import { SchoolContext } from "@musterbell/mobile/contexts/SchoolContext"
 import { StoresContext } from "@musterbell/mobile/contexts/StoresContext"
 import { AlertScreen } from "@musterbell/mobile/screens/alert/AlertScreen"
@@ -49,4 +51,16 @@ test("a phone's screen reader is told of a drill as a drill, and of the real ale
 		expect.stringMatching(/^This is a drill\. Evacuate/),
 		expect.stringMatching(/^This is not a drill\. Lockdown/),
 	])
+})
+
+test("a phone's screen reader is told how something turned out, and not of every note", () => {
+	render(
+		<>
+			<Message kind="info" text="Pre-marked present." />
+			<Message kind="success" title="Check your e-mail." text="We sent a link." />
+			<TextField label="Password" value="" error="Enter your password." />
+		</>,
+	)
+
+	expect(announced()).toEqual(["Check your e-mail. We sent a link.", "Password: Enter your password."])
 })

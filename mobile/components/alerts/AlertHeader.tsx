@@ -11,7 +11,8 @@ import { inverse, theme } from "../../helpers/theme"
 import { SilenceButton } from "../notices/SilenceButton"
 import { IconDisc } from "../ui/IconDisc"
 import { screenStyles } from "../ui/Screen"
-import { Text } from "../ui/Text"
+import { ScreenTitle } from "../ui/ScreenTitle"
+import { Pinned } from "../ui/Text"
 import { DrillPill } from "./DrillPill"
 
 /** The top of the banner. It stays while the rest scrolls, so Silence is always one tap away. */
@@ -27,16 +28,12 @@ export function AlertHeader({ alert }: { alert: Alert }): ReactElement {
 			<View style={[screenStyles.content, styles.row]}>
 				<IconDisc icon={icon} tint={inverse({ fill, ink })} size={narrow ? 36 : 48} />
 				<View style={styles.words}>
-					<Text
-						variant={narrow ? "title" : "display"}
-						role="heading"
-						aria-level={1}
-						color={ink}
-						maxFontSizeMultiplier={theme.pinnedTextScale}
-					>
-						{alertNames[alert.type]}
-					</Text>
-					{alert.isDrill && <DrillPill />}
+					<Pinned>
+						<ScreenTitle variant={narrow ? "title" : "display"} color={ink}>
+							{alertNames[alert.type]}
+						</ScreenTitle>
+						{alert.isDrill && <DrillPill />}
+					</Pinned>
 				</View>
 				<SilenceButton />
 			</View>

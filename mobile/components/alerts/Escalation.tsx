@@ -2,6 +2,7 @@ import type { Alert } from "@musterbell/core/model/alert"
 import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { DialButton } from "../live/DialButton"
 import { Button } from "../ui/Button"
@@ -10,6 +11,7 @@ import { Text } from "../ui/Text"
 /** The next step up: out of a drill into a real alert, or from a real alert to emergency services. */
 export function Escalation({ alert: { id, schoolId, isDrill } }: { alert: Alert }): ReactElement {
 	const { navigate } = useNavigation()
+	const words = { flexGrow: 1, flexShrink: 1, flexBasis: 140 * useTextScale() }
 
 	if (isDrill) {
 		return (
@@ -23,7 +25,7 @@ export function Escalation({ alert: { id, schoolId, isDrill } }: { alert: Alert 
 	}
 	return (
 		<View style={styles.row}>
-			<Text variant="small" muted style={styles.words}>
+			<Text variant="small" muted style={words}>
 				Musterbell does not call emergency services.
 			</Text>
 			<DialButton to="emergency" compact />
@@ -33,5 +35,4 @@ export function Escalation({ alert: { id, schoolId, isDrill } }: { alert: Alert 
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: theme.spacing.xs },
-	words: { flexGrow: 1, flexBasis: 140 },
 })

@@ -13,7 +13,7 @@ export function SendAlertDisc({ size, onPress }: { size: number; onPress: () => 
 			<View style={styles.halo}>
 				<Touchable aria-label="Send alert" onPress={onPress} style={[styles.disc, { width: size, minHeight: size }]}>
 					<Icon name="megaphone" size={size / 4} color={ink} />
-					<Text variant="display" center color={ink} maxFontSizeMultiplier={theme.pinnedTextScale}>
+					<Text variant="display" center color={ink}>
 						Send alert
 					</Text>
 				</Touchable>
@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
 		gap: theme.spacing.xxs,
 		borderRadius: theme.radius.pill,
 		backgroundColor: fill,
+		...theme.focusRing,
 	},
 })

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Footer, screenStyles } from "../ui/Screen"
 import { SendAlertButton } from "./SendAlertButton"
@@ -8,10 +9,11 @@ import { SendAlertDisc } from "./SendAlertDisc"
 type Props = { above: ReactNode; onSend: () => void; children: ReactNode }
 
 const SPACE_AROUND_CARDS = 44
+const ROOM_FOR_WORDS = 128
 
 /** Keeps Send alert in sight: as the disc where the cards above leave it room, and otherwise pinned below them. */
 export function SendAlertStage({ above, onSend, children }: Props): ReactElement {
-	const size = useWindowDimensions().height < 700 ? 176 : 240
+	const size = Math.max(useWindowDimensions().height < 700 ? 176 : 240, ROOM_FOR_WORDS * useTextScale())
 	const [room, setRoom] = useState(0)
 	const [taken, setTaken] = useState(0)
 	const crowded = room > 0 && taken + SPACE_AROUND_CARDS + size > room

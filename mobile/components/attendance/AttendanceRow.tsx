@@ -11,6 +11,7 @@ import { StyleSheet, View } from "react-native"
 import { useTextScale } from "../../contexts/TextScale"
 import { attendanceLook } from "../../helpers/alertLook"
 import { progressOf } from "../../helpers/countingWords"
+import { widestWord } from "../../helpers/textFit"
 import { theme } from "../../helpers/theme"
 import { Text } from "../ui/Text"
 import { TextField } from "../ui/TextField"
@@ -32,6 +33,7 @@ export function AttendanceRow({ row, detail, first, last, onEdit }: Props): Reac
 	const look = status && attendanceLook[status]
 	const own = row.edit ?? row.sent
 	const sentLocation = status === "elsewhere" && !row.edit && own?.location
+	const nameWidth = Math.max(100, widestWord(student.name, theme.fontSize.md))
 	const progress = progressOf(row)
 
 	function handleChange(chosen: AttendanceStatus): void {
@@ -42,7 +44,7 @@ export function AttendanceRow({ row, detail, first, last, onEdit }: Props): Reac
 	return (
 		<View style={[styles.paper, first && styles.first, last && styles.last]}>
 			<View style={[styles.row, !first && styles.divider]}>
-				<View style={[styles.words, { flexBasis: 100 * textScale }]}>
+				<View style={[styles.words, { flexBasis: nameWidth * textScale }]}>
 					<Text bold>{student.name}</Text>
 					{!!detail && (
 						<Text variant="caption" muted>

@@ -62,5 +62,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "center",
 		borderRadius: theme.radius.sm,
+		...theme.focusRing,
 	},
 })

@@ -8,7 +8,7 @@ import { Text } from "../ui/Text"
 export function AlertProgress({ progress: { replyPercent, missingCount } }: { progress: Progress }): ReactElement {
 	return (
 		<>
-			<ProgressBar label="Staff who have replied" value={replyPercent} total={100} />
+			<ProgressBar value={replyPercent} total={100} />
 			<View style={styles.figures}>
 				<Text variant="small" muted>
 					{replyPercent}% replied

@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
 		gap: theme.spacing.md,
 		padding: 20,
 		borderRadius: theme.radius.lg,
+		...theme.focusRing,
 	},
 	words: { flex: 1 },
 })

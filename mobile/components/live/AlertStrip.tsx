@@ -1,7 +1,7 @@
 import { announce } from "@musterbell/core/rules/announcement"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { useTextScale } from "../../contexts/TextScale"
+import { useLargeText } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
@@ -13,25 +13,23 @@ import { Elapsed } from "./Elapsed"
 /** Keeps the alert in force in sight on a screen that is about something else. */
 export function AlertStrip(): ReactElement | null {
 	const alert = useAlert()
-	const textScale = useTextScale()
+	const largeText = useLargeText()
 	if (!alert) return null
 	const { fill, ink, icon } = alertLook[alert.type]
 	const { name, place } = announce(alert)
 
 	return (
 		<View style={[styles.strip, { backgroundColor: fill }]}>
-			<View style={[styles.part, styles.what, { flexBasis: 190 * textScale }]}>
-				<Icon name={icon} size={18} color={ink} />
-				<Text bold color={ink} style={styles.words}>
-					{name} · {place}
-				</Text>
-			</View>
-			<View style={styles.part}>
-				{alert.isDrill && <DrillPill />}
+			{!largeText && <Icon name={icon} size={18} color={ink} />}
+			<Text bold color={ink} numberOfLines={2} style={styles.words}>
+				{name} · {place}
+			</Text>
+			{alert.isDrill && <DrillPill />}
+			{!largeText && (
 				<Text bold color={ink}>
 					<Elapsed since={alert.startedAt} />
 				</Text>
-			</View>
+			)}
 		</View>
 	)
 }
@@ -39,14 +37,10 @@ export function AlertStrip(): ReactElement | null {
 const styles = StyleSheet.create({
 	strip: {
 		flexDirection: "row",
-		flexWrap: "wrap",
 		alignItems: "center",
-		justifyContent: "flex-end",
-		columnGap: theme.spacing.xs,
-		paddingHorizontal: 20,
+		gap: theme.spacing.xs,
+		paddingHorizontal: theme.gutter,
 		paddingVertical: 10,
 	},
-	part: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
-	what: { flexGrow: 1, flexShrink: 1 },
 	words: { flex: 1 },
 })

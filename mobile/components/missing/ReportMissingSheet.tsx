@@ -6,6 +6,7 @@ import { attendanceLook } from "../../helpers/alertLook"
 import { toggled } from "../../helpers/toggled"
 import { useDirectory } from "../../hooks/useDirectory"
 import { useDraft } from "../../hooks/useDraft"
+import { useSqueezed } from "../../hooks/useSpace"
 import { Button } from "../ui/Button"
 import { Text } from "../ui/Text"
 import { StudentPicker } from "./StudentPicker"
@@ -13,6 +14,7 @@ import { StudentPicker } from "./StudentPicker"
 export function ReportMissingSheet({ alert, onClose }: { alert: Alert; onClose: () => void }): ReactElement {
 	const { responder } = useStores()
 	const [{ classId, toReport }, revise] = useDraft(alert.incidentId)
+	const squeezed = useSqueezed()
 	const names = useDirectory()?.students.flatMap(({ id, name }) => (toReport.includes(id) ? name : []))
 
 	function handleClose(): void {
@@ -29,9 +31,11 @@ export function ReportMissingSheet({ alert, onClose }: { alert: Alert; onClose: 
 	const unnamed = <Button label="Report without a name" variant="secondary" onPress={handleReport} />
 	const named = (
 		<>
-			<Text variant="small" muted center numberOfLines={2}>
-				{names?.join(", ")}
-			</Text>
+			{!squeezed && (
+				<Text variant="small" muted center numberOfLines={2}>
+					{names?.join(", ")}
+				</Text>
+			)}
 			<Button
 				label={`Report ${counted(toReport.length, "student")} missing`}
 				tint={attendanceLook.missing}

@@ -5,6 +5,7 @@ import { useNarrow } from "../../contexts/TextScale"
 import type { Banner } from "../../helpers/banners"
 import { inverse, theme } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
+import { useSqueezed } from "../../hooks/useSpace"
 import { useWide } from "../../hooks/useWide"
 import { DialButton } from "../live/DialButton"
 import { IconButton } from "../ui/IconButton"
@@ -17,30 +18,33 @@ type Props = { banner: Banner; more: number }
 export function NoticeBanner({ banner, more }: Props): ReactElement {
 	const { title, body, look } = banner
 	const { notices } = useStores()
-	const wide = useWide()
 	const narrow = useNarrow()
+	const squeezed = useSqueezed()
+	const oneRow = useWide() || squeezed
+	// A tap leads to the whole of a notice. The app's own message is nowhere else.
+	const bodyLines = banner.kind === "message" ? undefined : 2
 	const dial = banner.kind === "emergencyCall" && <DialButton to="emergency" compact variant="dangerOutline" />
 	useAnnouncement(`${title}. ${body}`)
 
 	return (
 		<View role="alert" style={[styles.banner, { backgroundColor: look.fill }]}>
 			<View style={styles.row}>
-				<Touchable onPress={() => notices.open(banner)} style={styles.main}>
+				<Touchable onPress={() => notices.open(banner)} style={[styles.main, squeezed && styles.squeezed]}>
 					{!narrow && <IconDisc icon={look.icon} tint={inverse(look)} size={36} />}
 					<View style={styles.words}>
-						<Text bold color={look.ink}>
+						<Text bold color={look.ink} numberOfLines={squeezed ? 1 : undefined}>
 							{title}
+							{more > 0 && <Text variant="small" color={look.ink}>{` +${more}\u00a0more`}</Text>}
 						</Text>
-						<Text variant="small" color={look.ink}>
+						<Text variant="small" color={look.ink} numberOfLines={squeezed ? 1 : bodyLines}>
 							{body}
-							{more > 0 && <Text variant="small" bold color={look.ink}>{` +${more}\u00a0more`}</Text>}
 						</Text>
 					</View>
 				</Touchable>
-				{wide && dial}
+				{oneRow && dial}
 				<IconButton icon="close" label="Dismiss" color={look.ink} onPress={() => notices.dismiss(banner.key)} />
 			</View>
-			{dial && !wide && <View style={styles.dial}>{dial}</View>}
+			{dial && !oneRow && <View style={styles.dial}>{dial}</View>}
 		</View>
 	)
 }
@@ -57,6 +61,7 @@ const styles = StyleSheet.create({
 		paddingLeft: theme.spacing.sm,
 		paddingVertical: theme.spacing.xs,
 	},
+	squeezed: { minHeight: theme.target, paddingVertical: 0 },
 	words: { flex: 1 },
 	dial: { paddingHorizontal: theme.spacing.xs, paddingBottom: theme.spacing.xs },
 })

@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { useStore } from "zustand"
 import { useStores } from "../../contexts/StoresContext"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { NoticeBanner } from "./NoticeBanner"
 
@@ -10,7 +11,7 @@ const BANNER_WIDTH = 440
 /** The most urgent banners, as many as fit side by side. The last of them counts the rest. */
 export function NoticeBanners(): ReactElement {
 	const banners = useStore(useStores().notices, (state) => state.banners)
-	const fitting = Math.max(1, Math.floor(useWindowDimensions().width / BANNER_WIDTH))
+	const fitting = Math.max(1, Math.floor(useWindowDimensions().width / useTextScale() / BANNER_WIDTH))
 	const inView = banners.slice(0, fitting)
 
 	return (

@@ -5,10 +5,12 @@ import { useStore } from "zustand"
 import { useServices } from "../../contexts/ServicesContext"
 import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
+import { useSqueezed } from "../../hooks/useSpace"
 import { useWide } from "../../hooks/useWide"
 import { Button } from "../ui/Button"
 import { Pinned } from "../ui/Text"
 import { NoticeBanners } from "./NoticeBanners"
+import { SilenceButton } from "./SilenceButton"
 
 type Docked = { blocked: boolean; sounding: boolean; hasBanners: boolean }
 
@@ -26,13 +28,14 @@ export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { 
 	const { sounds } = useServices().device
 	const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets()
 	const wide = useWide()
+	const squeezed = useSqueezed()
 
 	return (
 		<View role="region" aria-label="Notices" style={[styles.dock, { paddingLeft, paddingRight }, style]}>
 			<ScrollView
 				alwaysBounceVertical={false}
 				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={[styles.content, wide && styles.row]}
+				contentContainerStyle={[styles.content, (wide || squeezed) && styles.row, squeezed && styles.squeezed]}
 			>
 				<Pinned>
 					{blocked && (
@@ -45,7 +48,8 @@ export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { 
 							style={styles.prompt}
 						/>
 					)}
-					{sounding && (
+					{sounding && squeezed && <SilenceButton />}
+					{sounding && !squeezed && (
 						<Button compact label="Silence" icon="volume-mute" tint={theme.tints.brandSoft} onPress={alarm.silence} />
 					)}
 					{hasBanners && <NoticeBanners />}
@@ -65,5 +69,6 @@ const styles = StyleSheet.create({
 	},
 	content: { gap: theme.spacing.xs, padding: theme.spacing.xs },
 	row: { flexDirection: "row", justifyContent: "center" },
+	squeezed: { gap: theme.spacing.xxs, padding: 2 },
 	prompt: { flexGrow: 1 },
 })

@@ -42,7 +42,7 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 					</Text>
 					{!narrow && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
 				</View>
-				<ProgressBar label={label} value={value} total={total} />
+				<ProgressBar value={value} total={total} />
 				<Text variant="small" muted>
 					{rest}
 				</Text>

@@ -40,7 +40,7 @@ export function Readiness({ schoolId }: { schoolId: string }): ReactElement {
 					</Text>
 					<Pill label={look.label} icon={look.icon} tint={look} />
 				</View>
-				<ProgressBar label="Staff set up to hear an alert" value={wouldHearCount} total={staffCount} />
+				<ProgressBar value={wouldHearCount} total={staffCount} />
 				<Text variant="small" muted>
 					Staff set up to hear an alert, if it happened now.
 					{!hasPushRelay && " The app sounds only while it is open; everyone else is e-mailed."}

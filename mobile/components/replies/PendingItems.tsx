@@ -14,7 +14,6 @@ import { useQueue } from "../../hooks/useQueue"
 import type { QueueItem } from "../../stores/queue"
 import { DialButton } from "../live/DialButton"
 import { Icon } from "../ui/Icon"
-import { screenStyles } from "../ui/Screen"
 import { Text } from "../ui/Text"
 
 /** On a good link an item is gone before this, and the screen is spared a flash. */
@@ -42,32 +41,36 @@ function HeldUp({ items, strip }: Props & { items: QueueItem[] }): ReactElement 
 	useAnnouncement(HEADLINE)
 
 	return (
-		<View style={[styles.ground, !strip && styles.rounded]}>
-			<View style={[screenStyles.content, styles.content]}>
-				<View role="status" style={styles.said}>
-					<Icon name="time" size={20} color={theme.colors.text} />
-					<View style={styles.words}>
-						<Text bold>{HEADLINE}</Text>
-						<Text variant="small" numberOfLines={2}>
-							{dotted(...names)}
+		<View style={[styles.ground, strip ? styles.strip : styles.card]}>
+			<View role="status" style={styles.said}>
+				<Icon name="time" size={20} color={theme.colors.text} />
+				<View style={styles.words}>
+					<Text bold>{HEADLINE}</Text>
+					<Text variant="small" numberOfLines={2}>
+						{dotted(...names)}
+					</Text>
+					{atRisk && (
+						<Text variant="small" bold>
+							This device could not save it, so keep Musterbell open.
 						</Text>
-						{atRisk && (
-							<Text variant="small" bold>
-								This device could not save it, so keep Musterbell open.
-							</Text>
-						)}
-					</View>
+					)}
 				</View>
-				{urgent.length > 0 && <DialButton compact to="office" style={styles.dial} />}
 			</View>
+			{urgent.length > 0 && <DialButton compact to="office" style={styles.dial} />}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create({
-	ground: { backgroundColor: theme.tints.amberSoft.fill },
-	rounded: { borderRadius: theme.radius.md },
-	content: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs, paddingVertical: theme.spacing.xs },
+	ground: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		gap: theme.spacing.xs,
+		paddingVertical: theme.spacing.xs,
+		backgroundColor: theme.tints.amberSoft.fill,
+	},
+	strip: { paddingHorizontal: theme.gutter },
+	card: { paddingHorizontal: theme.spacing.md, borderRadius: theme.radius.md },
 	said: { flexGrow: 1000, flexShrink: 1, flexBasis: 240, flexDirection: "row", alignItems: "center", gap: 10 },
 	words: { flex: 1 },
 	dial: { flexGrow: 1, flexShrink: 1 },

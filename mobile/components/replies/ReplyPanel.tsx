@@ -6,7 +6,7 @@ import { theme } from "../../helpers/theme"
 import { useCramped } from "../../hooks/useCramped"
 import { useOpenAttendance } from "../../hooks/useOpenAttendance"
 import { ChangeAlertButton } from "../alerts/ChangeAlertButton"
-import { UnsentSheets } from "../attendance/UnsentSheets"
+import { UnsentAttendance } from "../attendance/UnsentAttendance"
 import { NurseRequests } from "../help/NurseRequests"
 import { OwnRequests } from "../help/OwnRequests"
 import { MissingStudents } from "../missing/MissingStudents"
@@ -28,7 +28,7 @@ export function ReplyPanel({ alert }: { alert: Alert }): ReactElement {
 			<ReplyChips alert={alert} />
 			{cramped && <PendingItems />}
 			<OwnRequests />
-			<UnsentSheets alert={alert} />
+			<UnsentAttendance alert={alert} />
 			<View style={styles.pair}>
 				<Button label="Attendance" icon="clipboard-outline" variant="secondary" onPress={openAttendance} style={half} />
 				<View style={half}>

@@ -16,7 +16,7 @@ export function StudentsCard({ students }: { students: StudentFigures }): ReactE
 	const title = "Students accounted for"
 	return (
 		<Card title={title} count={`${students.accountedFor} of ${students.total}`}>
-			<ProgressBar label={title} value={students.accountedFor} total={students.total} />
+			<ProgressBar value={students.accountedFor} total={students.total} />
 			<View>
 				<Text bold>{verdict(students)}</Text>
 				<Text variant="small" muted>

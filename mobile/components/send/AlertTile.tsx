@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
 		paddingHorizontal: 14,
 		paddingVertical: theme.spacing.sm,
 		borderRadius: theme.radius.lg,
+		...theme.focusRing,
 	},
 	fullWidth: { flexBasis: "100%", minHeight: 120 },
 	// Room for two lines, so that a tile does not shrink from under the finger when its words change.

@@ -15,6 +15,7 @@ import { useUser } from "../../hooks/useUser"
 import type { Attempt } from "../../stores/sending"
 import { EndAlertButton } from "../alerts/EndAlertButton"
 import { Button } from "../ui/Button"
+import { Message } from "../ui/Message"
 import { HoldButton } from "./HoldButton"
 import { SendOutcome } from "./SendOutcome"
 
@@ -46,7 +47,7 @@ export function CrossedSend({ attempt: { schoolId, body, error }, inForce, subje
 	const look = alertLook[inForce.type]
 	const name = alertName(inForce)
 	const { place, details } = announce(inForce)
-	const facts = dotted(place, inForce.senderName, ...details)
+	const facts = [dotted(place, inForce.senderName), ...details].join("\n")
 	const blocksDrill = error?.code === "realAlertInForce"
 
 	return (
@@ -54,11 +55,12 @@ export function CrossedSend({ attempt: { schoolId, body, error }, inForce, subje
 			icon={look.icon}
 			tint={look}
 			title={blocksDrill ? `A real ${name} is in force` : `${name} is already in force`}
-			message={`${facts}\nYour ${subject} was not sent.`}
+			message={`Your ${subject} was not sent.`}
 		>
 			<Button label={`Keep ${name}`} onPress={goBack} />
 			{!blocksDrill && sendAgain(`${subject} and end ${name}`, { seenAlertId: inForce.id })}
 			{blocksDrill && can(role, "endAlert") && <EndAlertButton alert={inForce} label={`End ${name} first`} />}
+			<Message kind="info" icon={look.icon} title={`${name}:`} text={facts} />
 		</SendOutcome>
 	)
 }

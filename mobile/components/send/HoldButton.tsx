@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
 		gap: theme.spacing.sm,
 		padding: theme.spacing.md,
 		borderRadius: theme.radius.lg,
+		...theme.focusRing,
 	},
 	words: { flex: 1 },
 })

@@ -1,16 +1,25 @@
 import { type ReactElement, useEffect } from "react"
 import { StyleSheet } from "react-native"
-import Animated, { Easing, ReduceMotion, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated"
+import Animated, {
+	Easing,
+	ReduceMotion,
+	useAnimatedStyle,
+	useReducedMotion,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated"
 import { HOLD_MS } from "../../hooks/useHold"
 
 export function HoldProgress(): ReactElement {
+	const reduced = useReducedMotion()
 	const progress = useSharedValue(0)
 	const filled = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }))
 
 	useEffect(() => {
-		// It tells how long is left. With reduced motion it would jump to full, and the person would let go too soon.
-		progress.set(withTiming(1, { duration: HOLD_MS, easing: Easing.linear, reduceMotion: ReduceMotion.Never }))
-	}, [progress])
+		// With reduced motion it fills in steps. Left to the library it would jump to full, and the person would let go.
+		const easing = reduced ? Easing.steps(4, false) : Easing.linear
+		progress.set(withTiming(1, { duration: HOLD_MS, easing, reduceMotion: ReduceMotion.Never }))
+	}, [progress, reduced])
 
 	return <Animated.View style={[styles.fill, filled]} />
 }

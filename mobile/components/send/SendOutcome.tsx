@@ -7,7 +7,7 @@ import type { IconName } from "../ui/Icon"
 
 type Props = { icon: IconName; tint: Tint; title: string; message: string; children: ReactNode }
 
-/** Why a send did not go out, and the ways on. They hang from the top: at the foot, a notice would move them mid-hold. */
+/** How a send stands, and the ways on. They hang from the top: at the foot, a notice would move them mid-hold. */
 export function SendOutcome({ children, ...words }: Props): ReactElement {
 	useAnnouncement(`${words.title}. ${words.message}`)
 	return (

@@ -1,11 +1,10 @@
 import { passwordBody, shortestPassword } from "@musterbell/core/contract/me"
-import { type ReactElement, useRef, useState } from "react"
+import { type ReactElement, useRef } from "react"
 import type { TextInput } from "react-native"
 import { useStores } from "../../contexts/StoresContext"
-import { useAction } from "../../hooks/useAction"
+import { useForm } from "../../hooks/useForm"
 import { useUser } from "../../hooks/useUser"
 import { Button } from "../ui/Button"
-import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
 import { TextField } from "../ui/TextField"
 
@@ -14,27 +13,21 @@ type Props = { title: string; onSaved: () => void; onClose: () => void }
 export function PasswordSheet({ title, onSaved, onClose }: Props): ReactElement {
 	const { api, session } = useStores()
 	const user = useUser()
-	const [current, setCurrent] = useState("")
-	const [password, setPassword] = useState("")
 	const passwordInput = useRef<TextInput>(null)
-	const save = useAction(async () => {
-		await api.put("/me/password", passwordBody.parse({ password, currentPassword: current || undefined }))
-		session.setUser({ ...user, hasPassword: true })
+	const form = useForm({ currentPassword: "", password: "" }, async ({ currentPassword, password }) => {
+		await api.put("/me/password", passwordBody.parse({ password, currentPassword: currentPassword || undefined }))
+		void session.setUser({ ...user, hasPassword: true })
 		onSaved()
 	})
 
-	function handleSave(): void {
-		void save.run()
-	}
-
-	const footer = <Button label="Save password" busy={save.busy} onPress={handleSave} />
 	return (
 		<Sheet
 			title={title}
 			subtitle={user.hasPassword ? "Your other devices will be signed out." : undefined}
-			dirty={current !== "" || password !== ""}
+			dirty={form.dirty}
+			error={form.error}
+			footer={<Button label="Save password" busy={form.busy} onPress={form.submit} />}
 			onClose={onClose}
-			footer={footer}
 		>
 			{user.hasPassword && (
 				<TextField
@@ -43,10 +36,8 @@ export function PasswordSheet({ title, onSaved, onClose }: Props): ReactElement 
 					hint="Forgotten it? Sign in with an e-mailed link, then leave this empty."
 					autoComplete="current-password"
 					enterKeyHint="next"
-					value={current}
-					onChangeText={setCurrent}
+					{...form.text("currentPassword")}
 					onSubmitEditing={() => passwordInput.current?.focus()}
-					error={save.fields.currentPassword}
 				/>
 			)}
 			<TextField
@@ -56,12 +47,8 @@ export function PasswordSheet({ title, onSaved, onClose }: Props): ReactElement 
 				hint={`At least ${shortestPassword} characters. A few words are easy to remember.`}
 				autoComplete="new-password"
 				enterKeyHint="done"
-				value={password}
-				onChangeText={setPassword}
-				onSubmitEditing={handleSave}
-				error={save.fields.password}
+				{...form.text("password")}
 			/>
-			{!!save.error && Object.keys(save.fields).length === 0 && <Message kind="error" text={save.error} />}
 		</Sheet>
 	)
 }

@@ -66,7 +66,7 @@ export function Checklist({ records }: { records: SchoolRecords }): ReactElement
 		<>
 			{next && (
 				<Card title="Get ready for a first drill" count={`${doneCount} of ${steps.length} done`}>
-					<ProgressBar label="Steps done" value={doneCount} total={steps.length} />
+					<ProgressBar value={doneCount} total={steps.length} />
 					<Button label={`Next: ${next.next}`} trailingIcon="arrow-forward" onPress={next.start ?? next.open} />
 				</Card>
 			)}

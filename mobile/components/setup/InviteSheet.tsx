@@ -37,7 +37,7 @@ export function InviteSheet({ people, onClose }: { people: StaffMember[]; onClos
 			<Text>An e-mail with a link to sign in, and how to set up their phone, goes to {addressesOf(people)}.</Text>
 			{busy && people.length > 1 && (
 				<>
-					<ProgressBar label="E-mails sent" value={sent.length} total={people.length} />
+					<ProgressBar value={sent.length} total={people.length} />
 					<Text muted>
 						{sent.length} of {people.length} sent. Keep the app open.
 					</Text>

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react"
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native"
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { theme, type Tint } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
+import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 import { Touchable } from "./Touchable"
 
@@ -51,7 +52,7 @@ export function Button(props: Props): ReactElement {
 				style,
 			]}
 		>
-			{busy && <ActivityIndicator color={ink} aria-hidden />}
+			{busy && <Spinner color={ink} />}
 			{icon && !busy && <Icon name={icon} size={iconSize} color={ink} />}
 			<Text variant={compact ? "small" : "body"} bold center color={ink} style={styles.label}>
 				{label}
@@ -72,6 +73,7 @@ const styles = StyleSheet.create({
 		paddingVertical: theme.spacing.xs,
 		borderRadius: theme.radius.md,
 		borderWidth: 1,
+		...theme.focusRing,
 	},
 	compact: { minHeight: theme.target },
 	label: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { Text } from "./Text"
 
@@ -14,12 +15,15 @@ type Props = {
 	children?: ReactNode
 }
 
+const LEAST_TITLE_WIDTH = 110
+
 export function Card({ title, count, action, rows, style, children }: Props): ReactElement {
+	const flexBasis = LEAST_TITLE_WIDTH * useTextScale()
 	return (
 		<View role={title ? "group" : undefined} aria-label={title} style={[styles.card, rows && styles.rows, style]}>
 			{title !== undefined && (
 				<View style={[styles.head, rows && styles.headOverRows]}>
-					<Text variant="heading" role="heading" aria-level={2} style={styles.title}>
+					<Text variant="heading" role="heading" aria-level={2} style={[styles.title, { flexBasis }]}>
 						{title}
 					</Text>
 					{count !== undefined && (
@@ -52,6 +56,6 @@ const styles = StyleSheet.create({
 		columnGap: theme.spacing.sm,
 	},
 	headOverRows: { paddingVertical: theme.spacing.xs },
-	title: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
+	title: { flexGrow: 1, flexShrink: 1 },
 	action: { margin: -theme.spacing.xs },
 })

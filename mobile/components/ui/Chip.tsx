@@ -68,6 +68,7 @@ const styles = StyleSheet.create({
 		borderWidth: 1,
 		borderColor: theme.colors.border,
 		backgroundColor: theme.colors.surface,
+		...theme.focusRing,
 	},
 	compact: { paddingHorizontal: theme.spacing.sm },
 	stacked: { flexWrap: "wrap" },

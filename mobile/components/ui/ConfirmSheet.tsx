@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement, ReactNode } from "react"
 import { useSteady } from "../../hooks/useSteady"
 import { Button } from "./Button"
-import { Message } from "./Message"
 import { Sheet } from "./Sheet"
 import { Text } from "./Text"
 
@@ -36,10 +35,9 @@ export function ConfirmSheet(props: Props): ReactElement {
 		</>
 	)
 	return (
-		<Sheet visible={visible} title={title} onClose={onClose} footer={buttons}>
+		<Sheet visible={visible} title={title} onClose={onClose} error={error} footer={buttons}>
 			{!!message && <Text>{message}</Text>}
 			{props.children}
-			{!!error && <Message kind="error" text={error} />}
 		</Sheet>
 	)
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme, type Tint } from "../../helpers/theme"
 import { useCramped } from "../../hooks/useCramped"
 import { Button } from "./Button"
@@ -16,13 +17,16 @@ type Props = {
 	children?: ReactNode
 }
 
+const WORDS_WIDTH = 380
+
 export function EmptyState({ icon, tint, title, message, action, children }: Props): ReactElement {
 	const cramped = useCramped()
+	const maxWidth = WORDS_WIDTH * useTextScale()
 
 	return (
 		<View style={[styles.state, cramped && styles.cramped]}>
 			<IconDisc icon={icon} tint={tint} size={cramped ? 56 : 88} />
-			<View style={styles.words}>
+			<View style={[styles.words, { maxWidth }]}>
 				<Text variant="heading" center>
 					{title}
 				</Text>
@@ -47,5 +51,5 @@ const styles = StyleSheet.create({
 		padding: theme.spacing.lg,
 	},
 	cramped: { gap: theme.spacing.sm, padding: theme.spacing.xs, paddingHorizontal: theme.spacing.md },
-	words: { width: "100%", maxWidth: 380, gap: theme.spacing.xxs },
+	words: { width: "100%", gap: theme.spacing.xxs },
 })

@@ -4,31 +4,32 @@ import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { useLargeText } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { IconButton } from "./IconButton"
+import { ScreenTitle } from "./ScreenTitle"
 import { Pinned, Text } from "./Text"
 
 export type HeaderProps = { title: string; subtitle?: string | null; onBack?: () => void; right?: ReactNode }
 
 export function Header({ title, subtitle, onBack, right }: HeaderProps): ReactElement {
 	const insets = useSafeAreaInsets()
-	// With large text the title needs the whole line, so what was beside it moves down.
-	const stacked = useLargeText() && !!subtitle
+	// With large text the subtitle needs the whole width, so what was beside both lines joins the title's.
+	const stacked = useLargeText()
 
 	return (
 		<Pinned>
 			<View style={[styles.header, { paddingTop: insets.top + theme.spacing.sm }]}>
 				{onBack && <IconButton icon="chevron-back" label="Back" onPress={onBack} style={styles.back} />}
 				<View style={styles.words}>
-					<Text variant="title" role="heading" aria-level={1} numberOfLines={2}>
-						{title}
-					</Text>
 					<View style={styles.line}>
-						{!!subtitle && (
-							<Text variant="small" muted numberOfLines={stacked ? 3 : 2} style={styles.subtitle}>
-								{subtitle}
-							</Text>
-						)}
+						<ScreenTitle variant="title" numberOfLines={2} style={styles.title}>
+							{title}
+						</ScreenTitle>
 						{stacked && right}
 					</View>
+					{!!subtitle && (
+						<Text variant="small" muted numberOfLines={2}>
+							{subtitle}
+						</Text>
+					)}
 				</View>
 				{!stacked && right}
 			</View>
@@ -41,14 +42,14 @@ const styles = StyleSheet.create({
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.spacing.xs,
-		paddingHorizontal: 20,
+		paddingHorizontal: theme.gutter,
 		paddingBottom: theme.spacing.sm,
 		borderBottomWidth: 1,
 		borderBottomColor: theme.colors.border,
 		backgroundColor: theme.colors.surface,
 	},
 	back: { marginLeft: -theme.spacing.md, marginRight: -theme.spacing.xs },
-	line: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
-	subtitle: { flex: 1 },
+	line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: theme.spacing.xxs },
+	title: { flexGrow: 1, flexShrink: 1 },
 	words: { flex: 1, minHeight: theme.target, justifyContent: "center" },
 })

@@ -50,6 +50,7 @@ const styles = StyleSheet.create({
 		minWidth: 0,
 		minHeight: 50,
 		paddingRight: theme.spacing.sm,
+		paddingVertical: theme.spacing.xs,
 		fontFamily: theme.font.regular,
 		fontSize: theme.fontSize.md,
 		color: theme.colors.text,

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
-import { useLargeText } from "../../contexts/TextScale"
+import { useLargeText, useLineWidth, useTextScale } from "../../contexts/TextScale"
+import { widestWord } from "../../helpers/textFit"
 import { theme, type Tint } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { IconDisc } from "./IconDisc"
@@ -22,14 +23,19 @@ type Props = {
 	children?: ReactNode
 }
 
+const FEW_WORDS = 96
+
 export function ListRow(props: Props): ReactElement {
 	const { title, overline, subtitle, icon, tint, right, onPress, divider, accessibilityLabel, children } = props
-	// With large text a button goes under the words, which would otherwise break in the middle.
-	const largeText = useLargeText()
-	const main = [styles.main, largeText && styles.mostOfLine]
+	const iconSize = useLargeText() ? 28 : 40
+	const { md, sm } = theme.fontSize
+	const unbroken = Math.max(FEW_WORDS, widestWord(title, md), widestWord(subtitle ?? "", sm))
+	const wordsWidth = Math.min(unbroken * useTextScale(), useLineWidth())
+	// What is on the right goes under the words, sooner than break a name in the middle.
+	const main = [styles.main, { flexBasis: wordsWidth + (icon ? iconSize + theme.spacing.sm : 0) }]
 	const content = (
 		<>
-			{icon && <IconDisc icon={icon} tint={tint} size={largeText ? 28 : undefined} />}
+			{icon && <IconDisc icon={icon} tint={tint} size={iconSize} />}
 			<View style={styles.words}>
 				{!!overline && (
 					<Text variant="small" muted>
@@ -48,7 +54,7 @@ export function ListRow(props: Props): ReactElement {
 	)
 
 	return (
-		<View style={[styles.row, largeText && styles.wrapping, divider && styles.divider]}>
+		<View style={[styles.row, divider && styles.divider]}>
 			{onPress ? (
 				<Touchable onPress={onPress} aria-label={accessibilityLabel} style={main}>
 					{content}
@@ -57,23 +63,36 @@ export function ListRow(props: Props): ReactElement {
 			) : (
 				<View style={main}>{content}</View>
 			)}
-			{right}
+			{!!right && <View style={styles.right}>{right}</View>}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xs },
+	row: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "flex-end",
+		columnGap: theme.spacing.xs,
+	},
 	divider: { borderTopWidth: 1, borderTopColor: theme.colors.sunken },
 	main: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
 		minHeight: 60,
 		flexDirection: "row",
 		alignItems: "center",
 		gap: theme.spacing.sm,
 		paddingVertical: theme.spacing.xs,
 	},
-	wrapping: { flexWrap: "wrap", justifyContent: "flex-end", paddingBottom: theme.spacing.xs },
-	mostOfLine: { flexBasis: "70%" },
+	right: {
+		maxWidth: "100%",
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		gap: theme.spacing.xs,
+		paddingVertical: 6,
+	},
 	words: { flex: 1 },
 })

@@ -1,12 +1,13 @@
 import type { ReactElement } from "react"
-import { ActivityIndicator, StyleSheet, View } from "react-native"
+import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
+import { Spinner } from "./Spinner"
 import { Text } from "./Text"
 
 export function LoadingState({ label = "Loading…" }: { label?: string }): ReactElement {
 	return (
 		<View role="status" style={styles.state}>
-			<ActivityIndicator size="large" color={theme.colors.brand} aria-hidden />
+			<Spinner large color={theme.colors.brand} />
 			<Text muted center>
 				{label}
 			</Text>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import type { Look } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
+import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { Button } from "./Button"
 import { Icon, type IconName } from "./Icon"
 import { Text } from "./Text"
@@ -27,10 +28,14 @@ type Props = {
 
 export function Message({ kind, title, text, icon, action, strip }: Props): ReactElement {
 	const look = kinds[kind]
+	// An iPhone has no live regions, so how something turned out is said aloud.
+	const isOutcome = kind === "error" || kind === "success"
+	useAnnouncement(isOutcome ? [title, text].filter(Boolean).join(" ") : null)
+
 	return (
 		<View
 			role={kind === "error" ? "alert" : "status"}
-			aria-live="polite"
+			aria-live={isOutcome ? undefined : "polite"}
 			style={[styles.message, strip && styles.strip, { backgroundColor: look.fill }]}
 		>
 			<View style={styles.said}>
@@ -58,7 +63,7 @@ const styles = StyleSheet.create({
 		paddingVertical: 10,
 		borderRadius: theme.radius.md,
 	},
-	strip: { paddingHorizontal: 20, borderRadius: 0 },
+	strip: { paddingHorizontal: theme.gutter, borderRadius: 0 },
 	said: { flexGrow: 1, flexShrink: 1, flexBasis: 170, flexDirection: "row", alignItems: "center", gap: 10 },
 	words: { flex: 1 },
 })

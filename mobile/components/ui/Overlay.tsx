@@ -10,10 +10,17 @@ const sharesOneModal = Platform.OS === "ios"
 /** Set inside an overlay. A second one calls it to hide the first from screen readers. */
 const CoverBelow = createContext<((covered: boolean) => void) | null>(null)
 
+/** A browser's Modal hands the focus back by itself, but forgets to when a field inside it has `autoFocus`. */
+function useFocusReturn(): void {
+	const [opener] = useState(() => (Platform.OS === "web" ? (document.activeElement as HTMLElement | null) : null))
+	useEffect(() => () => opener?.focus(), [opener])
+}
+
 /** Draws its children over the whole app. */
 export function Overlay({ label, onDismiss, children }: Props): ReactElement {
 	const coverBelow = use(CoverBelow)
 	const [covered, setCovered] = useState(false)
+	useFocusReturn()
 
 	useEffect(() => {
 		coverBelow?.(true)

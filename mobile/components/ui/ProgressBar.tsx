@@ -3,21 +3,11 @@ import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 
-type Props = { label: string; value: number; total: number }
-
-export function ProgressBar({ label, value, total }: Props): ReactElement {
-	const percent = percentOf(value, total)
+/** Hidden from screen readers: it always stands beside its own figures. */
+export function ProgressBar({ value, total }: { value: number; total: number }): ReactElement {
 	return (
-		<View
-			accessible
-			role="progressbar"
-			aria-label={label}
-			aria-valuemin={0}
-			aria-valuemax={100}
-			aria-valuenow={percent}
-			style={styles.track}
-		>
-			<View style={[styles.bar, { width: `${percent}%` }]} />
+		<View aria-hidden style={styles.track}>
+			<View style={[styles.bar, { width: `${percentOf(value, total)}%` }]} />
 		</View>
 	)
 }

@@ -29,7 +29,7 @@ export function Screen(props: Props): ReactElement {
 		<KeyboardSafe style={[styles.screen, { paddingTop, paddingLeft: insets.left, paddingRight: insets.right }]}>
 			{header ?? (!!title && <Header title={title} subtitle={subtitle} onBack={onBack} right={right} />)}
 			<Pinned>{strips}</Pinned>
-			<View style={[styles.body, !footer && { paddingBottom }]}>
+			<View role="main" style={[styles.body, !footer && { paddingBottom }]}>
 				{scroll ? (
 					<ScrollView
 						tabIndex={0}

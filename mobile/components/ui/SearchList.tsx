@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement } from "react"
-import { FlatList } from "react-native"
+import { createContext, use, useMemo, useState, type ReactElement, type ReactNode } from "react"
+import { FlatList, StyleSheet, View } from "react-native"
 import { search, searchDebounceMs } from "../../helpers/search"
+import { theme } from "../../helpers/theme"
 import { useDebounced } from "../../hooks/useDebounced"
 import { EmptyState } from "./EmptyState"
 import { SearchField } from "./SearchField"
@@ -14,6 +15,9 @@ type Props<Item> = {
 	emptyText: string
 }
 
+/** A sheet with no room for its title puts its Close button here. */
+export const BesideSearch = createContext<ReactNode>(null)
+
 /** A search field over a list of any length, for a sheet or screen that does not scroll itself. */
 export function SearchList<Item>({ label, items, keyOf, textOf, renderItem, emptyText }: Props<Item>): ReactElement {
 	const [query, setQuery] = useState("")
@@ -22,7 +26,12 @@ export function SearchList<Item>({ label, items, keyOf, textOf, renderItem, empt
 
 	return (
 		<>
-			<SearchField label={label} value={query} onChangeText={setQuery} />
+			<View style={styles.line}>
+				<View style={styles.field}>
+					<SearchField label={label} value={query} onChangeText={setQuery} />
+				</View>
+				{use(BesideSearch)}
+			</View>
 			<FlatList
 				tabIndex={0}
 				data={found}
@@ -42,3 +51,8 @@ export function SearchList<Item>({ label, items, keyOf, textOf, renderItem, empt
 		</>
 	)
 }
+
+const styles = StyleSheet.create({
+	line: { flexDirection: "row", alignItems: "center", gap: theme.spacing.xxs },
+	field: { flex: 1 },
+})

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		gap: theme.spacing.xs,
 		paddingHorizontal: theme.spacing.md,
+		paddingVertical: theme.spacing.xs,
 		borderRadius: theme.radius.md,
 		borderWidth: 1,
 		borderColor: theme.colors.outline,

@@ -2,10 +2,13 @@ import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
+import { useSqueezed } from "../../hooks/useSpace"
+import { useKeptUnderTabs } from "../../navigation/useKeptUnderTabs"
 import { Button } from "./Button"
 import { IconButton } from "./IconButton"
 import { Message } from "./Message"
 import { useOpenSheet } from "./OpenSheets"
+import { BesideSearch } from "./SearchList"
 import { SheetFrame } from "./SheetFrame"
 import { Pinned, Text } from "./Text"
 
@@ -17,18 +20,24 @@ type Props = {
 	dirty?: boolean
 	/** False for a sheet whose child is a list that scrolls itself: the sheet then takes its full height. */
 	scroll?: boolean
+	/** Why the last try failed. It stays in sight, above the footer. */
+	error?: string | null
 	footer?: ReactNode
 	children?: ReactNode
 }
 
 export function Sheet({ visible = true, ...props }: Props & { visible?: boolean }): ReactElement | null {
 	const onScreen = useIsFocused()
+	useKeptUnderTabs(visible && !!props.dirty)
 	return visible && onScreen ? <OpenSheet {...props} /> : null
 }
 
-function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, children }: Props): ReactElement {
+function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, error, footer, children }: Props): ReactElement {
 	const navigation = useNavigation()
 	const [asking, setAsking] = useState(false)
+	const squeezed = useSqueezed()
+	// Over a list, the title gives its line to one more row.
+	const untitled = squeezed && !scroll
 	// A sheet that holds typed text is spared: it goes out of sight with its screen, and comes back with it.
 	const Dock = useOpenSheet(() => {
 		if (!dirty) onClose()
@@ -49,9 +58,10 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 		else onClose()
 	}
 
+	const close = <IconButton icon="close" label="Close" onPress={handleDismiss} style={styles.close} />
 	const question = (
 		<>
-			<Message kind="warning" title="Discard your changes?" />
+			<Message kind="error" icon="warning" title="Discard your changes?" />
 			<Button label="Keep editing" onPress={() => setAsking(false)} />
 			<Button label="Discard" variant="dangerOutline" onPress={onClose} />
 		</>
@@ -59,48 +69,50 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, footer, chi
 
 	return (
 		<SheetFrame label={title} tall={!scroll} Dock={Dock} onDismiss={handleDismiss}>
-			<View style={styles.head}>
-				<View style={styles.words}>
-					<Pinned>
-						<Text variant="title" role="heading" aria-level={2}>
-							{title}
-						</Text>
-						{!!subtitle && (
-							<Text variant="small" muted>
-								{subtitle}
+			{!untitled && (
+				<View style={styles.head}>
+					<View style={styles.words}>
+						<Pinned>
+							<Text variant="title" role="heading" aria-level={2} numberOfLines={3}>
+								{title}
 							</Text>
-						)}
-					</Pinned>
+							{!!subtitle && (
+								<Text variant="small" muted>
+									{subtitle}
+								</Text>
+							)}
+						</Pinned>
+					</View>
+					{close}
 				</View>
-				<IconButton icon="close" label="Close" onPress={handleDismiss} />
-			</View>
+			)}
 			{scroll ? (
 				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
 					{children}
 				</ScrollView>
 			) : (
-				<View style={[styles.body, styles.list]}>{children}</View>
+				<View style={[styles.body, styles.list]}>
+					<BesideSearch value={untitled && close}>{children}</BesideSearch>
+				</View>
 			)}
 			{(asking || !!footer) && (
-				<View style={styles.footer}>
-					<Pinned>{asking ? question : footer}</Pinned>
+				<View style={[styles.footer, squeezed && styles.squeezed]}>
+					<Pinned>
+						{!!error && !asking && <Message kind="error" text={error} />}
+						{asking ? question : footer}
+					</Pinned>
 				</View>
 			)}
 		</SheetFrame>
 	)
 }
 
-const gutter = 20
-
 const styles = StyleSheet.create({
-	head: {
-		flexDirection: "row",
-		paddingTop: theme.spacing.xs,
-		paddingLeft: gutter,
-		paddingRight: theme.spacing.xs,
-	},
-	words: { flex: 1, paddingTop: 10 },
-	body: { gap: theme.spacing.md, paddingHorizontal: gutter, paddingVertical: theme.spacing.xs },
+	head: { flexDirection: "row", paddingTop: theme.spacing.xs, paddingHorizontal: theme.gutter },
+	close: { marginRight: -theme.spacing.sm },
+	words: { flex: 1, paddingTop: 10, paddingBottom: theme.spacing.xxs },
+	body: { gap: theme.spacing.md, paddingHorizontal: theme.gutter, paddingVertical: theme.spacing.xs },
 	list: { flex: 1, gap: theme.spacing.xs, paddingBottom: 0 },
-	footer: { gap: theme.spacing.xs, paddingHorizontal: gutter, paddingTop: theme.spacing.sm },
+	footer: { gap: theme.spacing.xs, paddingHorizontal: theme.gutter, paddingTop: theme.spacing.sm },
+	squeezed: { paddingTop: theme.spacing.xxs },
 })

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
+import { useSqueezed } from "../../hooks/useSpace"
 import { useWide } from "../../hooks/useWide"
 import { KeyboardSafe } from "./KeyboardSafe"
 import type { Dock } from "./OpenSheets"
@@ -13,22 +14,20 @@ type Props = { label: string; tall: boolean; Dock: Dock | null; onDismiss: () =>
 export function SheetFrame({ label, tall, Dock, onDismiss, children }: Props): ReactElement {
 	const wide = useWide()
 	const insets = useSafeAreaInsets()
+	const margin = useSqueezed()
+		? { top: 0, bottom: theme.spacing.xxs }
+		: { top: theme.spacing.lg, bottom: insets.bottom + theme.spacing.md }
 
 	// The dock takes the edge where it moves least: a short sheet stands on the bottom, and a list hangs from the top.
 	return (
 		<Overlay label={label} onDismiss={onDismiss}>
 			<KeyboardSafe style={styles.scrim}>
 				{Dock && !tall && <Dock edge="top" />}
-				<View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + theme.spacing.lg }]}>
+				<View style={[styles.stage, wide && styles.centred, { paddingTop: insets.top + margin.top }]}>
 					<View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onDismiss} />
 					<View
 						onAccessibilityEscape={onDismiss}
-						style={[
-							styles.panel,
-							wide && styles.dialog,
-							tall && styles.tall,
-							{ paddingBottom: insets.bottom + theme.spacing.md },
-						]}
+						style={[styles.panel, wide && styles.dialog, tall && styles.tall, { paddingBottom: margin.bottom }]}
 					>
 						{children}
 					</View>

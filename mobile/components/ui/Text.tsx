@@ -1,9 +1,12 @@
-import { createContext, type ReactElement, type ReactNode, use } from "react"
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native"
-import { useTextScale } from "../../contexts/TextScale"
+import { Children, createContext, Fragment, type ReactElement, type ReactNode, type Ref, use } from "react"
+import { Text as NativeText, Platform, StyleSheet, type TextProps } from "react-native"
+import { useLineWidth, useTextScale } from "../../contexts/TextScale"
+import { pinnedScaleIn, splitAddresses, widestWord } from "../../helpers/textFit"
 import { theme } from "../../helpers/theme"
+import { useSpace } from "../../hooks/useSpace"
 
 type Props = TextProps & {
+	ref?: Ref<NativeText>
 	variant?: keyof typeof variants
 	color?: string
 	muted?: boolean
@@ -11,27 +14,53 @@ type Props = TextProps & {
 	center?: boolean
 }
 
-const ScaleLimit = createContext(Infinity)
+const PinnedScale = createContext(Infinity)
 
-/** What does not scroll grows less with large text, so that it leaves room for what does. */
+/** What does not scroll stops growing on a small screen, so that it leaves room for what does. */
 export function Pinned({ children }: { children: ReactNode }): ReactElement {
-	return <ScaleLimit value={theme.pinnedTextScale}>{children}</ScaleLimit>
+	return <PinnedScale value={pinnedScaleIn(useSpace())}>{children}</PinnedScale>
 }
 
 export function Text(props: Props): ReactElement {
-	const { variant = "body", color, muted, bold, center, maxFontSizeMultiplier, style, ...rest } = props
+	const { variant = "body", color, muted, bold, center, maxFontSizeMultiplier, style, children, ...rest } = props
 	const type = variants[variant]
-	const limit = use(ScaleLimit)
-	// A browser knows no limit to the size of text, so the limit is worked out here for every platform.
-	const excess = useTextScale() / (maxFontSizeMultiplier ?? limit)
-	const limited = excess > 1 && { fontSize: type.fontSize / excess, lineHeight: type.lineHeight / excess }
+	const limited = useSizeLimit(type, children, maxFontSizeMultiplier ?? Infinity)
 	const ink = color ?? (muted ? theme.colors.muted : theme.colors.text)
 	return (
 		<NativeText
 			style={[styles.text, type, limited, { color: ink }, bold && styles.bold, center && styles.center, style]}
 			{...rest}
-		/>
+		>
+			{Children.map(children, withAddressBreaks)}
+		</NativeText>
 	)
+}
+
+type TypeSize = { fontSize: number; lineHeight: number }
+
+/** Stops large text before a word outgrows the screen. It is worked out here, since a browser knows no such limit. */
+function useSizeLimit({ fontSize, lineHeight }: TypeSize, children: ReactNode, maxScale: number): TypeSize | null {
+	const scale = useTextScale()
+	const lineWidth = useLineWidth()
+	if (scale <= 1) return null
+
+	const words = Children.toArray(children).filter((child) => typeof child === "string")
+	const limit = Math.min(scale, maxScale, use(PinnedScale), lineWidth / widestWord(words.join(""), fontSize))
+	const share = Math.max(1, limit) / scale
+	return { fontSize: fontSize * share, lineHeight: lineHeight * share }
+}
+
+// In a browser a zero-width space would be copied with the address. On a phone this text cannot be selected.
+const mayBreak = Platform.OS === "web" ? <wbr /> : "\u200b"
+
+function withAddressBreaks(child: ReactNode): ReactNode {
+	if (typeof child !== "string" || !child.includes("@")) return child
+	return splitAddresses(child).map((part, index) => (
+		<Fragment key={index}>
+			{index > 0 && mayBreak}
+			{part}
+		</Fragment>
+	))
 }
 
 const { font, fontSize } = theme

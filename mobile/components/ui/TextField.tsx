@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react"
+import { useId, useState, type ReactElement } from "react"
 import { theme } from "../../helpers/theme"
 import { Field } from "./Field"
 import { IconButton } from "./IconButton"
@@ -16,6 +16,8 @@ type Props = InputProps & {
 
 export function TextField({ label, hint, error, password, counter, ...input }: Props): ReactElement {
 	const [revealed, setRevealed] = useState(false)
+	const noteId = useId()
+	const note = error || hint
 
 	const reveal = password && (
 		<IconButton
@@ -32,9 +34,18 @@ export function TextField({ label, hint, error, password, counter, ...input }: P
 			label={label}
 			hint={hint}
 			error={error}
+			noteId={noteId}
 			counter={counter ? `${input.value.length} / ${input.maxLength}` : ""}
 		>
-			<InputBox aria-label={label} invalid={!!error} right={reveal} {...secrecy} {...input} />
+			<InputBox
+				aria-label={label}
+				aria-describedby={note ? noteId : undefined}
+				accessibilityHint={note}
+				invalid={!!error}
+				right={reveal}
+				{...secrecy}
+				{...input}
+			/>
 		</Field>
 	)
 }

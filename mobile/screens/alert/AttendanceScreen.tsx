@@ -1,5 +1,5 @@
 import type { ReactElement } from "react"
-import { ClassSheet } from "../../components/attendance/ClassSheet"
+import { AttendanceForm } from "../../components/attendance/AttendanceForm"
 import { ErrorState } from "../../components/ui/ErrorState"
 import { LoadingState } from "../../components/ui/LoadingState"
 import { Screen } from "../../components/ui/Screen"
@@ -15,7 +15,7 @@ export function AttendanceScreen({ navigation }: ScreenProps<"Attendance">): Rea
 	const directory = useDirectory()
 	// End must not take a half-filled sheet away: it may hold a missing student.
 	const alert = useLive((live) => live.alert ?? live.lastEnded)
-	if (alert && directory) return <ClassSheet key={alert.incidentId} alert={alert} onBack={navigation.goBack} />
+	if (alert && directory) return <AttendanceForm key={alert.incidentId} alert={alert} onBack={navigation.goBack} />
 
 	return (
 		<Screen title="Attendance" onBack={navigation.goBack}>

@@ -4,7 +4,7 @@ import { useStore } from "zustand"
 import { EndedCard } from "../../components/alerts/EndedCard"
 import { NoAlertCard } from "../../components/alerts/NoAlertCard"
 import { SendAlertStage } from "../../components/alerts/SendAlertStage"
-import { UnsentSheets } from "../../components/attendance/UnsentSheets"
+import { UnsentAttendance } from "../../components/attendance/UnsentAttendance"
 import { NextDrillCard } from "../../components/drills/NextDrillCard"
 import { NurseRequests } from "../../components/help/NurseRequests"
 import { OwnRequests } from "../../components/help/OwnRequests"
@@ -15,6 +15,7 @@ import { PendingItems } from "../../components/replies/PendingItems"
 import { CurrentRoomCard } from "../../components/rooms/CurrentRoomCard"
 import { FirstSteps } from "../../components/setup/FirstSteps"
 import { Screen } from "../../components/ui/Screen"
+import { UnsavedWork } from "../../components/UnsavedWork"
 import { useSchoolId } from "../../contexts/SchoolContext"
 import { useStores } from "../../contexts/StoresContext"
 import { endIsNews } from "../../helpers/endIsNews"
@@ -35,10 +36,11 @@ export function IdleAlert(): ReactElement {
 			{lastEnded && endIsNews(lastEnded, now) && (
 				<>
 					<EndedCard alert={lastEnded} />
-					<UnsentSheets alert={lastEnded} />
+					<UnsentAttendance alert={lastEnded} />
 				</>
 			)}
 			<NoAlertCard confirmed={confirmed} />
+			<UnsavedWork />
 			<PendingItems />
 			<NurseRequests />
 			<OwnRequests />

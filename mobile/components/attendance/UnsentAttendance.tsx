@@ -7,7 +7,7 @@ import { classesWithEdits } from "../../stores/drafts"
 import { Message } from "../ui/Message"
 
 /** A new alert or a restart takes people away from a half-filled sheet. This leads them back. */
-export function UnsentSheets({ alert }: { alert: Alert }): ReactElement[] {
+export function UnsentAttendance({ alert }: { alert: Alert }): ReactElement[] {
 	const [draft] = useDraft(alert.incidentId)
 	const classes = useDirectory()?.classes
 	const openAttendance = useOpenAttendance(alert)

@@ -3,6 +3,7 @@ import type { Alert } from "@musterbell/core/model/alert"
 import { faultIn, type SheetRow } from "@musterbell/core/rules/attendanceSheet"
 import { type ReactElement, useRef, useState } from "react"
 import type { FlatList } from "react-native"
+import { useNarrow } from "../../contexts/TextScale"
 import { useAttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { useCramped } from "../../hooks/useCramped"
 import { useRoster } from "../../hooks/useRoster"
@@ -13,13 +14,14 @@ import { Message } from "../ui/Message"
 import { Screen } from "../ui/Screen"
 import { AddStudentsSheet } from "./AddStudentsSheet"
 import { ClassPicker } from "./ClassPicker"
-import { SheetList } from "./SheetList"
-import { SheetSummary } from "./SheetSummary"
+import { AttendanceList } from "./AttendanceList"
+import { AttendanceSummary } from "./AttendanceSummary"
 
-export function ClassSheet({ alert, onBack }: { alert: Alert; onBack: () => void }): ReactElement {
+export function AttendanceForm({ alert, onBack }: { alert: Alert; onBack: () => void }): ReactElement {
 	const roster = useRoster()
 	const sheet = useAttendanceSheet(alert, roster)
 	const cramped = useCramped()
+	const narrow = useNarrow()
 	const [picking, pick] = useState<"class" | "students" | null>(sheet.classId ? null : "class")
 	const list = useRef<FlatList<SheetRow>>(null)
 
@@ -34,7 +36,7 @@ export function ClassSheet({ alert, onBack }: { alert: Alert; onBack: () => void
 		else list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false })
 	}
 
-	const classButton = cramped ? (
+	const classButton = narrow ? (
 		<IconButton outlined icon="swap-horizontal" label="Change class" onPress={() => pick("class")} />
 	) : (
 		<Button
@@ -54,7 +56,7 @@ export function ClassSheet({ alert, onBack }: { alert: Alert; onBack: () => void
 			)}
 		</>
 	)
-	const summary = <SheetSummary sheet={sheet} />
+	const summary = <AttendanceSummary sheet={sheet} />
 	const handedIn = sheet.stage === "pending" || sheet.stage === "sent"
 	const footer = sheet.rows.length > 0 && (
 		<>
@@ -77,7 +79,7 @@ export function ClassSheet({ alert, onBack }: { alert: Alert; onBack: () => void
 			footer={footer}
 			scroll={false}
 		>
-			<SheetList
+			<AttendanceList
 				ref={list}
 				key={sheet.schoolClass?.id}
 				sheet={sheet}

@@ -8,7 +8,7 @@ import { PendingItems } from "../replies/PendingItems"
 import { Message } from "../ui/Message"
 import { Text } from "../ui/Text"
 
-export function SheetSummary({ sheet: { rows, stage } }: { sheet: AttendanceSheet }): ReactElement {
+export function AttendanceSummary({ sheet: { rows, stage } }: { sheet: AttendanceSheet }): ReactElement {
 	const faulty = rows.find(faultIn)
 
 	function count(status: AttendanceStatus | null): string | false {

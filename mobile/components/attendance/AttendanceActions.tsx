@@ -7,7 +7,7 @@ import { Button } from "../ui/Button"
 import { Message } from "../ui/Message"
 import { StatusLegend } from "./StatusPicker"
 
-export function SheetActions({ sheet, onAdd }: { sheet: AttendanceSheet; onAdd: () => void }): ReactElement {
+export function AttendanceActions({ sheet, onAdd }: { sheet: AttendanceSheet; onAdd: () => void }): ReactElement {
 	const someAreAway = sheet.rows.some(({ status }) => status === "absent" || status === "elsewhere")
 
 	return (

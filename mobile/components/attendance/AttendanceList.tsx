@@ -7,7 +7,7 @@ import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { EmptyState } from "../ui/EmptyState"
 import { screenStyles } from "../ui/Screen"
 import { AttendanceRow } from "./AttendanceRow"
-import { SheetActions } from "./SheetActions"
+import { AttendanceActions } from "./AttendanceActions"
 
 type Props = {
 	ref: RefObject<FlatList<SheetRow> | null>
@@ -17,7 +17,7 @@ type Props = {
 	onAdd: () => void
 }
 
-export function SheetList({ ref, sheet, details, foot, onAdd }: Props): ReactElement {
+export function AttendanceList({ ref, sheet, details, foot, onAdd }: Props): ReactElement {
 	function renderRow({ item: row, index }: ListRenderItemInfo<SheetRow>): ReactElement {
 		const detail = details.get(row.student.id)
 		return (
@@ -52,7 +52,7 @@ export function SheetList({ ref, sheet, details, foot, onAdd }: Props): ReactEle
 				ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
 			}
 			contentContainerStyle={[screenStyles.content, styles.joined]}
-			ListHeaderComponent={sheet.rows.length > 0 ? <SheetActions sheet={sheet} onAdd={onAdd} /> : null}
+			ListHeaderComponent={sheet.rows.length > 0 ? <AttendanceActions sheet={sheet} onAdd={onAdd} /> : null}
 			ListEmptyComponent={nobody}
 			ListFooterComponent={foot}
 			ListFooterComponentStyle={styles.foot}
