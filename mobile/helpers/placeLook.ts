@@ -1,14 +1,14 @@
 import type { Place } from "@musterbell/core/live/places"
+import type { IconName } from "../components/ui/Icon"
 import { roomLook } from "./alertLook"
-import { theme } from "./theme"
+import { theme, type Tint } from "./theme"
 
-type PlaceLook = typeof roomLook.noReply
+type PlaceLook = Tint & { label: string; icon?: IconName }
 
-/** A paler grey, so that the room where a teacher is silent stands out from the empty ones. */
+/** A paler grey and no icon, so that the room where a teacher is silent stands out from the empty ones. */
 export const unstaffedLook: PlaceLook = {
-	fill: theme.colors.border,
+	fill: "#E2E5EB",
 	ink: theme.colors.muted,
-	icon: "remove",
 	label: "No reply · No staff listed",
 }
 

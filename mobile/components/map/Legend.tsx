@@ -19,7 +19,7 @@ export function Legend({ map: { active, floor } }: { map: LiveMap }): ReactEleme
 			{roomStates.map((state) => (
 				<Pill key={state} label={roomLook[state].label} icon={roomLook[state].icon} tint={roomLook[state]} />
 			))}
-			<Pill label="No staff" icon={unstaffedLook.icon} tint={unstaffedLook} />
+			<Pill label="No staff" tint={unstaffedLook} />
 			<Pill label="Origin" icon="location" tint={theme.tints.dark} />
 		</View>
 	)

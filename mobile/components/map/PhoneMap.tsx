@@ -4,25 +4,20 @@ import type { LiveMap } from "../../hooks/useLiveMap"
 import { Card } from "../ui/Card"
 import { FloorPlan } from "./FloorPlan"
 import { FloorTabs } from "./FloorTabs"
-import { Legend } from "./Legend"
 
 /** A drag on the plan pans it, so the plan leaves some of the screen to scroll by. */
 const planShare = 0.4
 
-export function PhoneMap({ map }: { map: LiveMap }): ReactElement {
+export function PhoneMap({ map }: { map: LiveMap }): ReactElement | null {
 	const height = Math.max(260, useWindowDimensions().height * planShare)
+	if (!map.floor) return null
 
 	return (
 		<>
-			{map.floor && (
-				<>
-					<FloorTabs map={map} />
-					<Card style={styles.card}>
-						<FloorPlan map={map} floor={map.floor} style={{ height }} />
-					</Card>
-				</>
-			)}
-			<Legend map={map} />
+			<FloorTabs map={map} />
+			<Card style={styles.card}>
+				<FloorPlan map={map} floor={map.floor} style={{ height }} />
+			</Card>
 		</>
 	)
 }

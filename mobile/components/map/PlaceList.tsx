@@ -12,14 +12,14 @@ import { ShortList } from "../ui/ShortList"
 import { PlaceDetails } from "./PlaceDetails"
 
 /** What the eye finds at once on the plan is never behind "Show more". */
-const standsOut = (place: Place): boolean => needsHelp(place) || place.pinned
+const showsAtOnce = (place: Place, rank: number): boolean => rank < 10 || needsHelp(place) || place.pinned
 
 /** The map in words, for a screen reader, a keyboard or large text: every floor at once, the worst first. */
 export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 	const [openId, setOpenId] = useState<string | null>(null)
 	const open = map.places.find((place) => place.id === openId)
-	const foremost = map.places.filter(standsOut)
-	const others = map.places.filter((place) => !standsOut(place))
+	const foremost = map.places.filter(showsAtOnce)
+	const others = map.places.filter((place, rank) => !showsAtOnce(place, rank))
 	if (map.places.length === 0) return null
 
 	function renderPlace(place: Place): ReactElement {
@@ -33,7 +33,7 @@ export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 			<ListRow
 				key={place.id}
 				divider
-				icon={look.icon}
+				icon={look.icon ?? "remove"}
 				tint={look}
 				title={place.name}
 				subtitle={subtitle}
@@ -44,7 +44,7 @@ export function PlaceList({ map }: { map: LiveMap }): ReactElement | null {
 
 	return (
 		<Card rows title="All rooms" count={map.active ? "Most urgent first" : map.places.length}>
-			<ShortList items={[...foremost, ...others]} first={Math.max(10, foremost.length)} renderItem={renderPlace} />
+			<ShortList items={[...foremost, ...others]} first={foremost.length} renderItem={renderPlace} />
 			{open && (
 				<Sheet title={open.name} subtitle={placeWords(open)} onClose={() => setOpenId(null)}>
 					<View>

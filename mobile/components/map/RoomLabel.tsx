@@ -39,6 +39,7 @@ export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look
 			style={[
 				styles.label,
 				inRow && styles.inRow,
+				lines > 1 && styles.wrapping,
 				badged && styles.onTop,
 				{ left: x - width / 2, top: y - height / 2, width, height },
 			]}
@@ -63,5 +64,6 @@ export const RoomLabel = memo(function RoomLabel({ name, polygon, viewport, look
 const styles = StyleSheet.create({
 	label: { position: "absolute", alignItems: "center", justifyContent: "center" },
 	inRow: { flexDirection: "row", gap: theme.spacing.xxs / 2 },
+	wrapping: { paddingHorizontal: 3 },
 	onTop: { zIndex: 1 },
 })

@@ -5,6 +5,7 @@ import { useLiveMap } from "../../hooks/useLiveMap"
 import type { Watch } from "../../hooks/useWatch"
 import { useWide } from "../../hooks/useWide"
 import { DeskMap } from "../map/DeskMap"
+import { Legend } from "../map/Legend"
 import { OffPlan } from "../map/OffPlan"
 import { PhoneMap } from "../map/PhoneMap"
 import { PlaceList } from "../map/PlaceList"
@@ -49,6 +50,7 @@ export function OfficePanes({ view, watch, tabs, onEnd }: Props): ReactElement {
 				>
 					{planInColumn && <PhoneMap map={map} />}
 					<SelectedPlace key={map.selected?.id} map={map} onShow={handleShow} />
+					{planInColumn && <Legend map={map} />}
 					{planInColumn && <OffPlan map={map} />}
 					{view === "Map" ? <PlaceList map={map} /> : <Overview watch={watch} onEnd={wide ? undefined : onEnd} />}
 				</ScrollView>

@@ -7,9 +7,9 @@ import { tallyWords } from "../../helpers/officeWords"
 import { periodWords } from "../../helpers/choices"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
+import { EmptyRow } from "../ui/EmptyRow"
 import { ListRow } from "../ui/ListRow"
 import { ShortList } from "../ui/ShortList"
-import { NothingRow } from "./NothingRow"
 import { StudentsSheet } from "./StudentsSheet"
 
 type Props = { students: Student[]; count: Headcount }
@@ -46,7 +46,7 @@ export function ClassAttendance({ students, count: { classes, entries } }: Props
 	return (
 		<Card rows title="Attendance by class" count={`${complete} of ${classes.length} marked`}>
 			<ShortList items={classes} renderItem={renderClass} />
-			{classes.length === 0 && <NothingRow text="This school has no classes yet." />}
+			{classes.length === 0 && <EmptyRow text="This school has no classes yet." />}
 			{open && (
 				<StudentsSheet
 					title={open.schoolClass.name}

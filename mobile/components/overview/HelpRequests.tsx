@@ -1,9 +1,9 @@
 import type { HelpRequest } from "@musterbell/core/model/helpRequest"
 import type { ReactElement } from "react"
 import { Card } from "../ui/Card"
+import { EmptyRow } from "../ui/EmptyRow"
 import { ShortList } from "../ui/ShortList"
 import { HelpRequestRow } from "./HelpRequestRow"
-import { NothingRow } from "./NothingRow"
 
 type Props = { requests: HelpRequest[] }
 
@@ -11,7 +11,7 @@ export function HelpRequests({ requests }: Props): ReactElement {
 	return (
 		<Card rows title="Help requests" count={`${requests.length} open`}>
 			<HelpRequestRows requests={requests} />
-			{requests.length === 0 && <NothingRow text="Nobody is waiting for help." />}
+			{requests.length === 0 && <EmptyRow text="Nobody is waiting for help." />}
 		</Card>
 	)
 }

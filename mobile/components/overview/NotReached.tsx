@@ -1,8 +1,8 @@
 import { isReached, type Delivery } from "@musterbell/core/model/delivery"
 import type { ReactElement } from "react"
 import { Card } from "../ui/Card"
+import { EmptyRow } from "../ui/EmptyRow"
 import { ShortList } from "../ui/ShortList"
-import { NothingRow } from "./NothingRow"
 import { StaffRow } from "./StaffRow"
 
 export function NotReached({ staff }: { staff: Delivery[] }): ReactElement {
@@ -12,7 +12,7 @@ export function NotReached({ staff }: { staff: Delivery[] }): ReactElement {
 		<Card rows title="Not reached" count={staff.length > 0 ? waiting.length : undefined}>
 			<ShortList items={waiting} renderItem={(delivery) => <StaffRow key={delivery.userId} delivery={delivery} />} />
 			{waiting.length === 0 && (
-				<NothingRow text={staff.length > 0 ? "Everyone has been reached." : "Waiting for devices to answer…"} />
+				<EmptyRow text={staff.length > 0 ? "Everyone has been reached." : "Waiting for devices to answer…"} />
 			)}
 		</Card>
 	)

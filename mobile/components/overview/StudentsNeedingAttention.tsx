@@ -2,8 +2,8 @@ import type { AttendanceEntry } from "@musterbell/core/model/attendance"
 import { entryKey } from "@musterbell/core/rules/studentStatus"
 import type { ReactElement } from "react"
 import { Card } from "../ui/Card"
+import { EmptyRow } from "../ui/EmptyRow"
 import { ShortList } from "../ui/ShortList"
-import { NothingRow } from "./NothingRow"
 import { StudentRow } from "./StudentRow"
 
 type Props = { entries: AttendanceEntry[] }
@@ -12,7 +12,7 @@ export function StudentsNeedingAttention({ entries }: Props): ReactElement {
 	return (
 		<Card rows title="Students needing attention" count={entries.length}>
 			<AttentionRows entries={entries} />
-			{entries.length === 0 && <NothingRow text="Nobody is reported missing, elsewhere or absent." />}
+			{entries.length === 0 && <EmptyRow text="Nobody is reported missing, elsewhere or absent." />}
 		</Card>
 	)
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
-import { Text } from "../ui/Text"
+import { Text } from "./Text"
 
-export function NothingRow({ text }: { text: string }): ReactElement {
+export function EmptyRow({ text }: { text: string }): ReactElement {
 	return (
 		<Text variant="small" muted style={styles.text}>
 			{text}
