@@ -44,6 +44,7 @@ test("the map opens on the origin's floor, and leaves out nobody on another floo
 	await page.setViewportSize(screens.tablet)
 	await expect(page.getByText("Lockdown · Alder Creek Middle")).toBeHidden()
 	await expect(page.getByRole("dialog", { name: "Room 102" })).toContainText(/Dana Reyes\s*Injured/)
+	await expectAccessible(page)
 	await page.keyboard.press("Escape")
 	await expect(card(page, "Jo Lindqvist")).toBeVisible()
 	await expect(page.getByRole("img", { name: "Sent from Room 102" })).toBeVisible()

@@ -109,6 +109,10 @@ test("a Clear that fails says so, and what arrives after End waits in the idle O
 	await late.getByRole("button", { name: "Found" }).click()
 	await page.getByRole("button", { name: "Yes, found" }).click()
 	await expect(late).toBeHidden()
+
+	await page.getByRole("tab", { name: "Map" }).click()
+	await expect(room(page, "Room 102")).toHaveAccessibleName("Room 102")
+	await expectAccessible(page)
 })
 
 test("the office never reads that all is well before the school's state has come", async ({ world, open }) => {

@@ -43,7 +43,7 @@ export function StatCard({ label, value, total, restLabel, onPress }: Props): Re
 					{!narrow && <Icon name="chevron-forward" size={20} color={theme.colors.muted} />}
 				</View>
 				<ProgressBar value={value} total={total} />
-				<Text variant="small" muted>
+				<Text variant="small" muted style={styles.rest}>
 					{rest}
 				</Text>
 			</Card>
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
 	tight: { paddingHorizontal: theme.spacing.sm },
 	figureLine: { flexDirection: "row", alignItems: "center" },
 	figure: { flex: 1 },
+	rest: { marginRight: -theme.spacing.xs },
 })

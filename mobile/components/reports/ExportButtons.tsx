@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useServices } from "../../contexts/ServicesContext"
 import { useStores } from "../../contexts/StoresContext"
+import { useLargeText } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useAction } from "../../hooks/useAction"
 import { Button } from "../ui/Button"
@@ -12,6 +13,7 @@ type Props = { path: string; params?: object; fileName: string }
 export function ExportButtons({ path, params, fileName }: Props): ReactElement {
 	const { device } = useServices()
 	const { api } = useStores()
+	const largeText = useLargeText()
 	const fetchAs = (format: string): Promise<string> => api.get(`${path}/${format}`, { params, responseType: "text" })
 
 	const print = useAction(async () => device.files.print(await fetchAs("print")))
@@ -43,7 +45,7 @@ export function ExportButtons({ path, params, fileName }: Props): ReactElement {
 				/>
 				<Button
 					icon="print-outline"
-					label="Print or PDF"
+					label={largeText ? "Print" : "Print or PDF"}
 					busy={print.busy}
 					onPress={() => handlePress(print)}
 					style={styles.button}

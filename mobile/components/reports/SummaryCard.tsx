@@ -5,6 +5,7 @@ import { fullDate, incidentName, outcomeWords } from "@musterbell/core/reports/r
 import { timeOfDay } from "@musterbell/core/rules/schoolTime"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useLargeText } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
@@ -14,11 +15,12 @@ import { Figures } from "./Figures"
 
 export function SummaryCard({ incident }: { incident: Incident }): ReactElement {
 	const { type, startedAt, endedAt, timeZone, senderName, originRoomName } = incident
+	const largeText = useLargeText()
 
 	return (
 		<Card>
 			<View style={styles.head}>
-				<IconDisc icon={alertLook[type].icon} tint={alertLook[type]} size={52} />
+				{!largeText && <IconDisc icon={alertLook[type].icon} tint={alertLook[type]} size={52} />}
 				<View style={styles.words}>
 					<Text variant="title" role="heading" aria-level={2}>
 						{incidentName(incident)}

@@ -7,7 +7,7 @@ import useSWR from "swr"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { KeptAnswers } from "../../components/district/KeptAnswers"
-import { SchoolCard } from "../../components/district/SchoolCard"
+import { SchoolSummary } from "../../components/district/SchoolSummary"
 import { LivePill } from "../../components/live/LivePill"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
 import { EmptyState } from "../../components/ui/EmptyState"
@@ -74,7 +74,7 @@ export function SchoolsScreen(): ReactElement {
 		>
 			<FlatList
 				data={search(rows, query, ({ school }) => school.name)}
-				renderItem={({ item }) => <SchoolCard school={item.school} readiness={readiness?.[item.key]} />}
+				renderItem={({ item }) => <SchoolSummary school={item.school} readiness={readiness?.[item.key]} />}
 				ListHeaderComponent={
 					rows.length >= SEARCH_FROM ? (
 						<SearchField label="Search schools" value={query} onChangeText={setQuery} />

@@ -17,7 +17,7 @@ import { SchoolStatus } from "./SchoolStatus"
 
 type Props = { school: DistrictSchool; readiness?: Readiness }
 
-export function SchoolCard({ school: listed, readiness }: Props): ReactElement {
+export function SchoolSummary({ school: listed, readiness }: Props): ReactElement {
 	const { navigate } = useNavigation()
 	const { id: schoolId, name } = listed
 	const news = useStore(useStores().live, ({ schools }) => schools[schoolId])
