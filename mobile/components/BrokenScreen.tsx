@@ -5,7 +5,7 @@ import { openTab } from "../navigation/navigationRef"
 import { AlertStrip } from "./live/AlertStrip"
 import { DialButton } from "./live/DialButton"
 import { SilenceButton } from "./notices/SilenceButton"
-import { EmptyState } from "./ui/EmptyState"
+import { BlankSlate } from "./ui/BlankSlate"
 import { Screen } from "./ui/Screen"
 
 export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElement {
@@ -16,7 +16,7 @@ export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElemen
 
 	return (
 		<Screen strips={<AlertStrip />}>
-			<EmptyState
+			<BlankSlate
 				icon="construct-outline"
 				tint={theme.tints.redSoft}
 				title="This screen stopped working"
@@ -25,7 +25,7 @@ export function BrokenScreen({ resetErrorBoundary }: FallbackProps): ReactElemen
 			>
 				<SilenceButton />
 				<DialButton to="office" />
-			</EmptyState>
+			</BlankSlate>
 		</Screen>
 	)
 }

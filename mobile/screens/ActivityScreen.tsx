@@ -5,7 +5,7 @@ import { LivePill } from "../components/live/LivePill"
 import { ActivityRow } from "../components/reports/ActivityRow"
 import { PagedList } from "../components/reports/PagedList"
 import { Strips } from "../components/live/Strips"
-import { EmptyState } from "../components/ui/EmptyState"
+import { BlankSlate } from "../components/ui/BlankSlate"
 import { Screen } from "../components/ui/Screen"
 import { dayName } from "../helpers/dayName"
 import { useUser } from "../hooks/useUser"
@@ -30,7 +30,7 @@ export function ActivityScreen(): ReactElement {
 				headingOf={({ at, timeZone }) => dayName(at, timeZone)}
 				renderItem={(activity) => <ActivityRow activity={activity} namesSchool={schoolId === null} />}
 				empty={
-					<EmptyState
+					<BlankSlate
 						icon="time-outline"
 						title="No activity yet."
 						message="Alerts that you send, reply to or take part in will be listed here."

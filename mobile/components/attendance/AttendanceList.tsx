@@ -4,7 +4,7 @@ import { FlatList, type ListRenderItemInfo, StyleSheet } from "react-native"
 import type { StudentDetails } from "../../helpers/roster"
 import { theme } from "../../helpers/theme"
 import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
-import { EmptyState } from "../ui/EmptyState"
+import { BlankSlate } from "../ui/BlankSlate"
 import { screenStyles } from "../ui/Screen"
 import { AttendanceRow } from "./AttendanceRow"
 import { AttendanceActions } from "./AttendanceActions"
@@ -32,7 +32,7 @@ export function AttendanceList({ ref, sheet, details, foot, onAdd }: Props): Rea
 	}
 
 	const nobody = (
-		<EmptyState
+		<BlankSlate
 			icon="people"
 			title="Who is with you?"
 			message="Choose a class, or add students one by one."

@@ -3,7 +3,7 @@ import type { ReactElement } from "react"
 import { isPlanned, zoneNote } from "../../helpers/drillWords"
 import { useNow } from "../../hooks/useNow"
 import { useTimeZone } from "../../hooks/useTimeZone"
-import { EmptyState } from "../ui/EmptyState"
+import { BlankSlate } from "../ui/BlankSlate"
 import { Text } from "../ui/Text"
 import { DrillCard } from "./DrillCard"
 import { PastDrills } from "./PastDrills"
@@ -26,7 +26,7 @@ export function DrillList({ drills, onEdit }: Props): ReactElement {
 
 	return (
 		<>
-			{planned.length === 0 && <EmptyState icon="calendar" title="No drills planned" message={whatNext} />}
+			{planned.length === 0 && <BlankSlate icon="calendar" title="No drills planned" message={whatNext} />}
 			{planned.map((drill) => (
 				<DrillCard key={drill.id} drill={drill} now={now} onEdit={onEdit} />
 			))}

@@ -2,13 +2,13 @@ import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useServices } from "../../contexts/ServicesContext"
 import { theme } from "../../helpers/theme"
-import { EmptyState } from "../ui/EmptyState"
+import { BlankSlate } from "../ui/BlankSlate"
 
 export function DropZone({ onPick }: { onPick: () => void }): ReactElement {
 	const { device } = useServices()
 	return (
 		<View style={styles.zone}>
-			<EmptyState
+			<BlankSlate
 				icon="cloud-upload-outline"
 				title={device.kind === "browser" ? "Drop your files here" : "Add your files"}
 				message="A CSV or Excel list, or a OneRoster or Clever export. You will see what would change before anything is saved."

@@ -7,7 +7,7 @@ import { StyleSheet, View } from "react-native"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { Card } from "../ui/Card"
-import { EmptyState } from "../ui/EmptyState"
+import { BlankSlate } from "../ui/BlankSlate"
 import { Pill } from "../ui/Pill"
 import { ShortList } from "../ui/ShortList"
 import { Text } from "../ui/Text"
@@ -16,7 +16,7 @@ import { IncidentRow } from "./IncidentRow"
 export function DrillLogCards({ log: { year, drills, totals } }: { log: DrillLog }): ReactElement {
 	if (drills.length === 0) {
 		return (
-			<EmptyState
+			<BlankSlate
 				icon="clipboard-outline"
 				title={`No drills in ${schoolYearName(year)}`}
 				message="Each drill enters the log when it ends."

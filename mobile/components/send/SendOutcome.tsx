@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react"
 import { View } from "react-native"
 import type { Tint } from "../../helpers/theme"
 import { useAnnouncement } from "../../hooks/useAnnouncement"
-import { EmptyState } from "../ui/EmptyState"
+import { BlankSlate } from "../ui/BlankSlate"
 import type { IconName } from "../ui/Icon"
 
 type Props = { icon: IconName; tint: Tint; title: string; message: string; children: ReactNode }
@@ -13,7 +13,7 @@ export function SendOutcome({ children, ...words }: Props): ReactElement {
 	return (
 		<>
 			<View role="alert">
-				<EmptyState {...words} />
+				<BlankSlate {...words} />
 			</View>
 			{children}
 		</>

@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { type RecordNoun, recordNouns } from "../../helpers/recordNouns"
 import { theme } from "../../helpers/theme"
-import { EmptyState } from "../ui/EmptyState"
+import { BlankSlate } from "../ui/BlankSlate"
 
 type Props = { noun: RecordNoun; gap?: Gap; onAdd: () => void }
 
@@ -13,12 +13,12 @@ export function NoRecords({ noun, gap, onAdd }: Props): ReactElement {
 
 	if (gap) {
 		const back = { label: "Done", onPress: navigation.goBack }
-		return <EmptyState icon="checkmark" tint={theme.tints.greenSoft} title="Nothing left to fix here" action={back} />
+		return <BlankSlate icon="checkmark" tint={theme.tints.greenSoft} title="Nothing left to fix here" action={back} />
 	}
 
 	const action =
 		noun === "floors"
 			? { label: "Add the first floor", onPress: onAdd }
 			: { label: "Import from a file", onPress: () => navigation.navigate("Import") }
-	return <EmptyState icon={icon} title={`No ${many} yet`} message={advice} action={action} />
+	return <BlankSlate icon={icon} title={`No ${many} yet`} message={advice} action={action} />
 }

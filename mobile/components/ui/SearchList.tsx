@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from "react-native"
 import { search, searchDebounceMs } from "../../helpers/search"
 import { theme } from "../../helpers/theme"
 import { useDebounced } from "../../hooks/useDebounced"
-import { EmptyState } from "./EmptyState"
+import { BlankSlate } from "./BlankSlate"
 import { SearchField } from "./SearchField"
 
 type Props<Item> = {
@@ -42,9 +42,9 @@ export function SearchList<Item>({ label, items, keyOf, textOf, renderItem, empt
 				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={
 					items.length === 0 ? (
-						<EmptyState icon="file-tray-outline" title={emptyText} />
+						<BlankSlate icon="file-tray-outline" title={emptyText} />
 					) : (
-						<EmptyState icon="search" title="No match" message="Check the spelling, or type fewer letters." />
+						<BlankSlate icon="search" title="No match" message="Check the spelling, or type fewer letters." />
 					)
 				}
 			/>

@@ -10,7 +10,7 @@ import { KeptAnswers } from "../../components/district/KeptAnswers"
 import { SchoolSummary } from "../../components/district/SchoolSummary"
 import { LivePill } from "../../components/live/LivePill"
 import { OfflineStrip } from "../../components/live/OfflineStrip"
-import { EmptyState } from "../../components/ui/EmptyState"
+import { BlankSlate } from "../../components/ui/BlankSlate"
 import { ErrorState } from "../../components/ui/ErrorState"
 import { LoadingState } from "../../components/ui/LoadingState"
 import { Screen, screenStyles } from "../../components/ui/Screen"
@@ -51,7 +51,7 @@ export function SchoolsScreen(): ReactElement {
 
 	function renderEmpty(): ReactElement {
 		if (schools)
-			return <EmptyState icon="search" title="No school matches" message="Check the spelling, or type fewer letters." />
+			return <BlankSlate icon="search" title="No school matches" message="Check the spelling, or type fewer letters." />
 		return failed && !refresh.busy ? (
 			<ErrorState title="The schools did not load" onRetry={refresh.run} />
 		) : (

@@ -4,7 +4,7 @@ import type { ReactElement } from "react"
 import { IncidentRow } from "../../components/reports/IncidentRow"
 import { PagedList } from "../../components/reports/PagedList"
 import { Strips } from "../../components/live/Strips"
-import { EmptyState } from "../../components/ui/EmptyState"
+import { BlankSlate } from "../../components/ui/BlankSlate"
 import { Screen } from "../../components/ui/Screen"
 import type { ScreenProps } from "../../types/navigation"
 
@@ -19,7 +19,7 @@ export function HistoryScreen({ route, navigation }: ScreenProps<"History">): Re
 				headingOf={({ startedAt, timeZone }) => wallClock(startedAt, timeZone).format("MMMM YYYY")}
 				renderItem={(incident) => <IncidentRow incident={incident} />}
 				empty={
-					<EmptyState
+					<BlankSlate
 						icon="document-text-outline"
 						title="No reports yet"
 						message="When an alert or a drill ends, its report will be here."

@@ -4,7 +4,7 @@ import { NotLoaded } from "../../components/office/NotLoaded"
 import { PlanEditor } from "../../components/planEditor/PlanEditor"
 import { SetupPage } from "../../components/setup/SetupPage"
 import { ConfirmSheet } from "../../components/ui/ConfirmSheet"
-import { EmptyState } from "../../components/ui/EmptyState"
+import { BlankSlate } from "../../components/ui/BlankSlate"
 import { IconButton } from "../../components/ui/IconButton"
 import { LoadingState } from "../../components/ui/LoadingState"
 import { Message } from "../../components/ui/Message"
@@ -50,10 +50,10 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor"
 	function renderBody(): ReactElement {
 		if (upload.busy) return <LoadingState label="Uploading the picture…" />
 		if (!directory) return <NotLoaded />
-		if (!floor) return <EmptyState icon="layers-outline" title="This floor has been deleted" />
+		if (!floor) return <BlankSlate icon="layers-outline" title="This floor has been deleted" />
 		if (floor.planImageUrl) return <PlanEditor key={floor.planImageUrl} floor={floor} rooms={directory.rooms} />
 		return (
-			<EmptyState
+			<BlankSlate
 				icon="map-outline"
 				title="Add a picture of this floor"
 				message="A scan or a photo of the fire-exit map will do, as JPEG, PNG or WebP. Then draw the rooms over it."

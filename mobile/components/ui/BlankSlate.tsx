@@ -19,7 +19,7 @@ type Props = {
 
 const WORDS_WIDTH = 380
 
-export function EmptyState({ icon, tint, title, message, action, children }: Props): ReactElement {
+export function BlankSlate({ icon, tint, title, message, action, children }: Props): ReactElement {
 	const cramped = useCramped()
 	const maxWidth = WORDS_WIDTH * useTextScale()
 
