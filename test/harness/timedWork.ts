@@ -11,7 +11,7 @@ export async function givePhones(...people: Person[]) {
 }
 
 /** Waits until every notice that is due has gone, so that a test can say what was not sent. */
-export async function allSent({ db, clock }: World) {
+export async function allSent({ db, clock, server }: World) {
 	clock.advance(socketsFirstMs)
 	const isUnfinished = sql`(due.kind, due.subject_id, due.version) not in
 		(select kind, subject_id, version from rounds where free_at is null)`
@@ -19,5 +19,8 @@ export async function allSent({ db, clock }: World) {
 		.select({ kind: sql`due.kind` })
 		.from(dueRounds)
 		.where(isUnfinished)
-	await until("the notices", async () => (await unfinished.execute({ now: clock.now().toISOString() })).length === 0)
+	await until("the notices", async () => {
+		server.wakeTimedWork()
+		return (await unfinished.execute({ now: clock.now().toISOString() })).length === 0
+	})
 }
