@@ -18,7 +18,7 @@ const margin = 10
 /** For a pin above a room at the plan's top edge. */
 const pinRoom = 32
 
-const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value))
+export const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value))
 
 function middleOf({ width, height, covered }: Frame): Point {
 	return { x: width / 2, y: (pinRoom + height - covered - margin) / 2 }
@@ -61,4 +61,16 @@ export function moved(camera: Camera, move: Move, plan: Size, frame: Frame): Cam
 	const zoom = clamp(camera.zoom * factor, 1, maxZoom)
 	const scale = (before.scale * zoom) / camera.zoom
 	return { zoom, centre: { x: held.x + (middle.x - to.x) / scale, y: held.y + (middle.y - to.y) / scale } }
+}
+
+/** The plan point in the middle of the frame. */
+export function lookedAt(camera: Camera, plan: Size, frame: Frame): Point {
+	return toPlan(viewportOf(camera, plan, frame), middleOf(frame))
+}
+
+/** Turns to a plan point, unless it is in sight already. */
+export function revealing(camera: Camera, point: Point, plan: Size, frame: Frame): Camera {
+	const { x, y } = toScreen(viewportOf(camera, plan, frame), point)
+	const inSight = x === clamp(x, 0, frame.width) && y === clamp(y, 0, frame.height - frame.covered)
+	return inSight ? camera : { ...camera, centre: point }
 }

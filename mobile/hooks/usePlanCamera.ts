@@ -1,8 +1,11 @@
+import type { Point } from "@musterbell/core/model/room"
 import debounce from "lodash.debounce"
 import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react"
 import { useSharedValue, type SharedValue } from "react-native-reanimated"
 import {
+	lookedAt,
 	moved,
+	revealing,
 	viewportOf,
 	wholePlan,
 	type Camera,
@@ -18,7 +21,9 @@ export type PlanCamera = {
 	/** Catches up a few times a second, so that rooms and labels are drawn sharp at the new size. */
 	settled: Viewport
 	now: () => Viewport
+	lookedAt: () => Point
 	move: (move: Move) => void
+	reveal: (point: Point) => void
 	fit: () => void
 }
 
@@ -43,7 +48,9 @@ export function usePlanCamera({ width, height }: Size, frame: Frame): PlanCamera
 		moving,
 		settled,
 		now: () => viewportOf(camera.current, plan, frame),
+		lookedAt: () => lookedAt(camera.current, plan, frame),
 		move: (move) => show(moved(camera.current, move, plan, frame)),
+		reveal: (point) => show(revealing(camera.current, point, plan, frame)),
 		fit: () => show(wholePlan),
 	}
 }

@@ -2,6 +2,7 @@ import { useState } from "react"
 import type { z } from "zod"
 import type { RecordNoun } from "../helpers/recordNouns"
 import { newId } from "../lib/newId"
+import { deleteRecord } from "../services/deleteRecord"
 import type { RecordSheetProps } from "../types/setup"
 import { type Form, useForm } from "./useForm"
 import { useSetupChange } from "./useSetupChange"
@@ -34,7 +35,7 @@ export function useRecordForm<Item extends { id: string }, Draft extends object>
 	})
 
 	async function remove(): Promise<void> {
-		await change((api, school) => api.delete(school + path))
+		await change((api, school) => deleteRecord(api, school + path))
 		if (record) onDeleted(record)
 	}
 

@@ -1,10 +1,12 @@
 import type { Floor } from "@musterbell/core/model/floor"
 import type { Room } from "@musterbell/core/model/room"
 import { useState } from "react"
-import { useStores } from "../contexts/StoresContext"
+import type { Api } from "../services/api"
+import { deleteRecord } from "../services/deleteRecord"
 import { useAction } from "./useAction"
+import { useSetupChange } from "./useSetupChange"
 
-type Change = Partial<Pick<Room, "name" | "polygon">>
+type Change = Partial<Pick<Room, "name" | "polygon">> & { draftId?: string }
 type Step = { before: Room | undefined; after: Room }
 
 export interface RoomEdits {
@@ -12,8 +14,8 @@ export interface RoomEdits {
 	save(room: Room | undefined, change: Change): Promise<boolean>
 	undo(): void
 	canUndo: boolean
-	/** The names of the rooms drawn so far, in order. */
-	justDrawn: string[]
+	/** The rooms drawn so far, in order. */
+	justDrawn: Room[]
 	busy: boolean
 	error: string | null
 	nameError: string | undefined
@@ -22,34 +24,28 @@ export interface RoomEdits {
 
 /** Each step is saved as it is made, and undone by saving what was there before. */
 export function useRoomEdits(floor: Floor): RoomEdits {
-	const { api, directory } = useStores()
+	const saving = useAction(useSetupChange())
 	const [steps, setSteps] = useState<Step[]>([])
-	const rooms = `/schools/${floor.schoolId}/rooms`
+	const last = steps.at(-1)
 
-	const saving = useAction(async (write: () => Promise<Step[]>) => {
-		setSteps(await write())
-		await directory.refresh(floor.schoolId)
-	})
-
-	async function step(before: Room | undefined, change: Change): Promise<Step[]> {
+	async function step(api: Api, rooms: string, before: Room | undefined, change: Change): Promise<void> {
 		const body = { ...change, floorId: floor.id }
 		const after = await (before ? api.patch<Room>(`${rooms}/${before.id}`, body) : api.post<Room>(rooms, body))
-		return [...steps, { before, after }]
+		setSteps([...steps, { before, after }])
 	}
 
-	async function stepBack({ before, after }: Step): Promise<Step[]> {
+	async function stepBack(api: Api, rooms: string, { before, after }: Step): Promise<void> {
 		const room = `${rooms}/${after.id}`
 		if (before) await api.patch(room, { name: before.name, floorId: before.floorId, polygon: before.polygon })
-		else await api.delete(room)
-		return steps.slice(0, -1)
+		else await deleteRecord(api, room)
+		setSteps(steps.slice(0, -1))
 	}
 
-	const last = steps.at(-1)
 	return {
-		save: (room, change) => saving.run(() => step(room, change)),
-		undo: () => last && void saving.run(() => stepBack(last)),
+		save: (room, change) => saving.run((api, school) => step(api, `${school}/rooms`, room, change)),
+		undo: () => last && void saving.run((api, school) => stepBack(api, `${school}/rooms`, last)),
 		canUndo: !!last,
-		justDrawn: steps.filter(({ before }) => !before?.polygon.length).map(({ after }) => after.name),
+		justDrawn: steps.filter(({ before }) => !before?.polygon.length).map(({ after }) => after),
 		busy: saving.busy,
 		error: saving.error,
 		nameError: saving.fields.name,

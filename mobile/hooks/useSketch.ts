@@ -1,24 +1,31 @@
 import type { Point, Room } from "@musterbell/core/model/room"
 import { useRef, useState } from "react"
+import type { Grip } from "../helpers/nudge"
 import { cornerAt, isOutline, keptInside, rectangleBetween } from "../helpers/outline"
 import { roomAt } from "../helpers/polygon"
 import type { Size } from "../helpers/viewport"
 import type { PlanHandlers } from "./usePlanGestures"
 import type { RoomEdits } from "./useRoomEdits"
 
-export type Tool = "rectangle" | "shape" | "move"
+export type Tool = "rectangle" | "shape" | "arrows" | "move"
 
-/** What fingers and the mouse are doing to the plan, up to the moment that it is saved. */
+/** What is being drawn on the plan, up to the moment that it is saved. */
 export interface Sketch extends Required<PlanHandlers> {
 	tool: Tool
 	selected: Room | undefined
-	/** An outline that is not saved: a new room's, or the selected room's with a corner moved. */
+	/** An outline that is not saved: a new room's, or the selected room's once it has been changed. */
 	draft: Point[]
+	/** The outline in hand: the draft, or else the selected room's. */
+	outline: Point[]
+	grip: Grip
 	naming: boolean
 	pickTool(tool: Tool): void
 	/** Drops the draft too. */
 	select(room?: Room): void
+	setDraft(polygon: Point[]): void
+	setGrip(grip: Grip): void
 	askName(): void
+	cancelNaming(): void
 	/** Takes back the last corner, or what is not saved, or else the last saved step. */
 	undo(): void
 	saveOutline(): void
@@ -33,23 +40,28 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 	const [tool, setTool] = useState<Tool>("rectangle")
 	const [selectedId, setSelectedId] = useState<string>()
 	const [draft, setDraft] = useState<Point[]>([])
+	const [grip, setGrip] = useState<Grip>("whole")
 	const [naming, setNaming] = useState(false)
 	const drag = useRef<Drag | null>(null)
 	const selected = rooms.find(({ id }) => id === selectedId)
+	const outline = draft.length > 0 ? draft : (selected?.polygon ?? [])
+	// One drag is soon made again. Many taps or presses are not.
+	const isLaborious = tool === "shape" || tool === "arrows"
 
 	function select(room?: Room): void {
 		setSelectedId(room?.id)
 		setDraft([])
+		setGrip("whole")
 		setNaming(false)
 		edits.forgetError()
 	}
 
 	async function reshape(room: Room, polygon: Point[]): Promise<void> {
-		if (await edits.save(room, { polygon })) setDraft([])
+		if (await edits.save(room, { polygon })) select(tool === "arrows" ? undefined : room)
 	}
 
 	function onTap(point: Point, scale: number): void {
-		if (edits.busy || naming) return
+		if (edits.busy || naming || (tool === "arrows" && draft.length > 0)) return
 		if (tool !== "shape" || selected) return select(roomAt(rooms, point, reach.close / scale))
 		if (isOutline(draft) && cornerAt(draft, point, reach.close / scale) === 0) setNaming(true)
 		else setDraft([...draft, keptInside(point, plan)])
@@ -57,11 +69,10 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 
 	function start(point: Point, scale: number): boolean {
 		if (edits.busy) return false
-		const polygon = draft.length > 0 ? draft : (selected?.polygon ?? [])
-		const corner = cornerAt(polygon, point, reach.grab / scale)
+		const corner = cornerAt(outline, point, reach.grab / scale)
 		if (corner !== -1) {
-			const shapeAt = (to: Point): Point[] => polygon.map((each, index) => (index === corner ? to : each))
-			drag.current = { shapeAt, polygon, room: selected }
+			const shapeAt = (to: Point): Point[] => outline.map((each, index) => (index === corner ? to : each))
+			drag.current = { shapeAt, polygon: outline, room: selected }
 		} else if (tool === "rectangle" && !naming) {
 			select()
 			drag.current = { shapeAt: (to) => rectangleBetween(keptInside(point, plan), to), polygon: [] }
@@ -78,7 +89,7 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 	function end(finished: boolean): void {
 		const { polygon = [], room } = drag.current ?? {}
 		drag.current = null
-		if ((tool === "shape" || naming) && !room) return
+		if ((isLaborious || naming) && !room) return
 		if (!finished || !isOutline(polygon)) setDraft([])
 		else if (room) void reshape(room, polygon)
 		else setNaming(true)
@@ -88,19 +99,28 @@ export function useSketch(plan: Size, rooms: Room[], edits: RoomEdits): Sketch {
 		tool,
 		selected,
 		draft,
+		outline,
+		grip,
 		naming,
 		onTap,
 		drag: { start, move, end },
 		select,
 		pickTool(next) {
 			setTool(next)
-			if (!naming) select()
+			if (!naming) select(next === "shape" ? undefined : selected)
 		},
+		setDraft,
+		setGrip,
 		askName: () => setNaming(true),
+		cancelNaming() {
+			if (!isLaborious) setDraft([])
+			setNaming(false)
+			edits.forgetError()
+		},
 		undo() {
 			if (draft.length === 0) edits.undo()
-			else if (selected) select(selected)
-			else setDraft(draft.slice(0, -1))
+			else if (tool === "shape" && !selected) setDraft(draft.slice(0, -1))
+			else select(selected)
 		},
 		saveOutline: () => selected && void reshape(selected, draft),
 	}

@@ -54,7 +54,6 @@ test("with a mouse, the office draws rooms, moves a corner, undoes, and replaces
 	await setOffline(true)
 	await dragOnPlan(page, [0.3, 0.4], [0.5, 0.6])
 	await expect(page.getByRole("alert")).toContainText("Not saved")
-	await expectAccessible(page)
 	await setOffline(false)
 	await press(page, "Try again")
 	await expect.poll(outlines).toMatchObject({ "Room 201": "1,1 3,1 5,6 1,4" })
@@ -65,6 +64,8 @@ test("with a mouse, the office draws rooms, moves a corner, undoes, and replaces
 	await expect.poll(outlines).toEqual(drawn)
 
 	await chooseFiles(page, "Replace the picture", await planPicture(2000, 1500))
+	await expect(page.getByRole("dialog")).toContainText("are kept")
+	await expectAccessible(page)
 	const newPicture = page.waitForResponse(/plan\?v=/)
 	await page.getByRole("dialog").getByRole("button", { name: "Replace" }).click()
 	await newPicture
@@ -95,6 +96,7 @@ test("with a finger, the office taps out an undrawn room, and drags another whil
 	await tap(0.1, 0.5)
 	await tap(0.1, 0.1)
 	await page.getByRole("radio", { name: "Library" }).tap()
+	await expectAccessible(page)
 	await saveRoom(page)
 
 	await page.getByRole("radio", { name: "Rectangle" }).tap()
@@ -116,4 +118,47 @@ test("with a finger, the office taps out an undrawn room, and drags another whil
 	await saveRoom(page)
 	await press(page, "Erase the outline")
 	await expect.poll(outlines).toEqual({ Library: "1,1 5,1 1,5", Studio: "" })
+})
+
+test("with keys alone, the office places, sizes and names rooms, and a lost answer makes no twin", async ({
+	world,
+	open,
+}) => {
+	const { admin, outlines } = await schoolWithBareFloor(world)
+	const { page, expectLog } = await open(admin, { at: "desk" })
+	await openEditor(page)
+
+	async function enterOn(name: string) {
+		await expect(page.getByRole("button", { name, exact: true })).toBeFocused()
+		await page.keyboard.press("Enter")
+	}
+
+	/** Presses the key until the editor says that the outline is there. */
+	async function nudgeUntil(key: string, words: RegExp) {
+		while (!(await page.getByText(words).isVisible())) await page.keyboard.press(key)
+	}
+
+	await page.getByRole("radio", { name: "Arrows" }).press("Space")
+	await enterOn("New room")
+	await page.getByRole("radio", { name: "Size" }).press("Space")
+	await nudgeUntil("ArrowRight", /^2\d% wide/)
+	await nudgeUntil("ArrowDown", /3\d% tall/)
+	await page.getByRole("radio", { name: "Position" }).press("Space")
+	await nudgeUntil("ArrowLeft", /^1[0-2]% across/)
+	await nudgeUntil("ArrowUp", /1[5-7]% down/)
+	await expectAccessible(page)
+	await page.getByRole("button", { name: "Done" }).press("Enter")
+
+	expectLog(/ERR_FAILED/)
+	await page.route("**/rooms", (call) => call.fetch().then(() => call.abort()), { times: 1 })
+	await page.keyboard.type("Room 201\n")
+	await expect(page.getByRole("alert")).toContainText("No connection")
+	await page.keyboard.press("Enter")
+
+	await enterOn("New room")
+	await enterOn("Done")
+	await page.keyboard.press("Enter")
+	await expect
+		.poll(outlines)
+		.toEqual({ Library: "", "Room 201": "0,0 2,0 2,3 0,3", "Room 202": expect.stringMatching(/^2,0 .* 2,3$/) })
 })

@@ -1,3 +1,5 @@
+import { createApi } from "@musterbell/mobile/services/api"
+import { deleteRecord } from "@musterbell/mobile/services/deleteRecord"
 import { expect, test } from "vitest"
 import { ok } from "../harness/client"
 import { records } from "../harness/records"
@@ -24,4 +26,12 @@ test("an app that stays open follows its person's new home room, new role and re
 
 	await ok(staff.remove(teacher))
 	await expect.poll(user, soon).toBeNull()
+})
+
+test("a delete that is tried again after a lost answer succeeds, and a refused one still fails", async () => {
+	const { id, admin, students } = await world.school()
+	const api = createApi(world.url, admin)
+	await deleteRecord(api, `/schools/${id}/students/${students[0]!.id}`)
+	await deleteRecord(api, `/schools/${id}/students/${students[0]!.id}`)
+	await expect(deleteRecord(api, `/schools/${id}/users/${admin.id}`)).rejects.toThrow("needs an administrator")
 })

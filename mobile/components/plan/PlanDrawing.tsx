@@ -1,17 +1,12 @@
-import { Image, type ImageSource } from "expo-image"
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import Animated, { useAnimatedStyle } from "react-native-reanimated"
 import Svg from "react-native-svg"
 import { toPlan, type Size, type Viewport } from "../../helpers/viewport"
 import type { PlanCamera } from "../../hooks/usePlanCamera"
+import { PlanPicture, type Picture } from "./PlanPicture"
 
-export type Drawing = {
-	size: Size
-	image: ImageSource | null
-	onImageError?: () => void
-	/** Pales the picture, so that its own grey is not taken for a room's. */
-	faded?: boolean
+export type Drawing = Picture & {
 	/** SVG shapes, in the plan's coordinates. */
 	children: (scale: number) => ReactNode
 	/** Views over the shapes, placed with `toScreen`. */
@@ -20,8 +15,7 @@ export type Drawing = {
 
 type Props = Drawing & { frame: Size; camera: PlanCamera }
 
-export function PlanDrawing(props: Props): ReactElement {
-	const { size, image, onImageError, faded, children, overlay, frame, camera } = props
+export function PlanDrawing({ children, overlay, frame, camera, ...picture }: Props): ReactElement {
 	const { moving, settled } = camera
 	const { x, y, scale } = settled
 
@@ -36,26 +30,11 @@ export function PlanDrawing(props: Props): ReactElement {
 	const canvas = { left: -frame.width / 2, top: -frame.height / 2, width: frame.width * 2, height: frame.height * 2 }
 	const corner = toPlan(settled, { x: canvas.left, y: canvas.top })
 	const viewBox = [corner.x, corner.y, canvas.width / scale, canvas.height / scale].join(" ")
-	const picture = { left: x, top: y, width: size.width * scale, height: size.height * scale }
 
 	return (
 		<Animated.View style={[styles.layer, followFinger]}>
 			<View style={[styles.layer, undoSettled]}>
-				<View testID="plan" style={[styles.placed, picture, faded && styles.faded]}>
-					{image && (
-						<Image
-							key={image.uri}
-							source={image}
-							accessibilityLabel="Floor plan"
-							contentFit="fill"
-							// A plan needs a session, so no copy of it is left on a phone's disk.
-							cachePolicy="memory"
-							allowDownscaling={false}
-							onError={onImageError}
-							style={StyleSheet.absoluteFill}
-						/>
-					)}
-				</View>
+				<PlanPicture {...picture} testID="plan" viewport={settled} />
 				<View aria-hidden style={[styles.placed, canvas]}>
 					<Svg width={canvas.width} height={canvas.height} viewBox={viewBox}>
 						{children(scale)}
@@ -69,6 +48,5 @@ export function PlanDrawing(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
 	layer: { position: "absolute", width: "100%", height: "100%", transformOrigin: "left top", pointerEvents: "none" },
-	faded: { opacity: 0.55 },
 	placed: { position: "absolute" },
 })

@@ -1,9 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from "react"
+import { useImperativeHandle, useState, type ReactElement, type ReactNode, type Ref } from "react"
 import { StyleSheet, View, type LayoutChangeEvent } from "react-native"
 import { GestureDetector } from "react-native-gesture-handler"
 import { theme } from "../../helpers/theme"
 import type { Frame } from "../../helpers/viewport"
-import { usePlanCamera } from "../../hooks/usePlanCamera"
+import { usePlanCamera, type PlanCamera } from "../../hooks/usePlanCamera"
 import { usePlanGestures, type PlanHandlers } from "../../hooks/usePlanGestures"
 import { useWheelZoom } from "../../hooks/useWheelZoom"
 import { PlanDrawing, type Drawing } from "./PlanDrawing"
@@ -13,14 +13,16 @@ type Props = Drawing &
 	PlanHandlers & {
 		/** Stands above the plan and shares its line with the zoom buttons, which otherwise float in a corner. */
 		toolbar?: ReactNode
+		ref?: Ref<PlanCamera>
 	}
 
 /** A floor plan that fills its parent, and can be pinched, panned, wheeled and tapped. */
-export function PlanView({ toolbar, onTap, drag, ...drawing }: Props): ReactElement {
+export function PlanView({ toolbar, ref, onTap, drag, ...drawing }: Props): ReactElement {
 	const [frame, setFrame] = useState<Frame>({ width: 0, height: 0, covered: 0 })
 	const camera = usePlanCamera(drawing.size, frame)
 	const gestures = usePlanGestures(camera, { onTap, drag })
 	const wheelTarget = useWheelZoom(camera.move)
+	useImperativeHandle(ref, () => camera)
 
 	function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
 		const { width, height } = nativeEvent.layout

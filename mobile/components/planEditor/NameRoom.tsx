@@ -1,88 +1,84 @@
-import type { Room } from "@musterbell/core/model/room"
-import { roomKey } from "@musterbell/core/rules/matchKeys"
-import { useState, type ReactElement } from "react"
-import { search } from "../../helpers/search"
-import type { RoomEdits } from "../../hooks/useRoomEdits"
-import type { Sketch } from "../../hooks/useSketch"
+import type { ImageSource } from "expo-image"
+import type { ReactElement } from "react"
+import { StyleSheet, View } from "react-native"
+import { theme } from "../../helpers/theme"
+import type { Size } from "../../helpers/viewport"
+import { type Naming, useRoomName } from "../../hooks/useRoomName"
+import { useSqueezed } from "../../hooks/useSpace"
 import { useWide } from "../../hooks/useWide"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
-import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
 import { TextField } from "../ui/TextField"
+import { CloseUp } from "./CloseUp"
 
-type Props = { sketch: Sketch; edits: RoomEdits; undrawn: Room[]; suggestion: string }
+type Props = Naming & { plan: Size; image: ImageSource | null }
 
-const mostOffered = 12
+const MOST_OFFERED = 12
 
 /** Names a new outline, gives it to a room that has none, or renames the selected room. */
-export function NameRoom({ sketch, edits, undrawn, suggestion }: Props): ReactElement {
-	const { selected, draft } = sketch
+export function NameRoom({ plan, image, ...naming }: Props): ReactElement {
+	const { sketch, edits } = naming
+	const { name, dirty, offered, chosen, type, choose, save } = useRoomName(naming)
 	const wide = useWide()
-	const [offeredName] = useState(selected?.name ?? suggestion)
-	const [name, setName] = useState(offeredName)
-	const [typed, setTyped] = useState("")
-	const offered = selected ? [] : search(undrawn, typed, (room) => room.name)
-	const chosen = undrawn.find((room) => roomKey(room.name) === roomKey(name.trim()))
+	const squeezed = useSqueezed()
 
-	function handleType(text: string): void {
-		setName(text)
-		setTyped(text)
-	}
-
-	async function handleSave(): Promise<void> {
-		if (edits.busy) return
-		const saving = selected
-			? edits.save(selected, { name })
-			: edits.save(chosen, { name: chosen?.name ?? name, polygon: draft })
-		if (await saving) sketch.select(selected)
-	}
-
-	const title = selected ? "Rename room" : "Name this room"
-	const save = <Button label="Save room" busy={edits.busy} onPress={handleSave} />
-	const fields = (
-		<>
-			<TextField
-				autoFocus
-				selectTextOnFocus
-				label="Room name"
-				value={name}
-				onChangeText={handleType}
-				error={edits.nameError}
-				autoCapitalize="words"
-				autoCorrect={false}
-				returnKeyType="done"
-				onSubmitEditing={handleSave}
-			/>
-			{!!edits.error && !edits.nameError && <Message kind="error" text={edits.error} />}
-			{offered.length > 0 && (
-				<ChoiceGroup
-					label="Or a room that is not drawn yet"
-					hint={offered.length > mostOffered ? `Type to find the other ${offered.length - mostOffered}.` : undefined}
-					options={offered.slice(0, mostOffered).map((room) => ({ value: room.id, label: room.name }))}
-					value={chosen?.id ?? null}
-					onChange={(id) => setName(undrawn.find((room) => room.id === id)?.name ?? name)}
-				/>
-			)}
-		</>
+	const title = sketch.selected ? "Rename room" : "Name this room"
+	const field = (
+		<TextField
+			autoFocus
+			selectTextOnFocus
+			label="Room name"
+			value={name}
+			onChangeText={type}
+			error={edits.nameError ?? edits.error}
+			autoCapitalize="words"
+			autoCorrect={false}
+			returnKeyType="done"
+			blurOnSubmit={false}
+			onSubmitEditing={save}
+		/>
+	)
+	const saveButton = <Button label="Save room" busy={edits.busy} onPress={save} />
+	const undrawnRooms = offered.length > 0 && (
+		<ChoiceGroup
+			label="Or a room that is not drawn yet"
+			hint={offered.length > MOST_OFFERED ? `Type to find the other ${offered.length - MOST_OFFERED}.` : undefined}
+			options={offered.slice(0, MOST_OFFERED).map((room) => ({ value: room.name, label: room.name }))}
+			value={chosen?.name}
+			onChange={choose}
+		/>
 	)
 
-	// Where there is space, the plan stays in sight, so that the room's number can be read from it.
+	// The room's number is read from the plan, so the plan stays in sight: whole at a desk, and in part on a sheet.
 	return wide ? (
 		<Card title={title}>
-			{fields}
-			{save}
-			<Button label="Cancel" variant="quiet" onPress={() => sketch.select(selected)} />
+			{field}
+			{undrawnRooms}
+			{saveButton}
+			<Button label="Cancel" variant="quiet" onPress={sketch.cancelNaming} />
 		</Card>
 	) : (
-		<Sheet
-			title={title}
-			dirty={name !== offeredName || draft.length > 4}
-			onClose={() => sketch.select(selected)}
-			footer={save}
-		>
-			{fields}
+		<Sheet title={title} dirty={dirty} onClose={sketch.cancelNaming} footer={saveButton}>
+			<View style={[styles.pair, squeezed && styles.sideBySide]}>
+				<CloseUp
+					plan={plan}
+					image={image}
+					outline={sketch.outline}
+					style={squeezed ? styles.thumbnail : styles.banner}
+				/>
+				<View style={squeezed && styles.restOfLine}>{field}</View>
+			</View>
+			{undrawnRooms}
 		</Sheet>
 	)
 }
+
+const styles = StyleSheet.create({
+	pair: { gap: theme.spacing.sm },
+	sideBySide: { flexDirection: "row", alignItems: "flex-start" },
+	banner: { height: 132 },
+	thumbnail: { width: 84, height: 84 },
+	restOfLine: { flex: 1 },
+})

@@ -21,26 +21,25 @@ export const DrawnOutlines = memo(function DrawnOutlines(props: { rooms: Room[];
 	))
 })
 
-type Props = { polygon: Point[]; scale: number; open: boolean }
+type Props = {
+	polygon: Point[]
+	scale: number
+	open?: boolean
+	/** Drawn filled: the corner that closes an open outline, or the point that the arrows move. */
+	marked?: Point
+}
 
-/** The outline in hand. While it is open, its first corner is filled, since a tap there closes it. */
-export function ActiveOutline({ polygon, scale, open }: Props): ReactElement | null {
+/** The outline in hand. */
+export function ActiveOutline({ polygon, scale, open, marked }: Props): ReactElement | null {
 	const Shape = open ? Polyline : Polygon
 	if (polygon.length === 0) return null
 	return (
 		<>
 			<Shape points={svgPoints(polygon)} fill={brand} fillOpacity={0.18} stroke={brand} strokeWidth={2.5 / scale} />
 			{polygon.map(({ x, y }, index) => (
-				<Circle
-					key={index}
-					cx={x}
-					cy={y}
-					r={7 / scale}
-					fill={open && index === 0 ? brand : white}
-					stroke={brand}
-					strokeWidth={2.5 / scale}
-				/>
+				<Circle key={index} cx={x} cy={y} r={7 / scale} fill={white} stroke={brand} strokeWidth={2.5 / scale} />
 			))}
+			{marked && <Circle cx={marked.x} cy={marked.y} r={7 / scale} fill={brand} />}
 		</>
 	)
 }

@@ -8,12 +8,11 @@ import { BlankSlate } from "../../components/ui/BlankSlate"
 import { IconButton } from "../../components/ui/IconButton"
 import { LoadingState } from "../../components/ui/LoadingState"
 import { Message } from "../../components/ui/Message"
-import { useSchoolId } from "../../contexts/SchoolContext"
 import { useServices } from "../../contexts/ServicesContext"
-import { useStores } from "../../contexts/StoresContext"
 import { useAction } from "../../hooks/useAction"
 import { useDirectory } from "../../hooks/useDirectory"
 import { useDroppedFiles } from "../../hooks/useDroppedFiles"
+import { useSetupChange } from "../../hooks/useSetupChange"
 import type { PickedFile } from "../../services/device"
 import { formWith, UPLOAD_TIMEOUT } from "../../services/upload"
 import type { ScreenProps } from "../../types/navigation"
@@ -21,8 +20,7 @@ import type { ScreenProps } from "../../types/navigation"
 export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor">): ReactElement {
 	const { floorId } = route.params
 	const { device } = useServices()
-	const stores = useStores()
-	const schoolId = useSchoolId()
+	const change = useSetupChange()
 	const directory = useDirectory()
 	const floor = directory?.floors.find(({ id }) => id === floorId)
 	const [replacement, setReplacement] = useState<PickedFile | null>(null)
@@ -33,8 +31,7 @@ export function PlanEditorScreen({ navigation, route }: ScreenProps<"PlanEditor"
 	const upload = useAction(async (picture: PickedFile) => {
 		setReplacement(null)
 		const form = formWith("plan", [picture], planLimits.uploadMegabytes)
-		await stores.api.put(`/schools/${schoolId}/floors/${floorId}/plan`, form, { timeout: UPLOAD_TIMEOUT })
-		await stores.directory.refresh(schoolId)
+		await change((api, school) => api.put(`${school}/floors/${floorId}/plan`, form, { timeout: UPLOAD_TIMEOUT }))
 	})
 
 	function handlePicture(picture: PickedFile | null | undefined): void {
