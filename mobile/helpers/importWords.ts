@@ -46,8 +46,8 @@ export function countOf(count: number, kind: ImportKind): string {
 	return counted(count, nouns[kind].one, nouns[kind].many)
 }
 
-/** The first few, and then how many more there are. */
-export function namesIn({ count, first }: Listing, most = first.length): string[] {
-	const names = first.slice(0, most)
-	return count > names.length ? [...names, `and ${(count - names.length).toLocaleString("en")} more`] : names
+/** "7", or "First 200 of 1,504" */
+export function listingCount({ count, first }: Listing<unknown>): string {
+	const all = count.toLocaleString("en")
+	return first.length < count ? `First ${first.length} of ${all}` : all
 }

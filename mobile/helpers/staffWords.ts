@@ -6,14 +6,13 @@ import { countRecords } from "./recordNouns"
 import { theme } from "./theme"
 import { recentTime } from "./time"
 
-function inviteVerb(people: StaffMember[]): string {
+export function inviteVerb(people: StaffMember[]): string {
 	return people.every(({ lastSeenAt }) => lastSeenAt) ? "Remind" : "Invite"
 }
 
-/** "Invite 12 people", "Remind Dana Reyes" */
-export function inviteLabel(people: StaffMember[]): string {
-	const [first, second] = people
-	return `${inviteVerb(people)} ${first && !second ? first.name : countRecords("users", people.length)}`
+/** "Invite 12 people", "Remind 1 person" */
+export function inviteTitle(people: StaffMember[]): string {
+	return `${inviteVerb(people)} ${countRecords("users", people.length)}`
 }
 
 /** What the office should know about someone's account. Nothing, when all is well. */

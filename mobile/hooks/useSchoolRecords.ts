@@ -12,12 +12,12 @@ export function useSchoolRecords(): { records: SchoolRecords | undefined; failed
 	const schoolId = useSchoolId()
 	const { live } = useStores()
 	const directory = useDirectory()
-	const { data: staff, error, mutate } = useSWR<StaffMember[]>(`/schools/${schoolId}/users`)
+	const { data: staff, error, isValidating, mutate } = useSWR<StaffMember[]>(`/schools/${schoolId}/users`)
 
 	// Live state carries the directory's version, so the roster itself is fetched only if it has changed.
 	const check = useCallback(() => void Promise.all([mutate(), live.refresh(schoolId)]), [mutate, live, schoolId])
 	useFocusEffect(check)
 
 	const records = useMemo(() => directory && staff && { ...directory, staff }, [directory, staff])
-	return { records, failed: !!error, retry: check }
+	return { records, failed: !!error && !isValidating, retry: check }
 }

@@ -41,7 +41,7 @@ test("each line of Readiness is raised, and goes once its own fix is made", asyn
 
 	/** The person does as the e-mail asks. */
 	async function mailTo({ email }: { email: string }) {
-		await press(page, "E-mail everyone here (1)")
+		await row(page, "(Invite|Remind) 1 person").click()
 		await sendInvitations(page, "1 e-mail sent.")
 		const { token } = await ok(world.nobody.post("/auth/link", await world.mailbox.next(email)))
 		await ok(apiClient(world.url, token).patch("/me", { pushToken: `local:${email}`, notificationsAllowed: true }))
@@ -65,7 +65,9 @@ test("each line of Readiness is raised, and goes once its own fix is made", asyn
 	await mend("School details not confirmed", async () => {
 		await page.getByRole("textbox", { name: "Office phone" }).fill("555-0142")
 		await row(page, "Time zone").click()
+		await expect(page.getByRole("radio").first()).toBeChecked()
 		await page.getByRole("searchbox").fill("eastern york")
+		await expectAccessible(page)
 		await page.getByRole("radio", { name: "America/New York" }).click()
 		await save(page)
 	})

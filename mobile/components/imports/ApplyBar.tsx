@@ -33,8 +33,8 @@ export function ApplyBar({ preview: { summary, problems }, removing, busy, error
 
 	return (
 		<>
-			{!!error && <Message kind="error" text={`${error} It is safe to import the same files again.`} />}
-			{problems.count > 0 && (
+			{!!error && <Message kind="error" text={`${error} Nothing is imported twice.`} />}
+			{problems.count > 0 && !error && (
 				<Text variant="small" muted center>
 					{counted(problems.count, "problem")} to look over first.
 				</Text>

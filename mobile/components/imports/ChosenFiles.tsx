@@ -1,5 +1,5 @@
-import type { FileMapping, ImportedFile } from "@musterbell/core/contract/imports"
-import { Fragment, useState, type ReactElement } from "react"
+import type { ImportedFile } from "@musterbell/core/contract/imports"
+import { Fragment, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { fileKindLook, isPartOf, shortFileName } from "../../helpers/importWords"
 import { theme } from "../../helpers/theme"
@@ -8,8 +8,6 @@ import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
-import { Message } from "../ui/Message"
-import { ColumnsSheet } from "./ColumnsSheet"
 
 type Props = {
 	uploads: PickedFile[]
@@ -18,18 +16,10 @@ type Props = {
 	disabled: boolean
 	onAdd: () => void
 	onRemove: (upload: PickedFile) => void
-	onMap: (name: string, mapping: FileMapping) => void
+	onOpen: (file: ImportedFile) => void
 }
 
-export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }: Props): ReactElement {
-	const [mapped, setMapped] = useState<ImportedFile | null>(null)
-	const unknown = files.find(({ kind }) => kind === "unknown")
-
-	function handleSave(name: string, mapping: FileMapping): void {
-		setMapped(null)
-		onMap(name, mapping)
-	}
-
+export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onOpen }: Props): ReactElement {
 	function renderFile(file: ImportedFile, right?: ReactElement): ReactElement {
 		const { title: label, icon } = fileKindLook[file.kind]
 		const columns = Object.values(file.columns).join(", ")
@@ -41,7 +31,7 @@ export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }
 				tint={file.kind === "unknown" || file.kind === "empty" ? theme.tints.amberSoft : undefined}
 				title={shortFileName(file.name)}
 				subtitle={columns ? `${label}: ${columns}` : label}
-				onPress={file.headings.length > 0 && !disabled ? () => setMapped(file) : undefined}
+				onPress={file.headings.length > 0 && !disabled ? () => onOpen(file) : undefined}
 				right={right}
 			/>
 		)
@@ -68,26 +58,10 @@ export function ChosenFiles({ uploads, files, disabled, onAdd, onRemove, onMap }
 	}
 
 	return (
-		<>
-			<Card rows title="Files" count={uploads.length}>
-				{uploads.map(renderUpload)}
-				<Button label="Add more files" icon="add" variant="quiet" disabled={disabled} onPress={onAdd} />
-			</Card>
-			{unknown && (
-				<Message
-					kind="warning"
-					text={`We do not know the columns in ${shortFileName(unknown.name)}.`}
-					action={{ label: "Match columns", onPress: () => setMapped(unknown) }}
-				/>
-			)}
-			{mapped && (
-				<ColumnsSheet
-					file={mapped}
-					onSave={(mapping) => handleSave(mapped.name, mapping)}
-					onClose={() => setMapped(null)}
-				/>
-			)}
-		</>
+		<Card rows title="Files" count={uploads.length}>
+			{uploads.map(renderUpload)}
+			<Button label="Add more files" icon="add" variant="quiet" disabled={disabled} onPress={onAdd} />
+		</Card>
 	)
 }
 

@@ -10,7 +10,6 @@ import { useState, type ReactElement } from "react"
 import { fieldLabels, fileKindLook, shortFileName } from "../../helpers/importWords"
 import { Button } from "../ui/Button"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
-import { Message } from "../ui/Message"
 import { PickerSheet } from "../ui/PickerSheet"
 import { SelectField } from "../ui/SelectField"
 import { Sheet } from "../ui/Sheet"
@@ -47,12 +46,8 @@ export function ColumnsSheet({ file, onSave, onClose }: Props): ReactElement {
 			subtitle={shortFileName(file.name)}
 			dirty={chosen !== file.columns}
 			onClose={onClose}
-			footer={
-				<>
-					{tried && !!missing && <Message kind="error" text={missing} />}
-					<Button label={kind === "ignore" ? "Skip this file" : "Use these columns"} onPress={handleSave} />
-				</>
-			}
+			error={tried ? missing : null}
+			footer={<Button label={kind === "ignore" ? "Skip this file" : "Use these columns"} onPress={handleSave} />}
 		>
 			<ChoiceGroup label="What is in this file?" options={kinds} value={kind} onChange={setKind} />
 			{fields.map((field) => (

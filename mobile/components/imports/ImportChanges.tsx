@@ -1,7 +1,8 @@
 import { importKinds, type ImportKind, type ImportOutcome, type KindSummary } from "@musterbell/core/contract/imports"
 import { useState, type ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { countOf, fileKindLook, namesIn } from "../../helpers/importWords"
+import { countOf, fileKindLook } from "../../helpers/importWords"
+import { someOf } from "../../helpers/someOf"
 import { theme, type Tint } from "../../helpers/theme"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
@@ -18,7 +19,7 @@ export function ImportChanges({ outcome: { status, summary }, removing, onRemovi
 
 	function renderKind(kind: ImportKind): ReactElement | null {
 		const { title: label, icon } = fileKindLook[kind]
-		const counts = countsOf(summary[kind])
+		const counts = countsOf(summary[kind], withAbsent.includes(kind) && removing.includes(kind))
 		if (counts.length === 0) return null
 		const spoken = `${label}: ${counts.map((count) => count.label).join(", ")}`
 		return (
@@ -47,7 +48,7 @@ export function ImportChanges({ outcome: { status, summary }, removing, onRemovi
 							key={kind}
 							divider
 							label={`Remove ${countOf(summary[kind].absent.count, kind)}`}
-							description={namesIn(summary[kind].absent, 3).join(", ")}
+							description={someOf(summary[kind].absent.first.slice(0, 3), summary[kind].absent.count)}
 							value={removing.includes(kind)}
 							onChange={(remove) => onRemoving(remove ? [...removing, kind] : removing.filter((each) => each !== kind))}
 						/>
@@ -59,11 +60,13 @@ export function ImportChanges({ outcome: { status, summary }, removing, onRemovi
 	)
 }
 
-function countsOf({ added, changed, unchanged, leftOut, removed }: KindSummary): { label: string; tint: Tint }[] {
+function countsOf(summary: KindSummary, willRemove: boolean): { label: string; tint: Tint }[] {
+	const { added, changed, unchanged, leftOut, absent, removed } = summary
 	return [
 		{ count: added.count, word: "new", tint: theme.tints.greenSoft },
 		{ count: changed.count, word: "changed", tint: theme.tints.blueSoft },
 		{ count: leftOut, word: "left out", tint: theme.tints.amberSoft },
+		{ count: willRemove ? absent.count : 0, word: "to remove", tint: theme.tints.redSoft },
 		{ count: removed, word: "removed", tint: theme.tints.redSoft },
 		{ count: unchanged, word: "unchanged", tint: theme.tints.greySoft },
 	].flatMap(({ count, word, tint }) => (count > 0 ? { label: `${count.toLocaleString("en")} ${word}`, tint } : []))

@@ -1,31 +1,22 @@
-import type { ImportOutcome } from "@musterbell/core/contract/imports"
-import { useState, type ReactElement } from "react"
-import { shortFileName } from "../../helpers/importWords"
+import type { ImportOutcome, ImportProblem } from "@musterbell/core/contract/imports"
+import { dotted } from "@musterbell/core/lib/words"
+import type { ReactElement } from "react"
+import { listingCount, shortFileName } from "../../helpers/importWords"
 import { theme } from "../../helpers/theme"
-import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
 import { ListRow } from "../ui/ListRow"
+import { ShortList } from "../ui/ShortList"
 
-const shownAtFirst = 5
+function renderProblem({ file, row, message }: ImportProblem, index: number): ReactElement {
+	const place = dotted(`Row ${row}`, shortFileName(file))
+	return <ListRow key={index} divider icon="warning" tint={theme.tints.amberSoft} title={message} subtitle={place} />
+}
 
-export function ImportProblems({ problems: { count, first } }: Pick<ImportOutcome, "problems">): ReactElement | null {
-	const [expanded, setExpanded] = useState(false)
-	const shown = expanded ? first : first.slice(0, shownAtFirst)
-	if (count === 0) return null
-
+export function ImportProblems({ problems }: Pick<ImportOutcome, "problems">): ReactElement | null {
+	if (problems.count === 0) return null
 	return (
-		<Card rows title="Problems" count={shown.length < count ? `First ${shown.length} of ${count}` : count}>
-			{shown.map(({ file, row, message }, index) => (
-				<ListRow
-					key={index}
-					divider
-					icon="warning"
-					tint={theme.tints.amberSoft}
-					title={`${shortFileName(file)}, row ${row}`}
-					subtitle={message}
-				/>
-			))}
-			{shown.length < first.length && <Button label="Show more" variant="quiet" onPress={() => setExpanded(true)} />}
+		<Card rows title="Problems" count={listingCount(problems)}>
+			<ShortList items={problems.first} renderItem={renderProblem} />
 		</Card>
 	)
 }

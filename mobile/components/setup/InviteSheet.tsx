@@ -1,20 +1,19 @@
 import { counted } from "@musterbell/core/lib/words"
 import type { StaffMember } from "@musterbell/core/model/staffMember"
 import type { ReactElement } from "react"
-import { someOf } from "../../helpers/someOf"
-import { inviteLabel } from "../../helpers/staffWords"
+import { View } from "react-native"
+import { inviteTitle } from "../../helpers/staffWords"
 import { useInvitations } from "../../hooks/useInvitations"
 import { Button } from "../ui/Button"
+import { ListRow } from "../ui/ListRow"
 import { Message } from "../ui/Message"
 import { ProgressBar } from "../ui/ProgressBar"
 import { Sheet } from "../ui/Sheet"
+import { ShortList } from "../ui/ShortList"
 import { Text } from "../ui/Text"
 
-const ADDRESSES_SHOWN = 5
-
-function addressesOf(people: StaffMember[]): string {
-	const shown = people.slice(0, ADDRESSES_SHOWN).map(({ email }) => email)
-	return someOf(shown, people.length)
+function renderPerson({ id, name, email }: StaffMember): ReactElement {
+	return <ListRow key={id} divider title={name} subtitle={email} />
 }
 
 export function InviteSheet({ people, onClose }: { people: StaffMember[]; onClose: () => void }): ReactElement {
@@ -33,8 +32,15 @@ export function InviteSheet({ people, onClose }: { people: StaffMember[]; onClos
 	)
 
 	return (
-		<Sheet title={inviteLabel(people)} onClose={onClose} footer={footer}>
-			<Text>An e-mail with a link to sign in, and how to set up their phone, goes to {addressesOf(people)}.</Text>
+		<Sheet title={inviteTitle(people)} onClose={onClose} footer={footer}>
+			{stopped && (
+				<Message
+					kind="error"
+					title={error ?? `${counted(unsent.length, "e-mail")} not sent.`}
+					text={error ? undefined : "Check the spelling below. If it is right, the mail server may be down."}
+				/>
+			)}
+			{!busy && sent.length > 0 && <Message kind="success" title={`${counted(sent.length, "e-mail")} sent.`} />}
 			{busy && people.length > 1 && (
 				<>
 					<ProgressBar value={sent.length} total={people.length} />
@@ -43,13 +49,11 @@ export function InviteSheet({ people, onClose }: { people: StaffMember[]; onClos
 					</Text>
 				</>
 			)}
-			{!busy && sent.length > 0 && <Message kind="success" title={`${counted(sent.length, "e-mail")} sent.`} />}
-			{stopped && (
-				<Message
-					kind="error"
-					title={error ?? `Not sent to ${addressesOf(unsent)}.`}
-					text={error ? undefined : "Check the spelling. If it is right, the mail server may be down."}
-				/>
+			{!stopped && <Text>The e-mail has a link to sign in, and says how to set up their phone.</Text>}
+			{!finished && (
+				<View>
+					<ShortList first={3} items={busy ? people : unsent} renderItem={renderPerson} />
+				</View>
 			)}
 		</Sheet>
 	)

@@ -1,13 +1,16 @@
 import { dotted } from "@musterbell/core/lib/words"
 import type { Gap } from "@musterbell/core/model/readiness"
-import { type ComponentProps, type ComponentType, type ReactElement, type ReactNode, useState } from "react"
+import { type ComponentProps, type ComponentType, type ReactElement, useState } from "react"
 import { StyleSheet, View } from "react-native"
 import { gapLook } from "../../helpers/gaps"
 import { countRecords, type RecordNoun, recordNouns } from "../../helpers/recordNouns"
 import { theme } from "../../helpers/theme"
+import { useSqueezed } from "../../hooks/useSpace"
 import type { RecordSheetProps, SchoolRecords } from "../../types/setup"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
+import type { IconName } from "../ui/Icon"
+import { IconButton } from "../ui/IconButton"
 import { ListRow } from "../ui/ListRow"
 import { Message } from "../ui/Message"
 import { screenStyles } from "../ui/Screen"
@@ -27,13 +30,15 @@ type Props<Item> = {
 	extrasOf?: (item: Item) => Pick<ComponentProps<typeof ListRow>, "right" | "children">
 	Sheet: ComponentType<RecordSheetProps<Item>>
 	onAdded?: (item: Item) => void
-	footer?: ReactNode
+	/** Under the list, or in the header while the keyboard leaves no room there. */
+	action?: { label: string; icon: IconName; variant?: "secondary"; onPress: () => void }
 }
 
 /** Search, add, edit and delete, for any kind of record. */
 export function RecordList<Item extends { id: string }>(props: Props<Item>): ReactElement {
-	const { noun, records, items, gap, nameOf, detailOf, extrasOf, Sheet, onAdded, footer } = props
+	const { noun, records, items, gap, nameOf, detailOf, extrasOf, Sheet, onAdded, action } = props
 	const { title, one, many } = recordNouns[noun]
+	const squeezed = useSqueezed()
 	const [editing, setEditing] = useState<{ record?: Item } | null>(null)
 	const [outcome, setOutcome] = useState<string | null>(null)
 
@@ -57,15 +62,21 @@ export function RecordList<Item extends { id: string }>(props: Props<Item>): Rea
 	const fix = gap && items.length > 0 && (
 		<Message strip kind="warning" icon={gapLook[gap].icon} text={gapLook[gap].fix} />
 	)
+	const buttons = (
+		<>
+			{action && squeezed && <IconButton outlined {...action} />}
+			<Button compact icon="add" label="Add" accessibilityLabel={`Add ${one}`} onPress={() => handleEdit()} />
+		</>
+	)
 	const record = editing?.record
 	return (
 		<>
 			<SetupPage
 				title={title}
 				subtitle={dotted(gap && gapLook[gap].label, countRecords(noun, items.length))}
-				right={<Button compact icon="add" label="Add" accessibilityLabel={`Add ${one}`} onPress={() => handleEdit()} />}
+				right={buttons}
 				strips={outcome ? <Message strip kind="success" text={outcome} /> : fix}
-				footer={footer}
+				footer={action && !squeezed && <Button {...action} />}
 				scroll={items.length === 0}
 			>
 				{items.length === 0 ? (

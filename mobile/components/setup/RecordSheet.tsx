@@ -4,7 +4,6 @@ import { recordNouns } from "../../helpers/recordNouns"
 import { theme } from "../../helpers/theme"
 import type { RecordForm } from "../../hooks/useRecordForm"
 import { Button } from "../ui/Button"
-import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
 import { DeleteSheet } from "./DeleteSheet"
 
@@ -21,17 +20,14 @@ export function RecordSheet<Draft>({ form, saved, children }: Props<Draft>): Rea
 	const title = `${saved ? "Edit" : "Add"} ${recordNouns[form.noun].one}`
 
 	const footer = (
-		<>
-			{!!form.error && <Message kind="error" text={form.error} />}
-			<View style={styles.buttons}>
-				{saved && <Button label="Delete" icon="trash" variant="dangerOutline" onPress={() => setDeleting(true)} />}
-				<Button label="Save" busy={form.busy} onPress={form.submit} style={styles.save} />
-			</View>
-		</>
+		<View style={styles.buttons}>
+			{saved && <Button label="Delete" icon="trash" variant="dangerOutline" onPress={() => setDeleting(true)} />}
+			<Button label="Save" busy={form.busy} onPress={form.submit} style={styles.save} />
+		</View>
 	)
 
 	return (
-		<Sheet title={title} dirty={form.dirty} onClose={form.close} footer={footer}>
+		<Sheet title={title} dirty={form.dirty} onClose={form.close} error={form.error} footer={footer}>
 			{children}
 			{saved && deleting && (
 				<DeleteSheet

@@ -10,6 +10,13 @@ type Props = { value: string; onChange: (timeZone: string) => void; error?: stri
 
 const placeOf = (timeZone: string): string => timeZone.replaceAll("_", " ")
 
+/** The chosen zone, then the rest of its continent, then the world. */
+function nearestFirst(zones: TimeZone[], chosen: string): TimeZone[] {
+	const continent = chosen.slice(0, chosen.indexOf("/") + 1)
+	const distance = ({ id }: TimeZone): number => Number(id !== chosen) + Number(!id.startsWith(continent))
+	return [...zones].sort((one, other) => distance(one) - distance(other) || (one.id < other.id ? -1 : 1))
+}
+
 export function TimeZoneField({ value, onChange, error }: Props): ReactElement {
 	const zones = useSWR<TimeZone[]>("/time-zones")
 	const now = useNow(10_000)
@@ -34,7 +41,11 @@ export function TimeZoneField({ value, onChange, error }: Props): ReactElement {
 				title="Time zone"
 				searchLabel="Search by city or zone"
 				emptyText={zones.error ? "The time zones did not load. Check your connection." : "Loading the time zones…"}
-				options={(zones.data ?? []).map(({ id, name }) => ({ value: id, label: placeOf(id), detail: name }))}
+				options={nearestFirst(zones.data ?? [], value).map(({ id, name }) => ({
+					value: id,
+					label: placeOf(id),
+					detail: name,
+				}))}
 				selected={[value]}
 				onPick={handlePick}
 				onClose={() => setOpen(false)}

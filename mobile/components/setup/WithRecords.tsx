@@ -1,8 +1,8 @@
 import type { ReactElement } from "react"
 import { useSchoolRecords } from "../../hooks/useSchoolRecords"
 import type { SchoolRecords } from "../../types/setup"
+import { NotLoaded } from "../office/NotLoaded"
 import { ErrorState } from "../ui/ErrorState"
-import { LoadingState } from "../ui/LoadingState"
 import { SetupPage } from "./SetupPage"
 
 type Props = { title: string; children: (records: SchoolRecords) => ReactElement }
@@ -11,5 +11,5 @@ type Props = { title: string; children: (records: SchoolRecords) => ReactElement
 export function WithRecords({ title, children }: Props): ReactElement {
 	const { records, failed, retry } = useSchoolRecords()
 	if (records) return children(records)
-	return <SetupPage title={title}>{failed ? <ErrorState onRetry={retry} /> : <LoadingState />}</SetupPage>
+	return <SetupPage title={title}>{failed ? <ErrorState onRetry={retry} /> : <NotLoaded />}</SetupPage>
 }

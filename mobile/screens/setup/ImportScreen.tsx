@@ -1,7 +1,9 @@
-import type { ReactElement } from "react"
+import type { FileMapping, ImportedFile } from "@musterbell/core/contract/imports"
+import { type ReactElement, useState } from "react"
 import { DiscardGuard } from "../../components/DiscardGuard"
 import { ApplyBar } from "../../components/imports/ApplyBar"
 import { ChosenFiles } from "../../components/imports/ChosenFiles"
+import { ColumnsSheet } from "../../components/imports/ColumnsSheet"
 import { DropZone } from "../../components/imports/DropZone"
 import { ImportChanges } from "../../components/imports/ImportChanges"
 import { ImportProblems } from "../../components/imports/ImportProblems"
@@ -20,6 +22,7 @@ import type { ScreenProps } from "../../types/navigation"
 export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElement {
 	const { device } = useServices()
 	const { choices, report, removing, reading, applying, choose, setFiles, setRemoving, apply } = useImport()
+	const [matching, setMatching] = useState<ImportedFile | null>(null)
 	const busy = reading.busy || applying.busy
 	const done = report?.status === "applied"
 	useDroppedFiles(handleFiles)
@@ -33,6 +36,11 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 
 	async function handlePick(): Promise<void> {
 		handleFiles(await device.files.pickDocuments())
+	}
+
+	function handleMatch({ name }: ImportedFile, mapping: FileMapping): void {
+		setMatching(null)
+		choose({ mapping: { ...choices.mapping, [name]: mapping } })
 	}
 
 	if (choices.files.length === 0) {
@@ -50,7 +58,7 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 				<Message
 					kind="success"
 					title="Imported."
-					text="No e-mail was sent. Invite staff from Setup when you are ready."
+					text={report.summary.staff.added.count > 0 ? "No e-mail was sent. Invite the staff from Setup." : undefined}
 				/>
 				<ImportChanges outcome={report} removing={removing} onRemoving={setRemoving} />
 				<ImportProblems problems={report.problems} />
@@ -60,14 +68,15 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 	}
 
 	const preview = report?.status === "preview" ? report : null
+	const unknown = report?.files.find(({ kind }) => kind === "unknown")
+	const footer = preview ? (
+		<ApplyBar preview={preview} removing={removing} {...applying} onApply={apply} />
+	) : (
+		unknown && <Button label="Match columns" onPress={() => setMatching(unknown)} />
+	)
 	return (
-		<SetupPage
-			key="preview"
-			title="Import"
-			subtitle="Nothing is saved until you import"
-			footer={preview && <ApplyBar preview={preview} removing={removing} {...applying} onApply={apply} />}
-		>
-			<DiscardGuard when={Object.keys(choices.mapping).length > 0} />
+		<SetupPage key="preview" title="Import" subtitle="Nothing is saved until you import" footer={footer}>
+			<DiscardGuard when={!applying.busy} />
 			{report?.status === "needsSchool" && (
 				<SchoolQuestion schools={report.schools} onPick={(school) => choose({ school })} />
 			)}
@@ -77,7 +86,7 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 				disabled={busy}
 				onAdd={handlePick}
 				onRemove={(removed) => setFiles(choices.files.filter((file) => file !== removed))}
-				onMap={(name, mapping) => choose({ mapping: { ...choices.mapping, [name]: mapping } })}
+				onOpen={setMatching}
 			/>
 			{reading.busy && <LoadingState label="Reading the files…" />}
 			{!!reading.error && (
@@ -93,6 +102,13 @@ export function ImportScreen({ navigation }: ScreenProps<"Import">): ReactElemen
 			)}
 			{preview && <ImportChanges outcome={preview} removing={removing} onRemoving={setRemoving} />}
 			{preview && <ImportProblems problems={preview.problems} />}
+			{matching && (
+				<ColumnsSheet
+					file={matching}
+					onSave={(mapping) => handleMatch(matching, mapping)}
+					onClose={() => setMatching(null)}
+				/>
+			)}
 		</SetupPage>
 	)
 }

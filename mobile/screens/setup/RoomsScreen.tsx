@@ -4,7 +4,6 @@ import type { ReactElement } from "react"
 import { RecordList } from "../../components/setup/RecordList"
 import { RoomSheet } from "../../components/setup/RoomSheet"
 import { WithRecords } from "../../components/setup/WithRecords"
-import { Button } from "../../components/ui/Button"
 import { floorChoices, labelsOf } from "../../helpers/choices"
 import { useOpenPlan } from "../../hooks/useOpenPlan"
 import type { ScreenProps } from "../../types/navigation"
@@ -25,7 +24,7 @@ export function RoomsScreen({ route }: ScreenProps<"Rooms">): ReactElement {
 				nameOf={({ name }) => name}
 				detailOf={(room) => dotted(floorLabel(room.floorId), !isDrawn(room) && "Not drawn")}
 				Sheet={RoomSheet}
-				footer={<Button label="Draw on the plan" icon="map" variant="secondary" onPress={openPlan} />}
+				action={{ label: "Draw on the plan", icon: "map", variant: "secondary", onPress: openPlan }}
 			/>
 		)
 	}

@@ -8,11 +8,10 @@ import { InviteSheet } from "../../components/setup/InviteSheet"
 import { RecordList } from "../../components/setup/RecordList"
 import { StaffSheet } from "../../components/setup/StaffSheet"
 import { WithRecords } from "../../components/setup/WithRecords"
-import { Button } from "../../components/ui/Button"
 import { IconButton } from "../../components/ui/IconButton"
 import { Pill } from "../../components/ui/Pill"
 import { labelsOf, roomChoices } from "../../helpers/choices"
-import { inviteLabel, staffBadges } from "../../helpers/staffWords"
+import { inviteTitle, inviteVerb, staffBadges } from "../../helpers/staffWords"
 import { theme } from "../../helpers/theme"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import type { ScreenProps } from "../../types/navigation"
@@ -28,7 +27,7 @@ export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
 			<IconButton
 				outlined
 				icon="mail-outline"
-				label={inviteLabel([member])}
+				label={`${inviteVerb([member])} ${member.name}`}
 				color={theme.colors.brand}
 				onPress={() => setInviting([member])}
 			/>
@@ -53,7 +52,7 @@ export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
 		const roomName = labelsOf(roomChoices(records))
 		const shown = records.staff.filter((member) => !staffGap || hasGap(member, staffGap))
 		const toInvite = gap === "noRoom" ? [] : shown.filter((member) => hasGap(member, staffGap ?? "neverSignedIn"))
-		const label = staffGap ? "E-mail everyone here" : "Invite all who have not signed in"
+		const inviteAll = { label: inviteTitle(toInvite), icon: "mail", onPress: () => setInviting(toInvite) } as const
 
 		return (
 			<RecordList
@@ -68,11 +67,7 @@ export function StaffScreen({ route }: ScreenProps<"Staff">): ReactElement {
 				extrasOf={(member) => ({ right: renderInviteButton(member), children: renderBadges(member) })}
 				Sheet={StaffSheet}
 				onAdded={(member) => !member.hasEnded && setInviting([member])}
-				footer={
-					toInvite.length > 0 && (
-						<Button label={`${label} (${toInvite.length})`} icon="mail" onPress={() => setInviting(toInvite)} />
-					)
-				}
+				action={toInvite.length > 0 ? inviteAll : undefined}
 			/>
 		)
 	}
