@@ -12,7 +12,6 @@ import { useForm } from "../../hooks/useForm"
 import { newId } from "../../lib/newId"
 import { Button } from "../ui/Button"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
-import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
 import { TextField } from "../ui/TextField"
 
@@ -43,19 +42,13 @@ export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 	const when = form.field("scheduledAt")
 	const { date, time } = when.value
 
-	const footer = (
-		<>
-			{!!form.error && <Message kind="error" text={form.error} />}
-			<Button label="Save drill" busy={form.busy} onPress={form.submit} />
-		</>
-	)
-
 	return (
 		<Sheet
 			title={drill ? "Edit drill" : "Schedule a drill"}
 			subtitle="It never starts by itself: you start it."
 			dirty={form.dirty}
-			footer={footer}
+			error={form.error}
+			footer={<Button label="Save drill" busy={form.busy} onPress={form.submit} />}
 			onClose={onClose}
 		>
 			<ChoiceGroup label="Type" options={typeOptions} {...form.field("type")} />

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import type { LiveMap } from "../../hooks/useLiveMap"
 import { Card } from "../ui/Card"
-import { Pinned } from "../ui/Text"
 import { FloorPlan } from "./FloorPlan"
 import { FloorTabs } from "./FloorTabs"
 import { Legend } from "./Legend"
@@ -14,11 +13,9 @@ export function DeskMap({ map }: { map: LiveMap }): ReactElement {
 	return (
 		<Card style={styles.card}>
 			<ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-				<Pinned>
-					{map.floor && <FloorPlan map={map} floor={map.floor} toolbar={<FloorTabs map={map} />} style={styles.plan} />}
-					<OffPlan map={map} />
-					<Legend map={map} />
-				</Pinned>
+				{map.floor && <FloorPlan map={map} floor={map.floor} toolbar={<FloorTabs map={map} />} style={styles.plan} />}
+				<OffPlan map={map} />
+				<Legend map={map} />
 			</ScrollView>
 		</Card>
 	)
@@ -29,5 +26,5 @@ const { spacing } = theme
 const styles = StyleSheet.create({
 	card: { flex: 1, marginVertical: spacing.md, marginLeft: spacing.md, paddingHorizontal: 0, paddingVertical: 0 },
 	content: { flexGrow: 1, gap: spacing.sm, padding: spacing.md },
-	plan: { flex: 1, minHeight: 340 },
+	plan: { flex: 1, minHeight: 380 },
 })

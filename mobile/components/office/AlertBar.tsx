@@ -18,7 +18,8 @@ import { LivePill } from "../live/LivePill"
 import { Button } from "../ui/Button"
 import { IconButton } from "../ui/IconButton"
 import { IconDisc } from "../ui/IconDisc"
-import { Pinned, Text } from "../ui/Text"
+import { ScreenTitle } from "../ui/ScreenTitle"
+import { Text } from "../ui/Text"
 
 type Props = {
 	alert: Alert
@@ -47,45 +48,41 @@ export const AlertBar = memo(function AlertBar({ alert, onBack, onEnd }: Props):
 
 	return (
 		<View style={[styles.bar, { backgroundColor: fill, paddingTop: insets.top + theme.spacing.sm }]}>
-			<Pinned>
-				<View style={[styles.what, { flexBasis: leastWidth * textScale }]}>
-					{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
-					<IconDisc icon={icon} tint={{ fill: ink, ink: fill }} size={48} />
-					<View style={styles.words}>
-						<Text variant="title" role="heading" aria-level={1} color={ink} numberOfLines={1}>
-							{dotted(name, schoolName)}
+			<View style={[styles.what, { flexBasis: leastWidth * textScale }]}>
+				{onBack && <IconButton icon="chevron-back" label="Back" color={ink} onPress={onBack} />}
+				<IconDisc icon={icon} tint={{ fill: ink, ink: fill }} size={48} />
+				<View style={styles.words}>
+					<ScreenTitle variant="title" color={ink} numberOfLines={1}>
+						{dotted(name, schoolName)}
+					</ScreenTitle>
+					<Text color={ink}>{dotted(alert.originRoomName ? `From ${place}` : place, alert.senderName, startedAt)}</Text>
+					{details.length > 0 && (
+						<Text bold color={ink}>
+							{dotted(...details)}
 						</Text>
-						<Text color={ink}>
-							{dotted(alert.originRoomName ? `From ${place}` : place, alert.senderName, startedAt)}
+					)}
+				</View>
+				{alert.isDrill && <DrillPill />}
+				<LivePill />
+				<Text variant="display" color={ink} style={styles.timer}>
+					<Elapsed since={alert.startedAt} />
+				</Text>
+			</View>
+			<View style={styles.controls}>
+				{!alert.isDrill && (
+					<>
+						<Text variant="caption" color={ink} style={styles.note}>
+							{"Musterbell does not call\nemergency services."}
 						</Text>
-						{details.length > 0 && (
-							<Text bold color={ink}>
-								{dotted(...details)}
-							</Text>
-						)}
-					</View>
-					{alert.isDrill && <DrillPill />}
-					<LivePill />
-					<Text variant="display" color={ink} style={styles.timer}>
-						<Elapsed since={alert.startedAt} />
-					</Text>
-				</View>
-				<View style={styles.controls}>
-					{!alert.isDrill && (
-						<>
-							<Text variant="caption" color={ink} style={styles.note}>
-								{"Musterbell does not call\nemergency services."}
-							</Text>
-							<DialButton compact to="emergency" tint={outlined} />
-						</>
-					)}
-					{onEnd && alert.isDrill && (
-						<Button compact label="Real emergency" icon="warning" tint={outlined} onPress={() => handleSend(true)} />
-					)}
-					{onEnd && <Button compact label="Change alert" tint={outlined} onPress={() => handleSend(false)} />}
-					{onEnd && <Button compact label="End alert" variant="secondary" onPress={onEnd} />}
-				</View>
-			</Pinned>
+						<DialButton compact to="emergency" tint={outlined} />
+					</>
+				)}
+				{onEnd && alert.isDrill && (
+					<Button compact label="Real emergency" icon="warning" tint={outlined} onPress={() => handleSend(true)} />
+				)}
+				{onEnd && <Button compact label="Change alert" tint={outlined} onPress={() => handleSend(false)} />}
+				{onEnd && <Button compact label="End alert" variant="secondary" onPress={onEnd} />}
+			</View>
 		</View>
 	)
 })

@@ -52,7 +52,7 @@ export function OfficePanes({ view, watch, tabs, onEnd }: Props): ReactElement {
 					<SelectedPlace key={map.selected?.id} map={map} onShow={handleShow} />
 					{planInColumn && <Legend map={map} />}
 					{planInColumn && <OffPlan map={map} />}
-					{view === "Map" ? <PlaceList map={map} /> : <Overview watch={watch} onEnd={wide ? undefined : onEnd} />}
+					{view === "Map" ? <PlaceList map={map} /> : <Overview watch={watch} onEnd={onEnd} />}
 				</ScrollView>
 			</View>
 		</View>

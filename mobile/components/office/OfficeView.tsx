@@ -1,5 +1,6 @@
 import { can } from "@musterbell/core/rules/permissions"
 import { type ReactElement, type ReactNode, useCallback, useState } from "react"
+import { useTextScale } from "../../contexts/TextScale"
 import { useSchool } from "../../hooks/useSchool"
 import { useUser } from "../../hooks/useUser"
 import { useWatch } from "../../hooks/useWatch"
@@ -20,6 +21,9 @@ type Props = {
 	onBack?: () => void
 }
 
+/** With larger text the bar could take half the screen, so a desk then gets the phone's strip. */
+const barTextLimit = 1.5
+
 /** One school's map or overview, at either width. Each control shows only to a role that may use it. */
 export function OfficeView({ view, tabs, onBack }: Props): ReactElement {
 	const watch = useWatch()
@@ -29,7 +33,8 @@ export function OfficeView({ view, tabs, onBack }: Props): ReactElement {
 	const [endingId, setEndingId] = useState<string>()
 	const handleEnd = useCallback(() => setEndingId(alert?.id), [alert?.id])
 	const onEnd = can(useUser().role, "endAlert") ? handleEnd : undefined
-	const bar = wide && alert ? <AlertBar alert={alert} onBack={onBack} onEnd={onEnd} /> : undefined
+	const barFits = useTextScale() <= barTextLimit && wide
+	const bar = barFits && alert ? <AlertBar alert={alert} onBack={onBack} onEnd={onEnd} /> : undefined
 
 	return (
 		<Screen
@@ -48,7 +53,11 @@ export function OfficeView({ view, tabs, onBack }: Props): ReactElement {
 			scroll={!watch}
 		>
 			{/* Each alert starts afresh: on its own floor, with the whole plan in sight. */}
-			{watch ? <OfficePanes key={alert?.id} view={view} watch={watch} tabs={tabs} onEnd={onEnd} /> : <NotLoaded />}
+			{watch ? (
+				<OfficePanes key={alert?.id} view={view} watch={watch} tabs={tabs} onEnd={bar ? undefined : onEnd} />
+			) : (
+				<NotLoaded />
+			)}
 			{alert && alert.id === endingId && <EndAlertSheet alert={alert} onClose={() => setEndingId(undefined)} />}
 		</Screen>
 	)

@@ -4,7 +4,6 @@ import type { ReactElement } from "react"
 import { useStores } from "../../contexts/StoresContext"
 import { useForm } from "../../hooks/useForm"
 import { Button } from "../ui/Button"
-import { Message } from "../ui/Message"
 import { Sheet } from "../ui/Sheet"
 import { TextField } from "../ui/TextField"
 
@@ -25,19 +24,14 @@ export function NotesSheet({ incident, onSaved, onClose }: Props): ReactElement 
 		onClose()
 	})
 
-	const footer = (
-		<>
-			{!!form.error && <Message kind="error" text={form.error} />}
-			<Button label="Save notes" busy={form.busy} onPress={form.submit} />
-		</>
-	)
 	return (
 		<Sheet
 			title="Notes"
 			subtitle={incident.isDrill ? "These go into the drill log, so name no student." : "The district can read these."}
 			dirty={form.dirty}
 			onClose={onClose}
-			footer={footer}
+			error={form.error}
+			footer={<Button label="Save notes" busy={form.busy} onPress={form.submit} />}
 		>
 			{noteKinds.map((kind) => (
 				<TextField
