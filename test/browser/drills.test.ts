@@ -27,7 +27,12 @@ test("the office schedules, edits and deletes a drill in the school's time, and 
 	await form.getByLabel("Date").fill("2020-01-01")
 	await form.getByLabel("Reminder").fill("4")
 	await save()
-	await expect(form.getByRole("alert")).toContainText(["Choose a type", "This time has passed", "from 5 to 1440"])
+	await expect(form.getByRole("alert")).toContainText([
+		"Choose a type",
+		"This time has passed",
+		"from 5 to 1440",
+		"Check the type",
+	])
 	await expectAccessible(page)
 
 	await form.getByRole("radio", { name: "Evacuate" }).click()

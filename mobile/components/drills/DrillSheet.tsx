@@ -29,6 +29,12 @@ const typeOptions = alertTypes.map((type) => ({
 	tint: alertLook[type],
 }))
 
+const fieldNames = [
+	["type", "the type"],
+	["scheduledAt", "the date or time"],
+	["reminderMinutes", "the reminder"],
+] as const
+
 export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 	const { DateField } = useServices().device
 	const { drills } = useStores()
@@ -41,13 +47,15 @@ export function DrillSheet({ drill, timeZone, onClose }: Props): ReactElement {
 	})
 	const when = form.field("scheduledAt")
 	const { date, time } = when.value
+	// On a small phone the field at fault may be out of sight.
+	const atFault = fieldNames.flatMap(([field, name]) => (form.field(field).error ? name : []))
 
 	return (
 		<Sheet
 			title={drill ? "Edit drill" : "Schedule a drill"}
 			subtitle="It never starts by itself: you start it."
 			dirty={form.dirty}
-			error={form.error}
+			error={form.error && atFault.length > 0 ? `Check ${atFault.join(" and ")}.` : form.error}
 			footer={<Button label="Save drill" busy={form.busy} onPress={form.submit} />}
 			onClose={onClose}
 		>

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useLiveMap } from "../../hooks/useLiveMap"
 import type { Watch } from "../../hooks/useWatch"
@@ -29,6 +30,7 @@ export function OfficePanes({ view, watch, tabs, onEnd }: Props): ReactElement {
 	const wide = useWide()
 	const column = useRef<ScrollView>(null)
 	const [height, setHeight] = useState(0)
+	const columnPercent = Math.min(48, 37 * useTextScale())
 	const planInColumn = !wide && view === "Map"
 
 	function handleShow(top: number): void {
@@ -38,7 +40,7 @@ export function OfficePanes({ view, watch, tabs, onEnd }: Props): ReactElement {
 	return (
 		<View style={styles.panes}>
 			{wide && <DeskMap map={map} />}
-			<View style={wide ? styles.beside : styles.alone}>
+			<View style={wide ? [styles.beside, { width: `${columnPercent}%` }] : styles.alone}>
 				{wide && tabs && <View style={styles.tabs}>{tabs}</View>}
 				<ScrollView
 					key={view}
@@ -62,6 +64,6 @@ export function OfficePanes({ view, watch, tabs, onEnd }: Props): ReactElement {
 const styles = StyleSheet.create({
 	panes: { flex: 1, flexDirection: "row" },
 	alone: { flex: 1 },
-	beside: { width: "37%", minWidth: 360, maxWidth: 560 },
+	beside: { minWidth: 360, maxWidth: 560 },
 	tabs: { padding: theme.spacing.md, paddingBottom: theme.spacing.xxs },
 })

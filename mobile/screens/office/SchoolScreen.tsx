@@ -4,6 +4,7 @@ import { WatchedSchool } from "../../components/live/WatchedSchool"
 import type { ViewName } from "../../components/office/OfficePanes"
 import { OfficeView } from "../../components/office/OfficeView"
 import { Chip } from "../../components/ui/Chip"
+import { useLargeText } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useWide } from "../../hooks/useWide"
 import type { ScreenProps } from "../../types/navigation"
@@ -16,6 +17,7 @@ const views = [
 /** One school as its district sees it. It opens with the map in sight, which at a desk stands beside the overview. */
 export function SchoolScreen({ route, navigation }: ScreenProps<"School">): ReactElement {
 	const [view, setView] = useState<ViewName>(useWide() ? "Overview" : "Map")
+	const largeText = useLargeText()
 
 	const tabs = (
 		<View role="tablist" aria-label="Views of the school" style={styles.tabs}>
@@ -24,10 +26,10 @@ export function SchoolScreen({ route, navigation }: ScreenProps<"School">): Reac
 					key={name}
 					role="tab"
 					label={name}
-					icon={icon}
+					icon={largeText ? undefined : icon}
 					selected={view === name}
 					onPress={() => setView(name)}
-					style={styles.tab}
+					style={[styles.tab, !largeText && styles.half]}
 				/>
 			))}
 		</View>
@@ -42,5 +44,6 @@ export function SchoolScreen({ route, navigation }: ScreenProps<"School">): Reac
 
 const styles = StyleSheet.create({
 	tabs: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
-	tab: { flexGrow: 1, minWidth: "45%" },
+	tab: { flexGrow: 1 },
+	half: { minWidth: "45%" },
 })
