@@ -18,6 +18,7 @@ test("check 11: an unknown e-mail is told to ask the school, and a known one lan
 	await page.getByLabel("Password").fill(teacher.password)
 	await signIn.click()
 	await expect(page.getByText("Ask your school to set up your account.")).toBeVisible()
+	await expect(signIn).toBeFocused()
 	await expectAccessible(page)
 
 	await page.getByLabel("School e-mail").fill(teacher.email)

@@ -1,6 +1,7 @@
 import { markAllPresent } from "@musterbell/core/rules/attendanceSheet"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
+import { useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { Button } from "../ui/Button"
@@ -9,6 +10,7 @@ import { StatusLegend } from "./StatusPicker"
 
 export function AttendanceActions({ sheet, onAdd }: { sheet: AttendanceSheet; onAdd: () => void }): ReactElement {
 	const someAreAway = sheet.rows.some(({ status }) => status === "absent" || status === "elsewhere")
+	const flexBasis = 170 * useTextScale()
 
 	return (
 		<View style={styles.actions}>
@@ -19,7 +21,7 @@ export function AttendanceActions({ sheet, onAdd }: { sheet: AttendanceSheet; on
 					icon="checkmark-done"
 					variant="success"
 					onPress={() => sheet.edit(markAllPresent(sheet.rows))}
-					style={styles.wide}
+					style={[styles.wide, { flexBasis }]}
 				/>
 				<Button
 					label="Add"
@@ -38,6 +40,6 @@ export function AttendanceActions({ sheet, onAdd }: { sheet: AttendanceSheet; on
 const styles = StyleSheet.create({
 	actions: { gap: theme.spacing.sm, paddingBottom: theme.spacing.sm },
 	buttons: { flexDirection: "row", flexWrap: "wrap", gap: theme.spacing.xs },
-	wide: { flexGrow: 1000, flexShrink: 1, flexBasis: 170, paddingHorizontal: theme.spacing.xs },
+	wide: { flexGrow: 1000, flexShrink: 1, paddingHorizontal: theme.spacing.xs },
 	narrow: { flexGrow: 1 },
 })

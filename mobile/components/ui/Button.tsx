@@ -1,6 +1,7 @@
 import type { ReactElement } from "react"
 import { StyleSheet, type StyleProp, type ViewStyle } from "react-native"
 import { theme, type Tint } from "../../helpers/theme"
+import { useFocusAfter } from "../../hooks/useFocusAfter"
 import { Icon, type IconName } from "./Icon"
 import { Spinner } from "./Spinner"
 import { Text } from "./Text"
@@ -37,9 +38,11 @@ export function Button(props: Props): ReactElement {
 	const { label, onPress, variant = "primary", icon, trailingIcon, compact, busy, disabled, style } = props
 	const { fill, ink, border = fill }: ButtonTint = props.tint ?? variants[variant]
 	const iconSize = compact ? 18 : 20
+	const ref = useFocusAfter(!!busy)
 
 	return (
 		<Touchable
+			ref={ref}
 			onPress={onPress}
 			disabled={disabled || busy}
 			aria-label={props.accessibilityLabel ?? label}

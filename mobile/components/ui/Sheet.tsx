@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
-import { ScrollView, StyleSheet, View } from "react-native"
+import { Keyboard, ScrollView, StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useSqueezed } from "../../hooks/useSpace"
 import { useKeptUnderTabs } from "../../navigation/useKeptUnderTabs"
@@ -53,12 +53,19 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, error, foot
 		})
 	}, [navigation, dirty])
 
+	// Over the keyboard there may be no room for both a field and an error.
+	useEffect(() => {
+		if (error && Keyboard.isVisible()) Keyboard.dismiss()
+	}, [error])
+
 	function handleDismiss(): void {
 		if (dirty) setAsking(true)
 		else onClose()
 	}
 
 	const close = <IconButton icon="close" label="Close" onPress={handleDismiss} style={styles.close} />
+	const failure = !!error && <Message kind="error" text={error} />
+	const failureScrolls = squeezed && scroll
 	const question = (
 		<>
 			<Message kind="error" icon="warning" title="Discard your changes?" />
@@ -89,6 +96,7 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, error, foot
 			{scroll ? (
 				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
 					{children}
+					{failureScrolls && failure}
 				</ScrollView>
 			) : (
 				<View style={[styles.body, styles.list]}>
@@ -98,7 +106,7 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, error, foot
 			{(asking || !!footer) && (
 				<View style={[styles.footer, squeezed && styles.squeezed]}>
 					<Pinned>
-						{!!error && !asking && <Message kind="error" text={error} />}
+						{!asking && !failureScrolls && failure}
 						{asking ? question : footer}
 					</Pinned>
 				</View>

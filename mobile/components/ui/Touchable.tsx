@@ -1,8 +1,12 @@
-import type { ReactElement } from "react"
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native"
+import type { ReactElement, Ref } from "react"
+import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from "react-native"
 import { theme } from "../../helpers/theme"
 
-type Props = Omit<PressableProps, "style" | "onPress"> & { onPress: () => void; style?: StyleProp<ViewStyle> }
+type Props = Omit<PressableProps, "style" | "onPress"> & {
+	ref?: Ref<View>
+	onPress: () => void
+	style?: StyleProp<ViewStyle>
+}
 type KeyPress = { key: string; repeat: boolean; preventDefault: () => void }
 
 /** What every control is made of: it has a role, and shows the press. */
