@@ -16,7 +16,7 @@ function emsOf(letter: string): number {
 
 /** The width that no word of the text is broken in. It is an estimate, since a phone measures text only once drawn. */
 export function widestWord(text: string, fontSize: number): number {
-	const words = splitAddresses(text).flatMap((part) => part.split(/\s|(?<=-)/))
+	const words = splitAddresses(text).flatMap((part) => part.replaceAll("-", "- ").split(/\s/))
 	return fontSize * Math.max(...words.map((word) => [...word].reduce((ems, letter) => ems + emsOf(letter), 0)))
 }
 

@@ -49,5 +49,6 @@ test("with reduced motion a held tile fills in steps, and nothing spins while it
 	await expect(page.getByRole("alert")).toContainText("Sending Secure…")
 	await expect.poll(() => page.evaluate(() => document.getAnimations().length)).toBe(0)
 	await expectAccessible(page)
-	expect(await widths.evaluate(({ size }) => size)).toBeLessThanOrEqual(5)
+	const filled = await widths.evaluate((seen) => [...seen].map(parseFloat))
+	expect(filled.filter((percent) => percent % 25 > 0)).toEqual([])
 })

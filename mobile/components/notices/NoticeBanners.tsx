@@ -9,7 +9,7 @@ import { NoticeBanner } from "./NoticeBanner"
 const BANNER_WIDTH = 440
 
 /** The most urgent banners, as many as fit side by side. The last of them counts the rest. */
-export function NoticeBanners(): ReactElement {
+export function NoticeBanners({ brief }: { brief: boolean }): ReactElement {
 	const banners = useStore(useStores().notices, (state) => state.banners)
 	const fitting = Math.max(1, Math.floor(useWindowDimensions().width / useTextScale() / BANNER_WIDTH))
 	const inView = banners.slice(0, fitting)
@@ -20,6 +20,7 @@ export function NoticeBanners(): ReactElement {
 				<NoticeBanner
 					key={banner.key}
 					banner={banner}
+					brief={brief}
 					more={banner === inView.at(-1) ? banners.length - inView.length : 0}
 				/>
 			))}

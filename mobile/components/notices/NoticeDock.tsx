@@ -5,12 +5,11 @@ import { useStore } from "zustand"
 import { useServices } from "../../contexts/ServicesContext"
 import { useStores } from "../../contexts/StoresContext"
 import { theme } from "../../helpers/theme"
-import { useSqueezed } from "../../hooks/useSpace"
 import { useWide } from "../../hooks/useWide"
 import { Button } from "../ui/Button"
+import { IconButton } from "../ui/IconButton"
 import { Pinned } from "../ui/Text"
 import { NoticeBanners } from "./NoticeBanners"
-import { SilenceButton } from "./SilenceButton"
 
 type Docked = { blocked: boolean; sounding: boolean; hasBanners: boolean }
 
@@ -23,19 +22,26 @@ export function useDocked(hasOwnSilence = false): Docked | null {
 	return blocked || sounding || hasBanners ? { blocked, sounding, hasBanners } : null
 }
 
-export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { style: ViewStyle }): ReactElement {
+type Props = Docked & {
+	/** Everything shares one row, and words are cut short. */
+	brief: boolean
+	style: ViewStyle
+}
+
+export function NoticeDock({ blocked, sounding, hasBanners, brief, style }: Props): ReactElement {
 	const { alarm } = useStores()
 	const { sounds } = useServices().device
 	const { left: paddingLeft, right: paddingRight } = useSafeAreaInsets()
 	const wide = useWide()
-	const squeezed = useSqueezed()
+	const silence = { label: "Silence", icon: "volume-mute", onPress: alarm.silence } as const
+	const iconOnly = brief && (blocked || hasBanners)
 
 	return (
 		<View role="region" aria-label="Notices" style={[styles.dock, { paddingLeft, paddingRight }, style]}>
 			<ScrollView
 				alwaysBounceVertical={false}
 				keyboardShouldPersistTaps="handled"
-				contentContainerStyle={[styles.content, (wide || squeezed) && styles.row, squeezed && styles.squeezed]}
+				contentContainerStyle={[styles.content, (wide || brief) && styles.row, brief && styles.brief]}
 			>
 				<Pinned>
 					{blocked && (
@@ -48,11 +54,9 @@ export function NoticeDock({ blocked, sounding, hasBanners, style }: Docked & { 
 							style={styles.prompt}
 						/>
 					)}
-					{sounding && squeezed && <SilenceButton />}
-					{sounding && !squeezed && (
-						<Button compact label="Silence" icon="volume-mute" tint={theme.tints.brandSoft} onPress={alarm.silence} />
-					)}
-					{hasBanners && <NoticeBanners />}
+					{sounding && iconOnly && <IconButton outlined {...silence} />}
+					{sounding && !iconOnly && <Button compact tint={theme.tints.brandSoft} {...silence} />}
+					{hasBanners && <NoticeBanners brief={brief} />}
 				</Pinned>
 			</ScrollView>
 		</View>
@@ -69,6 +73,6 @@ const styles = StyleSheet.create({
 	},
 	content: { gap: theme.spacing.xs, padding: theme.spacing.xs },
 	row: { flexDirection: "row", justifyContent: "center" },
-	squeezed: { gap: theme.spacing.xxs, padding: 2 },
+	brief: { gap: theme.spacing.xxs, padding: 2 },
 	prompt: { flexGrow: 1 },
 })

@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactElement } from "react"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
+import { useCramped } from "../../hooks/useCramped"
 import type { Dock } from "../ui/OpenSheets"
 import { NoticeDock, useDocked } from "./NoticeDock"
 
@@ -7,5 +8,14 @@ import { NoticeDock, useDocked } from "./NoticeDock"
 export function SheetNotices({ edge }: ComponentProps<Dock>): ReactElement | null {
 	const { top, bottom } = useSafeAreaInsets()
 	const docked = useDocked()
-	return docked && <NoticeDock {...docked} style={edge === "top" ? { paddingTop: top } : { paddingBottom: bottom }} />
+	const cramped = useCramped()
+	return (
+		docked && (
+			<NoticeDock
+				{...docked}
+				brief={cramped}
+				style={edge === "top" ? { paddingTop: top } : { paddingBottom: bottom }}
+			/>
+		)
+	)
 }

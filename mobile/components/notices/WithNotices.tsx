@@ -6,6 +6,7 @@ import { useAlert } from "../../hooks/useAlert"
 import { useBottomInset } from "../../hooks/useBottomInset"
 import { useDismissListedAlerts } from "../../hooks/useDismissListedAlerts"
 import { useOpenTappedNotice } from "../../hooks/useOpenTappedNotice"
+import { useSqueezed } from "../../hooks/useSpace"
 import { useAnySheetOpen } from "../ui/OpenSheets"
 import { NoticeDock, useDocked } from "./NoticeDock"
 
@@ -16,6 +17,7 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 	const covered = useAnySheetOpen()
 	const insets = useSafeAreaInsets()
 	const paddingBottom = useBottomInset()
+	const squeezed = useSqueezed()
 	const docked = useDocked(useAlert() !== null && isAlertTab)
 	const shown = focused && !covered && docked !== null
 	const screenInsets = useMemo(() => (shown ? { ...insets, bottom: 0 } : insets), [shown, insets])
@@ -25,7 +27,7 @@ export function WithNotices({ children }: { children: ReactNode }): ReactElement
 	return (
 		<View style={styles.fill}>
 			<SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
-			{shown && <NoticeDock {...docked} style={{ paddingBottom }} />}
+			{shown && <NoticeDock {...docked} brief={squeezed} style={{ paddingBottom }} />}
 		</View>
 	)
 }

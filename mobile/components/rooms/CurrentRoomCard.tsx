@@ -3,6 +3,7 @@ import { useStores } from "../../contexts/StoresContext"
 import { useNarrow } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
+import { useDirectory } from "../../hooks/useDirectory"
 import { useQueue } from "../../hooks/useQueue"
 import { useTimeZone } from "../../hooks/useTimeZone"
 import { Button } from "../ui/Button"
@@ -13,6 +14,7 @@ import { RoomPicker } from "./RoomPicker"
 export function CurrentRoomCard(): ReactElement {
 	const { responder } = useStores()
 	const room = useCurrentRoom()
+	const loaded = !!useDirectory()
 	const timeZone = useTimeZone()
 	const pending = useQueue().some((item) => item.type === "move")
 	const narrow = useNarrow()
@@ -24,6 +26,10 @@ export function CurrentRoomCard(): ReactElement {
 	}
 
 	const icon = pending ? "time" : "location"
+	const unknown = loaded
+		? { title: "No room chosen", subtitle: "Help needs to find you" }
+		: { title: "Rooms not loaded yet" }
+	const words = room ? { overline: pending ? "You are in (pending)" : "You are in", title: room.name } : unknown
 	const verb = room ? "Change" : "Choose"
 	const change = (
 		<Button
@@ -39,9 +45,8 @@ export function CurrentRoomCard(): ReactElement {
 		<Card rows>
 			<ListRow
 				icon={narrow ? undefined : icon}
-				tint={pending ? theme.tints.amberSoft : undefined}
-				overline={pending ? "You are in (pending)" : "You are in"}
-				title={room?.name ?? "No room chosen"}
+				tint={pending || !room ? theme.tints.amberSoft : undefined}
+				{...words}
 				right={change}
 			/>
 			{picking && <RoomPicker selectedId={room?.id} onPick={handlePick} onClose={() => setPicking(false)} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react"
 import { AttendanceForm } from "../../components/attendance/AttendanceForm"
 import { ErrorState } from "../../components/ui/ErrorState"
 import { LoadingState } from "../../components/ui/LoadingState"
+import { Message } from "../../components/ui/Message"
 import { Screen } from "../../components/ui/Screen"
 import { useStores } from "../../contexts/StoresContext"
 import { useConnection } from "../../hooks/useConnection"
@@ -26,7 +27,10 @@ export function AttendanceScreen({ navigation }: ScreenProps<"Attendance">): Rea
 					onRetry={connection.wake}
 				/>
 			) : (
-				<LoadingState label="Loading the roster" />
+				<>
+					<LoadingState label="Loading the roster…" />
+					<Message kind="info" title="Is a student missing?" text="Do not wait. Go back and tap Students missing." />
+				</>
 			)}
 		</Screen>
 	)
