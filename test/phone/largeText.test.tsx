@@ -16,6 +16,7 @@ function showOnAPhone() {
 			</Pinned>
 			<Text>Maya Ortiz</Text>
 			<Text>Aaliyah Venkatasubramanian</Text>
+			<Text>roster_export_for_the_whole_year_final.csv</Text>
 		</TextScaleProvider>,
 	)
 }
@@ -25,10 +26,11 @@ function scaleOf(text: string) {
 	return (StyleSheet.flatten(screen.getByText(text).props.style).fontSize * fontScale) / theme.fontSize.md
 }
 
-test("text doubles, unless a word would then be wider than the screen", () => {
+test("text doubles, and gives up at most a third to keep a long word whole", () => {
 	showOnAPhone()
 	expect(scaleOf("Maya Ortiz")).toBe(2)
 	expect(scaleOf("Aaliyah Venkatasubramanian")).toBeLessThan(2)
+	expect(scaleOf("roster_export_for_the_whole_year_final.csv")).toBeCloseTo(4 / 3)
 })
 
 test("pinned text doubles too, until the keyboard takes its room", () => {

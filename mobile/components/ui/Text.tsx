@@ -36,6 +36,9 @@ export function Text(props: Props): ReactElement {
 	)
 }
 
+/** Below this, text that someone needs large would be too small for them, so the word breaks instead. */
+const LEAST_SHARE_FOR_A_WORD = 2 / 3
+
 type TypeSize = { fontSize: number; lineHeight: number }
 
 /** Stops large text before a word outgrows the screen. It is worked out here, since a browser knows no such limit. */
@@ -45,7 +48,8 @@ function useSizeLimit({ fontSize, lineHeight }: TypeSize, children: ReactNode, m
 	if (scale <= 1) return null
 
 	const words = Children.toArray(children).filter((child) => typeof child === "string")
-	const limit = Math.min(scale, maxScale, use(PinnedScale), lineWidth / widestWord(words.join(""), fontSize))
+	const unbroken = Math.max(lineWidth / widestWord(words.join(""), fontSize), scale * LEAST_SHARE_FOR_A_WORD)
+	const limit = Math.min(scale, maxScale, use(PinnedScale), unbroken)
 	const share = Math.max(1, limit) / scale
 	return { fontSize: fontSize * share, lineHeight: lineHeight * share }
 }

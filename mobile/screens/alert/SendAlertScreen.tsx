@@ -19,6 +19,7 @@ import { firstDraft } from "../../helpers/sendDraft"
 import { theme } from "../../helpers/theme"
 import { useAlert } from "../../hooks/useAlert"
 import { useCurrentRoom } from "../../hooks/useCurrentRoom"
+import { useDirectory } from "../../hooks/useDirectory"
 import { useSchool } from "../../hooks/useSchool"
 import { useSendExit } from "../../hooks/useSendExit"
 import { useUser } from "../../hooks/useUser"
@@ -41,6 +42,7 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 	const { attempt, kept } = useStore(sending)
 	const user = useUser()
 	const school = useSchool()
+	const directory = useDirectory()
 	const room = useCurrentRoom()
 	const inForce = useAlert()
 	const [seen] = useState(inForce?.id === seenAlertId ? inForce : null)
@@ -62,7 +64,8 @@ function SendAlert({ route, navigation }: ScreenProps<"SendAlert">): ReactElemen
 		void sending.send(schoolId, { type, ...detailsOf({ ...draft, type }), ...circumstances })
 	}
 
-	const origin = room ? `From ${room.name}` : "No room chosen: your name is sent instead"
+	// Until the rooms load, only the server knows where the person is.
+	const origin = room ? `From ${room.name}` : directory && "No room chosen: your name is sent instead"
 	const frame = {
 		title: realEmergency ? "Real emergency" : seenAlertId ? "Change alert" : "Send alert",
 		subtitle: user.schoolId ? origin : school?.name,
