@@ -10,14 +10,24 @@ function fold(text: string): string {
 		.replace(/[\u0300-\u036f'’øłđıßæœ]/g, (letter) => plain[letter] ?? "")
 }
 
-/** Keeps the items that hold every word typed, in any order, whatever their case, accents and apostrophes. */
+const wordsIn = (text: string): string[] => text.split(/[\s,-]+/).filter(Boolean)
+
+/**
+ * Keeps the items that hold every word typed, in any order, whatever their case, accents and apostrophes.
+ * People type a name from its start, so "za" lists Zane before Espinoza.
+ */
 export function search<Item>(items: readonly Item[], query: string, textOf: (item: Item) => string): readonly Item[] {
-	const words = fold(query)
-		.split(/[\s,-]+/)
-		.filter(Boolean)
-	if (words.length === 0) return items
-	return items.filter((item) => {
+	const typed = wordsIn(fold(query))
+	if (typed.length === 0) return items
+
+	const atStart: Item[] = []
+	const inside: Item[] = []
+	for (const item of items) {
 		const text = fold(textOf(item))
-		return words.every((word) => text.includes(word))
-	})
+		if (!typed.every((letters) => text.includes(letters))) continue
+		const words = wordsIn(text)
+		if (typed.every((letters) => words.some((word) => word.startsWith(letters)))) atStart.push(item)
+		else inside.push(item)
+	}
+	return atStart.concat(inside)
 }
