@@ -1,5 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises"
-import { openRequests } from "@musterbell/core/live/counts"
+import { openRequests } from "@musterbell/core/live/urgentFirst"
 import type { LiveState } from "@musterbell/core/live/liveState"
 import { attendanceStatuses } from "@musterbell/core/model/attendance"
 import { assistanceTypes, replyKinds } from "@musterbell/core/model/reply"

@@ -6,7 +6,7 @@ import type { Reply } from "../model/reply"
 import type { Room } from "../model/room"
 import { statesByPlace, type RoomState } from "../rules/roomState"
 import { standingMarks } from "../rules/studentStatus"
-import { openRequests } from "./counts"
+import { openRequests } from "./urgentFirst"
 import type { LiveState } from "./liveState"
 
 export interface Person {

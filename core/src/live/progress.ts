@@ -1,6 +1,6 @@
 import type { AttendanceEntry } from "../model/attendance"
 import type { Reply } from "../model/reply"
-import { percentOf } from "./counts"
+import { percentOf } from "../lib/percentOf"
 
 /** How an alert is going, as the district sees it. */
 export interface Progress {

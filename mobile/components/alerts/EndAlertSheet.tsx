@@ -1,5 +1,5 @@
 import { counted } from "@musterbell/core/lib/words"
-import { openRequests } from "@musterbell/core/live/counts"
+import { openRequests } from "@musterbell/core/live/urgentFirst"
 import type { Alert, EndOutcome } from "@musterbell/core/model/alert"
 import { alertName } from "@musterbell/core/rules/alertName"
 import { type ReactElement, useState } from "react"

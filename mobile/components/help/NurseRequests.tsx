@@ -1,4 +1,4 @@
-import { openRequests } from "@musterbell/core/live/counts"
+import { openRequests } from "@musterbell/core/live/urgentFirst"
 import { rolesToldOf } from "@musterbell/core/rules/notices"
 import type { ReactElement } from "react"
 import { useAlert } from "../../hooks/useAlert"

@@ -1,4 +1,4 @@
-import { openRequests } from "@musterbell/core/live/counts"
+import { openRequests } from "@musterbell/core/live/urgentFirst"
 import { helpNames, type HelpRequest } from "@musterbell/core/model/helpRequest"
 import type { ReactElement } from "react"
 import { recentTime } from "../../helpers/time"

@@ -1,4 +1,4 @@
-import { needingAttention } from "@musterbell/core/live/counts"
+import { needingAttention } from "@musterbell/core/live/urgentFirst"
 import type { Person, Place } from "@musterbell/core/live/places"
 import { stateOfReply } from "@musterbell/core/rules/roomState"
 import { useState, type ReactElement } from "react"

@@ -1,4 +1,4 @@
-import { needingAttention } from "@musterbell/core/live/counts"
+import { needingAttention } from "@musterbell/core/live/urgentFirst"
 import type { AttendanceEntry } from "@musterbell/core/model/attendance"
 import { entryKey } from "@musterbell/core/rules/studentStatus"
 import { type ReactElement, useState } from "react"

@@ -1,4 +1,4 @@
-import { openRequests } from "@musterbell/core/live/counts"
+import { openRequests } from "@musterbell/core/live/urgentFirst"
 import type { LiveState } from "@musterbell/core/live/liveState"
 import type { ReactElement } from "react"
 import { Card } from "../ui/Card"

@@ -1,4 +1,4 @@
-import { needingAttention, openRequests, unreachedFirst } from "@musterbell/core/live/counts"
+import { needingAttention, openRequests, unreachedFirst } from "@musterbell/core/live/urgentFirst"
 import { headcount } from "@musterbell/core/live/headcount"
 import { useMemo, type ReactElement } from "react"
 import { endIsNews } from "../../helpers/endIsNews"

@@ -1,4 +1,4 @@
-import { percentOf } from "@musterbell/core/live/counts"
+import { percentOf } from "@musterbell/core/lib/percentOf"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"

@@ -25,8 +25,3 @@ export function unreachedFirst(deliveries: Delivery[]): Delivery[] {
 		(a, b) => Number(isReached(a)) - Number(isReached(b)) || alphabet.compare(a.userName, b.userName),
 	)
 }
-
-/** Rounds down, so that 100% means everyone. */
-export function percentOf(part: number, whole: number): number {
-	return whole === 0 ? 0 : Math.floor((part * 100) / whole)
-}
