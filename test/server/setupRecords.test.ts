@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto"
+import { classLimits } from "@musterbell/core/contract/setup"
 import { transaction } from "@musterbell/server/db/transaction"
 import { lockSetup } from "@musterbell/server/features/setup/changeSetup"
 import { expect, test } from "vitest"
@@ -157,6 +158,17 @@ test("a student is moved between classes in one save, and their classmates stay"
 		{ studentIds: [ben] },
 		{ studentIds: [zoe, kofi, maya] },
 	])
+})
+
+test("a full class takes no more students, and those in it can still be saved", async () => {
+	const { admin, students, classes } = await world.school({ classSize: classLimits.students })
+	const classIds = [classes[0]!.id]
+
+	const { status, body } = await records(admin, "students").add({ name: "Maya Ortiz", grade: "7", classIds })
+
+	expect(status).toBe(400)
+	expect(body.error.fields).toEqual({ classIds: "Science 1 is full. A class holds 5,000 students." })
+	await ok(records(admin, "students").edit(students[0]!, { classIds }))
 })
 
 test("nothing refers to a record once it is deleted", async () => {

@@ -1,10 +1,11 @@
-import { studentBody } from "@musterbell/core/contract/setup"
+import { classLimits, studentBody } from "@musterbell/core/contract/setup"
+import { counted } from "@musterbell/core/lib/words"
 import type { Student } from "@musterbell/core/model/student"
 import { and, arrayContains, not, sql } from "drizzle-orm"
 import { isAnyOf } from "../../db/anyOf"
 import type { Db } from "../../db/database"
 import { classes, students } from "../../db/schema/roster"
-import { found } from "../../http/refusal"
+import { found, invalid } from "../../http/refusal"
 import { studentFields } from "../directory/fields"
 import { keptBy, listStudents } from "../directory/queries"
 import type { Change } from "./changeSetup"
@@ -25,6 +26,14 @@ async function enrol(change: Change, studentId: string, classIds: string[]): Pro
 	const { tx, schoolId } = change
 	await checkKept(change, "classIds", classes, classIds)
 	const hasStudent = arrayContains(classes.studentIds, [studentId])
+	const isJoined = and(keptAmong(classes, schoolId, classIds), not(hasStudent))
+	const [full] = await tx
+		.select({ name: classes.name })
+		.from(classes)
+		.where(and(isJoined, sql`cardinality(${classes.studentIds}) >= ${classLimits.students}`))
+	if (full)
+		throw invalid({ classIds: `${full.name} is full. A class holds ${counted(classLimits.students, "student")}.` })
+
 	await tx
 		.update(classes)
 		.set({ studentIds: sql`array_remove(${classes.studentIds}, ${studentId})` })
@@ -32,7 +41,7 @@ async function enrol(change: Change, studentId: string, classIds: string[]): Pro
 	await tx
 		.update(classes)
 		.set({ studentIds: sql`array_append(${classes.studentIds}, ${studentId})` })
-		.where(and(keptAmong(classes, schoolId, classIds), not(hasStudent)))
+		.where(isJoined)
 }
 
 async function saveStudent(change: Change, draft: Draft<Student>): Promise<void> {
