@@ -1,22 +1,22 @@
 import type { Floor } from "@musterbell/core/model/floor"
 import type { ImageSource } from "expo-image"
-import { useEffect, useMemo, useState } from "react"
+import { useEffect, useState } from "react"
 import { useStores } from "../contexts/StoresContext"
+import { useImageSource } from "./useImageSource"
 
 type PlanImage = { image: ImageSource | null; failed: boolean; onError: () => void; retry: () => void }
 
 /** A floor's picture. One that failed is tried again when the connection comes back. */
 export function usePlanImage({ planImageUrl }: Floor): PlanImage {
-	const { api, connection } = useStores()
+	const { connection } = useStores()
 	const [failedUrl, setFailedUrl] = useState<string | null>(null)
-	// In a browser expo-image fetches again whenever its source is a new object.
-	const source = useMemo(() => (planImageUrl ? api.imageSource(planImageUrl) : null), [api, planImageUrl])
 	const failed = planImageUrl !== null && failedUrl === planImageUrl
+	const image = useImageSource(failed ? null : planImageUrl, setFailedUrl)
 
 	useEffect(() => connection.onCatchUp(() => setFailedUrl(null)), [connection])
 
 	return {
-		image: failed ? null : source,
+		image,
 		failed,
 		onError: () => setFailedUrl(planImageUrl),
 		retry: () => setFailedUrl(null),
