@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack"
 import type { ComponentType, ReactElement } from "react"
 import { useReducedMotion } from "react-native-reanimated"
+import { useAlertAnnouncement } from "../hooks/useAlertAnnouncement"
 import { keepSendsClosed } from "./browserHistory"
 import { screenLayout } from "./screenLayout"
 import { stackScreens } from "./stackScreens"
@@ -11,6 +12,7 @@ const Stack = createNativeStackNavigator()
 export function RootStack(): ReactElement {
 	const animation = useReducedMotion() ? "none" : "default"
 	useJumpToAlert()
+	useAlertAnnouncement()
 
 	return (
 		<Stack.Navigator

@@ -13,6 +13,12 @@ export function tabOpenedBy({ payload }: NavigationAction): TabName | undefined 
 	return (payload as { params?: StackParams["Tabs"] } | undefined)?.params?.screen
 }
 
+/** True while a second set of tabs covers a screen that `useKeptUnderTabs` has kept. */
+export function hasKeptScreen(): boolean {
+	const routes = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || []
+	return routes.findLastIndex(({ name }) => name === "Tabs") > 0
+}
+
 export function isOnSendScreen(): boolean {
 	return navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === "SendAlert"
 }

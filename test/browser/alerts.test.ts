@@ -171,6 +171,13 @@ test("an alert opens at once over an unsaved form, and Continue leads back to wh
 	await expect(heading(page, "Hold")).toBeVisible()
 	await admin.end(alert)
 
+	await page.getByRole("tab", { name: "More" }).click()
+	await page.getByRole("button", { name: /^Settings/ }).click()
+	await page.getByRole("button", { name: /^Sign out/ }).click()
+	await expect(page.getByRole("dialog")).toContainText("Signing out discards it.")
+	await button(page, "Cancel").click()
+	await button(page, "Back").click()
+
 	await button(page, "Continue").click()
 	await expect(page.getByRole("textbox", { name: "Office phone" })).toHaveValue("555-0142")
 	await button(page, "Back").click()

@@ -5,36 +5,31 @@ import { Message } from "@musterbell/mobile/components/ui/Message"
 import { TextField } from "@musterbell/mobile/components/ui/TextField"
 import { SchoolContext } from "@musterbell/mobile/contexts/SchoolContext"
 import { StoresContext } from "@musterbell/mobile/contexts/StoresContext"
-import { AlertScreen } from "@musterbell/mobile/screens/alert/AlertScreen"
-import { act, render } from "@testing-library/react-native"
+import { useAlertAnnouncement } from "@musterbell/mobile/hooks/useAlertAnnouncement"
+import { act, render, renderHook } from "@testing-library/react-native"
 import { AccessibilityInfo } from "react-native"
 import { createStore } from "zustand/vanilla"
 import { sampleAlert } from "../core/sampleAlert"
 
-// What the screen draws is tested in a browser. Only what it says to a phone's screen reader is left here.
 jest.mock("@expo/vector-icons/Ionicons", () => () => null)
-jest.mock("@musterbell/mobile/components/ui/Screen", () => ({ Screen: () => null, screenStyles: {} }))
-jest.mock("@musterbell/mobile/screens/alert/IdleAlert", () => ({ IdleAlert: () => null }))
-jest.mock("@musterbell/mobile/hooks/useMarkOpened", () => ({ useMarkOpened() {} }))
 jest.setTimeout(60_000)
 
-function showAlertTab() {
-	const user = { id: "teacher", role: "staff" }
+function listenForAlerts() {
 	const live = createStore(() => ({ schools: { school: emptyLiveState } }))
-	render(
-		<StoresContext value={{ user, live, session: createStore(() => ({ user })) } as never}>
-			<SchoolContext value="school">
-				<AlertScreen />
-			</SchoolContext>
-		</StoresContext>,
-	)
+	renderHook(useAlertAnnouncement, {
+		wrapper: ({ children }) => (
+			<StoresContext value={{ live } as never}>
+				<SchoolContext value="school">{children}</SchoolContext>
+			</StoresContext>
+		),
+	})
 	return (alert: Alert) => act(() => live.setState({ schools: { school: { ...emptyLiveState, alert } } }))
 }
 
 const announced = () => jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()
 
 test("a phone's screen reader is told what and where, once, however often the alert is fetched", () => {
-	const putInForce = showAlertTab()
+	const putInForce = listenForAlerts()
 	const lockdown = sampleAlert("lockdown")
 	putInForce(lockdown)
 	putInForce({ ...lockdown })
@@ -43,7 +38,7 @@ test("a phone's screen reader is told what and where, once, however often the al
 })
 
 test("a phone's screen reader is told of a drill as a drill, and of the real alert that breaks it", () => {
-	const putInForce = showAlertTab()
+	const putInForce = listenForAlerts()
 	putInForce(sampleAlert("evacuate", { isDrill: true }))
 	putInForce(sampleAlert("lockdown", { brokeDrill: true }))
 

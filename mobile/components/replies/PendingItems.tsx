@@ -1,4 +1,5 @@
 import { dotted } from "@musterbell/core/lib/words"
+import { useIsFocused } from "@react-navigation/native"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
@@ -38,7 +39,7 @@ function HeldUp({ items, strip }: Props & { items: QueueItem[] }): ReactElement 
 	const atRisk = useStore(useStores().queue, (queue) => queue.atRisk)
 	const urgent = items.filter(isUrgent)
 	const names = new Set([...urgent, ...items].map(errandName))
-	useAnnouncement(HEADLINE)
+	useAnnouncement(useIsFocused() ? HEADLINE : null)
 
 	return (
 		<View style={[styles.ground, strip ? styles.strip : styles.card]}>

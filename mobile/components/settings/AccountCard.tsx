@@ -3,6 +3,7 @@ import { useServices } from "../../contexts/ServicesContext"
 import { theme } from "../../helpers/theme"
 import { useQueue } from "../../hooks/useQueue"
 import { useUser } from "../../hooks/useUser"
+import { hasKeptScreen } from "../../navigation/navigationRef"
 import { Card } from "../ui/Card"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
 import { ListRow } from "../ui/ListRow"
@@ -57,6 +58,9 @@ export function AccountCard(): ReactElement {
 						title="Some of your replies or marks are not sent yet."
 						text="They will wait on this device until you sign in on it again."
 					/>
+				)}
+				{hasKeptScreen() && (
+					<Message kind="warning" title="What you were working on is not saved." text="Signing out discards it." />
 				)}
 			</ConfirmSheet>
 		</>

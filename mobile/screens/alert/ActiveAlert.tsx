@@ -1,5 +1,4 @@
 import type { Alert } from "@musterbell/core/model/alert"
-import { announce } from "@musterbell/core/rules/announcement"
 import { can } from "@musterbell/core/rules/permissions"
 import type { ReactElement } from "react"
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native"
@@ -17,7 +16,6 @@ import { Pinned } from "../../components/ui/Text"
 import { useTextScale } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
-import { useAnnouncement } from "../../hooks/useAnnouncement"
 import { useMarkOpened } from "../../hooks/useMarkOpened"
 import { useUser } from "../../hooks/useUser"
 import { openTab } from "../../navigation/navigationRef"
@@ -25,7 +23,6 @@ import { openTab } from "../../navigation/navigationRef"
 export function ActiveAlert({ alert }: { alert: Alert }): ReactElement {
 	const user = useUser()
 	useMarkOpened(alert.id)
-	useAnnouncement(announce(alert).text)
 
 	const height = useWindowDimensions().height / useTextScale()
 	const escalation = <Escalation alert={alert} />
