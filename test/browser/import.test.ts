@@ -96,6 +96,7 @@ test("on a phone, a garbled file is refused, and its corrected copy has its colu
 	await expect(page.getByRole("group", { name: "Problems" })).toContainText("Row 3 · lista.csv")
 	await press(page, "Import now")
 	await expect(page.getByText("Imported.")).toBeVisible()
+	await expect(page.getByRole("heading", { level: 1 })).toBeFocused()
 	await expectAccessible(page)
 	expect(await studentsOf(school)).toEqual(["Ana Gómez"])
 })

@@ -62,6 +62,7 @@ test("each kind of record is edited, and deleted after being told what that affe
 	await rename(page, "Room 101", "Lab")
 	await save(page)
 	await remove(page, "Lab", "1 person will have no home room. 1 class will have no room.")
+	await expect(page.getByRole("heading", { name: "Rooms" })).toBeFocused()
 
 	await switchList(page, "Staff")
 	await expect(row(page, "Lee Tran")).toContainText("No room")
