@@ -80,6 +80,8 @@ test("with a finger, the office taps out an undrawn room, and drags another whil
 	const { admin, outlines } = await schoolWithBareFloor(world)
 	const { page, context } = await open(admin, { hasTouch: true })
 	const screen = await context.newCDPSession(page)
+	const calls: string[] = []
+	page.on("request", (call) => calls.push(call.url()))
 	await openEditor(page)
 
 	async function tap(across: number, down: number) {
@@ -118,6 +120,8 @@ test("with a finger, the office taps out an undrawn room, and drags another whil
 	await saveRoom(page)
 	await press(page, "Erase the outline")
 	await expect.poll(outlines).toEqual({ Library: "1,1 5,1 1,5", Studio: "" })
+	const downloads = calls.filter((url) => url.includes("/plan?"))
+	expect(downloads, "The close-ups share the plan's picture").toHaveLength(1)
 })
 
 test("with keys alone, the office places, sizes and names rooms, and a lost answer makes no twin", async ({
@@ -140,10 +144,10 @@ test("with keys alone, the office places, sizes and names rooms, and a lost answ
 
 	await page.getByRole("radio", { name: "Arrows" }).press("Space")
 	await enterOn("New room")
-	await page.getByRole("radio", { name: "Size" }).press("Space")
+	await page.getByRole("button", { name: "Size" }).press("Space")
 	await nudgeUntil("ArrowRight", /^2\d% wide/)
 	await nudgeUntil("ArrowDown", /3\d% tall/)
-	await page.getByRole("radio", { name: "Position" }).press("Space")
+	await page.getByRole("button", { name: "Position" }).press("Space")
 	await nudgeUntil("ArrowLeft", /^1[0-2]% across/)
 	await nudgeUntil("ArrowUp", /1[5-7]% down/)
 	await expectAccessible(page)

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native"
 import { attendanceLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { Icon } from "../ui/Icon"
+import { RadioGroup } from "../ui/RadioGroup"
 import { Text } from "../ui/Text"
 import { Touchable } from "../ui/Touchable"
 
@@ -14,7 +15,7 @@ const unchosen = { fill: theme.colors.sunken, ink: theme.colors.muted }
 
 export function StatusPicker({ name, value, onChange }: Props): ReactElement {
 	return (
-		<View role="radiogroup" aria-label={name} style={styles.picker}>
+		<RadioGroup aria-label={name} style={styles.picker}>
 			{order.map((status) => {
 				const look = attendanceLook[status]
 				const { fill, ink } = status === value ? look : unchosen
@@ -31,7 +32,7 @@ export function StatusPicker({ name, value, onChange }: Props): ReactElement {
 					</Touchable>
 				)
 			})}
-		</View>
+		</RadioGroup>
 	)
 }
 

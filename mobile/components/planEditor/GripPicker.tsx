@@ -15,6 +15,7 @@ export function GripPicker({ value, corners, onChange }: Props): ReactElement {
 
 	return (
 		<Segments
+			buttons
 			label="What the arrows change"
 			segments={grips}
 			value={atCorner ? "corner" : value}

@@ -1,9 +1,10 @@
 import type { ReactElement } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet } from "react-native"
 import { theme, type Tint } from "../../helpers/theme"
 import { Chip } from "./Chip"
 import { Field } from "./Field"
 import type { IconName } from "./Icon"
+import { RadioGroup } from "./RadioGroup"
 
 type Props<Value> = {
 	label: string
@@ -19,7 +20,7 @@ export function ChoiceGroup<Value>(props: Props<Value>): ReactElement {
 	const { label, options, value, onChange, stacked, hint, error } = props
 	return (
 		<Field label={label} hint={hint} error={error}>
-			<View role="radiogroup" aria-label={label} style={[styles.choices, !stacked && styles.wrapped]}>
+			<RadioGroup aria-label={label} style={[styles.choices, !stacked && styles.wrapped]}>
 				{options.map((option) => (
 					<Chip
 						key={String(option.value)}
@@ -31,7 +32,7 @@ export function ChoiceGroup<Value>(props: Props<Value>): ReactElement {
 						onPress={() => onChange(option.value)}
 					/>
 				))}
-			</View>
+			</RadioGroup>
 		</Field>
 	)
 }

@@ -1,7 +1,9 @@
 import type { ComponentProps, ReactElement } from "react"
+import { StyleSheet } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
 import { ListRow } from "./ListRow"
+import { RadioGroup } from "./RadioGroup"
 import { SearchList } from "./SearchList"
 import { Sheet } from "./Sheet"
 import { Touchable } from "./Touchable"
@@ -53,16 +55,27 @@ export function PickerSheet<Value>(props: Props<Value>): ReactElement {
 		)
 	}
 
+	const list = (
+		<SearchList
+			label={searchLabel}
+			items={options}
+			keyOf={(option) => String(option.value)}
+			textOf={textOf}
+			renderItem={renderOption}
+			emptyText={emptyText}
+		/>
+	)
 	return (
 		<Sheet {...sheet} scroll={false}>
-			<SearchList
-				label={searchLabel}
-				items={options}
-				keyOf={(option) => String(option.value)}
-				textOf={textOf}
-				renderItem={renderOption}
-				emptyText={emptyText}
-			/>
+			{multiple ? (
+				list
+			) : (
+				<RadioGroup aria-label={sheet.title} style={styles.group}>
+					{list}
+				</RadioGroup>
+			)}
 		</Sheet>
 	)
 }
+
+const styles = StyleSheet.create({ group: { flex: 1, gap: theme.spacing.xs } })
