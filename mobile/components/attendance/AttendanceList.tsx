@@ -5,6 +5,7 @@ import type { StudentDetails } from "../../helpers/roster"
 import { theme } from "../../helpers/theme"
 import type { AttendanceSheet } from "../../hooks/useAttendanceSheet"
 import { BlankSlate } from "../ui/BlankSlate"
+import { FormScroll } from "../ui/FormScroll"
 import { screenStyles } from "../ui/Screen"
 import { AttendanceRow } from "./AttendanceRow"
 import { AttendanceActions } from "./AttendanceActions"
@@ -47,7 +48,7 @@ export function AttendanceList({ ref, sheet, details, foot, onAdd }: Props): Rea
 			keyExtractor={(row) => row.student.id}
 			renderItem={renderRow}
 			initialNumToRender={35}
-			keyboardShouldPersistTaps="handled"
+			renderScrollComponent={(props) => <FormScroll {...props} />}
 			onScrollToIndexFailed={({ index, averageItemLength }) =>
 				ref.current?.scrollToOffset({ offset: index * averageItemLength, animated: false })
 			}

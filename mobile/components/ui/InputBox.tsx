@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react"
+import { useEffect, useRef, useState, type ReactElement, type ReactNode, type Ref } from "react"
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native"
 import { theme } from "../../helpers/theme"
 import { Icon, type IconName } from "./Icon"
+import { useFocusedField } from "./KeyboardSafe"
 
 export type InputProps = Omit<TextInputProps, "style"> & { icon?: IconName; ref?: Ref<TextInput> }
 
@@ -9,9 +10,17 @@ type Props = InputProps & { invalid?: boolean; right?: ReactNode }
 
 export function InputBox({ icon, invalid, right, onFocus, onBlur, ...input }: Props): ReactElement {
 	const [focused, setFocused] = useState(false)
+	const box = useRef<View>(null)
+	const fieldRef = useFocusedField()
+
+	useEffect(() => {
+		if (!focused) return
+		fieldRef.current = box.current
+		return () => void (fieldRef.current = null)
+	}, [focused, fieldRef])
 
 	return (
-		<View style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
+		<View ref={box} style={[styles.box, focused && styles.focused, invalid && styles.invalid]}>
 			{icon && <Icon name={icon} color={theme.colors.muted} />}
 			<TextInput
 				placeholderTextColor={theme.colors.muted}

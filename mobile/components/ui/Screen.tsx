@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from "react"
-import { RefreshControl, ScrollView, StyleSheet, View } from "react-native"
+import { RefreshControl, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
 import { useBottomInset } from "../../hooks/useBottomInset"
+import { FormScroll } from "./FormScroll"
 import { Header, type HeaderProps } from "./Header"
 import { KeyboardSafe } from "./KeyboardSafe"
 import { Pinned } from "./Text"
@@ -31,16 +32,15 @@ export function Screen(props: Props): ReactElement {
 			<Pinned>{strips}</Pinned>
 			<View role="main" style={[styles.body, !footer && { paddingBottom }]}>
 				{scroll ? (
-					<ScrollView
+					<FormScroll
 						tabIndex={0}
-						keyboardShouldPersistTaps="handled"
 						// On iOS a needless bounce would take a held button from a shaking finger.
 						alwaysBounceVertical={!!onRefresh}
 						contentContainerStyle={screenStyles.content}
 						refreshControl={onRefresh && <RefreshControl refreshing={!!props.refreshing} onRefresh={onRefresh} />}
 					>
 						{children}
-					</ScrollView>
+					</FormScroll>
 				) : (
 					children
 				)}

@@ -1,10 +1,11 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native"
 import { useEffect, useState, type ReactElement, type ReactNode } from "react"
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native"
+import { Keyboard, StyleSheet, View } from "react-native"
 import { theme } from "../../helpers/theme"
 import { useSqueezed } from "../../hooks/useSpace"
 import { useKeptUnderTabs } from "../../navigation/useKeptUnderTabs"
 import { Button } from "./Button"
+import { FormScroll } from "./FormScroll"
 import { IconButton } from "./IconButton"
 import { Message } from "./Message"
 import { useOpenSheet } from "./OpenSheets"
@@ -94,10 +95,10 @@ function OpenSheet({ title, subtitle, onClose, dirty, scroll = true, error, foot
 				</View>
 			)}
 			{scroll ? (
-				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+				<FormScroll tabIndex={0} contentContainerStyle={styles.body}>
 					{children}
 					{failureScrolls && failure}
-				</ScrollView>
+				</FormScroll>
 			) : (
 				<View style={[styles.body, styles.list]}>
 					<BesideSearch value={untitled && close}>{children}</BesideSearch>
