@@ -53,6 +53,30 @@ test("a class of 30 with one missing takes three taps, and Students accounted fo
 	expect(statuses.sort()).toEqual(["missing", ...Array(29).fill("present")])
 })
 
+test("a small phone shows every reply and the field in use, and arrow keys change no mark", async ({ world, open }) => {
+	const { teacher, admin } = await world.school({ classSize: 4 })
+	await admin.send("lockdown")
+	const { page } = await open(teacher, { at: "small" })
+	// Any tap turns the sound on, and so takes away the prompt for it.
+	await page.getByRole("heading", { name: "Lockdown" }).click()
+	await expect(page.getByRole("group", { name: "Your reply" })).toBeInViewport({ ratio: 1 })
+
+	await press(page, "Attendance")
+	await status(page, "Missing: Maya Ortiz").press("Space")
+	await page.keyboard.press("ArrowLeft")
+	await expect(status(page, "Absent: Maya Ortiz")).toBeFocused()
+	await page.keyboard.press("Tab")
+	await expect(status(page, "Present: Zoë Brandt")).toBeFocused()
+	await expect(status(page, "Missing: Maya Ortiz")).toBeChecked()
+
+	await page.keyboard.press("ArrowLeft")
+	await page.keyboard.press("Space")
+	const where = page.getByRole("textbox", { name: "Where is Zoë Brandt?" })
+	await expect(where).toBeFocused()
+	await page.setViewportSize({ width: 320, height: 310 })
+	await expect(where).toBeInViewport({ ratio: 1 })
+})
+
 test("a half-filled sheet of another's class survives a change of alert, a restart and End", async ({
 	world,
 	open,

@@ -2,6 +2,7 @@ import type { Alert } from "@musterbell/core/model/alert"
 import { announce } from "@musterbell/core/rules/announcement"
 import type { ReactElement, ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import { useNarrow } from "../../contexts/TextScale"
 import { alertLook } from "../../helpers/alertLook"
 import { theme } from "../../helpers/theme"
 import { recentTime } from "../../helpers/time"
@@ -24,6 +25,7 @@ function otherPlaces({ joins, originRoomName }: Alert): string {
 /** What to do, and where, from whom and when. It sits on the alert's own colour. */
 export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
 	const timeZone = useTimeZone()
+	const narrow = useNarrow()
 	const { ink } = alertLook[alert.type]
 	const { headline, instruction, details, place } = announce(alert)
 	const alsoFrom = otherPlaces(alert)
@@ -41,12 +43,9 @@ export function AlertFacts({ alert }: { alert: Alert }): ReactElement {
 	return (
 		<View style={styles.lines}>
 			<View role="alert" aria-label={headline} style={styles.lines}>
-				<Text variant="heading" color={ink}>
-					{instruction}
-				</Text>
-				{details.map((detail) => (
-					<Text key={detail} variant="heading" color={ink}>
-						{detail}
+				{[instruction, ...details].map((line) => (
+					<Text key={line} variant={narrow ? "body" : "heading"} bold color={ink}>
+						{line}
 					</Text>
 				))}
 				{fact("location", `${place} · ${alert.senderName}`)}

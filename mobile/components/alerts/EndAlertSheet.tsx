@@ -9,6 +9,7 @@ import { useLive } from "../../hooks/useLive"
 import { ChoiceGroup } from "../ui/ChoiceGroup"
 import { ConfirmSheet } from "../ui/ConfirmSheet"
 import { Message } from "../ui/Message"
+import { Text } from "../ui/Text"
 
 type Props = { alert: Alert; onClose: () => void }
 
@@ -35,7 +36,6 @@ export function EndAlertSheet({ alert: inForce, onClose }: Props): ReactElement 
 	return (
 		<ConfirmSheet
 			title={`End ${name}?`}
-			message="Everyone at the school will be told that it has ended."
 			confirmLabel={unfinished ? `End ${name} anyway` : `End ${name}`}
 			cancelLabel="Keep it in force"
 			destructive={unfinished}
@@ -50,6 +50,7 @@ export function EndAlertSheet({ alert: inForce, onClose }: Props): ReactElement 
 			{waiting > 0 && (
 				<Message kind="warning" title={`${counted(waiting, "help request is", "help requests are")} still open.`} />
 			)}
+			<Text>Everyone at the school will be told that it has ended.</Text>
 			<ChoiceGroup label="How did it end?" options={outcomes} value={outcome} onChange={setOutcome} />
 		</ConfirmSheet>
 	)

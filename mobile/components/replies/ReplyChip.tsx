@@ -2,6 +2,7 @@ import { type ReplyKind, replyNames } from "@musterbell/core/model/reply"
 import type { Chips } from "@musterbell/core/rules/chips"
 import type { ReactElement } from "react"
 import { StyleSheet } from "react-native"
+import { useNarrow } from "../../contexts/TextScale"
 import { helpLook, type Look, roomLook } from "../../helpers/alertLook"
 import { inverse, theme } from "../../helpers/theme"
 import { Chip } from "../ui/Chip"
@@ -19,6 +20,7 @@ const looks: Record<ReplyKind, Look> = {
 }
 
 export function ReplyChip({ kind, chips, pending, onPress }: Props): ReactElement {
+	const narrow = useNarrow()
 	const selected = chips.kinds.includes(kind)
 	const help = kind === "needAssistance" && chips.assistanceType ? helpLook[chips.assistanceType] : undefined
 	const tint = help ?? looks[kind]
@@ -39,9 +41,9 @@ export function ReplyChip({ kind, chips, pending, onPress }: Props): ReactElemen
 			selected={selected}
 			right={pill}
 			onPress={onPress}
-			style={styles.chip}
+			style={!narrow && styles.roomy}
 		/>
 	)
 }
 
-const styles = StyleSheet.create({ chip: { minHeight: 54, gap: theme.spacing.sm } })
+const styles = StyleSheet.create({ roomy: { minHeight: 54, gap: theme.spacing.sm } })

@@ -4,8 +4,9 @@ import { type ReplyKind, replyKinds } from "@musterbell/core/model/reply"
 import { applyTap, noChips } from "@musterbell/core/rules/chips"
 import { missingMarks } from "@musterbell/core/rules/studentStatus"
 import { type ReactElement, useState } from "react"
-import { StyleSheet, View } from "react-native"
+import { View } from "react-native"
 import { useStores } from "../../contexts/StoresContext"
+import { useNarrow } from "../../contexts/TextScale"
 import { pendingTaps } from "../../helpers/pending"
 import { theme } from "../../helpers/theme"
 import { useAttendance } from "../../hooks/useAttendance"
@@ -26,6 +27,7 @@ export function ReplyChips({ alert }: { alert: Alert }): ReactElement {
 	const [question, ask] = useState<Question | null>(null)
 	const [{ toReport }] = useDraft(alert.incidentId)
 	const openAttendance = useOpenAttendance(alert)
+	const gap = useNarrow() ? 6 : theme.spacing.xs
 
 	const sent = useLive((live) => live.replies.find((reply) => reply.userId === user.id))
 	const taps = pendingTaps(useQueue(), alert)
@@ -45,7 +47,7 @@ export function ReplyChips({ alert }: { alert: Alert }): ReactElement {
 
 	const sheet = { alert, onClose: () => ask(null) }
 	return (
-		<View role="group" aria-label="Your reply" style={styles.chips}>
+		<View role="group" aria-label="Your reply" style={{ gap }}>
 			{replyKinds.map((kind) => (
 				<ReplyChip
 					key={kind}
@@ -71,5 +73,3 @@ export function ReplyChips({ alert }: { alert: Alert }): ReactElement {
 		</View>
 	)
 }
-
-const styles = StyleSheet.create({ chips: { gap: theme.spacing.xs } })

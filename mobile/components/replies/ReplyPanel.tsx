@@ -1,9 +1,11 @@
 import type { Alert } from "@musterbell/core/model/alert"
 import type { ReactElement } from "react"
 import { StyleSheet, View } from "react-native"
-import { useTextScale } from "../../contexts/TextScale"
+import { useNarrow, useTextScale } from "../../contexts/TextScale"
 import { theme } from "../../helpers/theme"
 import { useCramped } from "../../hooks/useCramped"
+import { useCurrentRoom } from "../../hooks/useCurrentRoom"
+import { useDirectory } from "../../hooks/useDirectory"
 import { useOpenAttendance } from "../../hooks/useOpenAttendance"
 import { ChangeAlertButton } from "../alerts/ChangeAlertButton"
 import { UnsentAttendance } from "../attendance/UnsentAttendance"
@@ -20,13 +22,19 @@ export function ReplyPanel({ alert }: { alert: Alert }): ReactElement {
 	const openAttendance = useOpenAttendance(alert)
 	const cramped = useCramped()
 	const half = { flexGrow: 1, flexBasis: 160 * useTextScale() }
+	const room = useCurrentRoom()
+	const mustChooseRoom = !!useDirectory() && !room
+	// A small phone shows either the room or all five replies. The key keeps the card's picker open when it moves.
+	const repliesFirst = useNarrow() && !mustChooseRoom
+	const roomCard = <CurrentRoomCard key="room" />
 
 	return (
 		<>
 			<NurseRequests />
-			<CurrentRoomCard />
+			{!repliesFirst && roomCard}
 			<ReplyChips alert={alert} />
 			{cramped && <PendingItems />}
+			{repliesFirst && roomCard}
 			<OwnRequests />
 			<UnsentAttendance alert={alert} />
 			<View style={styles.pair}>
