@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto"
 import type { Role } from "@musterbell/core/model/user"
-import sharp from "sharp"
 import { ok } from "./client"
 import type { Person } from "./person"
 import type { SeededSchool } from "./seedSchool"
 import type { World } from "./world"
+import { formWith, picture } from "./uploads"
 
 export interface Scene extends SeededSchool {
 	caller: Person
@@ -28,16 +28,6 @@ const office: Role[] = ["schoolAdmin"]
 const administrators: Role[] = [...office, "districtAdmin"]
 const atSchool: Role[] = ["staff", "nurse", ...office]
 const everyRole: Role[] = [...atSchool, "districtAdmin"]
-
-const picture = await sharp({ create: { width: 320, height: 220, channels: 3, background: "white" } })
-	.png()
-	.toBuffer()
-
-function upload(field: string, name: string, content: Buffer | string) {
-	const form = new FormData()
-	form.append(field, new File([Buffer.from(content)], name))
-	return form
-}
 
 const login = ({ caller: { email, password } }: Scene) => ({ email, password })
 const codeYellow = async ({ admin }: Scene) => (await admin.send("codeYellow")).id
@@ -170,16 +160,16 @@ export const sampleCalls: Record<string, Sample> = {
 	},
 	"POST /schools/:schoolId/imports": {
 		who: office,
-		arrange: () => ({ body: upload("files", "students.csv", "Name,Grade\nIvy Lark,7\n") }),
+		arrange: () => ({ body: formWith("files", { "students.csv": "Name,Grade\nIvy Lark,7\n" }) }),
 	},
 	"PUT /schools/:schoolId/floors/:floorId/plan": {
 		who: office,
-		arrange: ({ floor }) => ({ id: floor.id, body: upload("plan", "plan.png", picture) }),
+		arrange: ({ floor }) => ({ id: floor.id, body: formWith("plan", { "plan.png": picture }) }),
 	},
 	"GET /schools/:schoolId/floors/:floorId/plan": {
 		who: everyRole,
 		async arrange({ id, admin, floor }) {
-			await ok(admin.put(`/schools/${id}/floors/${floor.id}/plan`, upload("plan", "plan.png", picture)))
+			await ok(admin.put(`/schools/${id}/floors/${floor.id}/plan`, formWith("plan", { "plan.png": picture })))
 			return { id: floor.id }
 		},
 	},

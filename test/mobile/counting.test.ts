@@ -6,7 +6,8 @@ import { expect, onTestFinished, test } from "vitest"
 import { proxyToServer } from "../harness/proxy"
 import { suiteWorld } from "../harness/suiteWorld"
 import { until } from "../harness/until"
-import { deviceMemory, signedInStores } from "./signedInStores"
+import { deviceMemory } from "./deviceMemory"
+import { signedInStores } from "./signedInStores"
 
 const world = await suiteWorld()
 const injured = { kind: "injured", selected: true } as const

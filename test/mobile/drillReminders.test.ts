@@ -7,7 +7,7 @@ import { expect, test, vi } from "vitest"
 import { ok } from "../harness/client"
 import type { Person } from "../harness/person"
 import { suiteWorld } from "../harness/suiteWorld"
-import type { deviceMemory } from "./signedInStores"
+import type { deviceMemory } from "./deviceMemory"
 import { warnedDevice } from "./warnedDevice"
 
 const world = await suiteWorld()

@@ -6,7 +6,7 @@ import { createListeners } from "@musterbell/mobile/stores/listeners"
 import { type QueueItem, startQueue } from "@musterbell/mobile/stores/queue"
 import fc from "fast-check"
 import { beforeEach, expect, test, vi } from "vitest"
-import { deviceMemory } from "./signedInStores"
+import { deviceMemory } from "./deviceMemory"
 
 beforeEach(() => {
 	vi.useFakeTimers()

@@ -8,7 +8,8 @@ import { apiClient } from "../harness/client"
 import { proxyToServer } from "../harness/proxy"
 import { suiteWorld } from "../harness/suiteWorld"
 import { until } from "../harness/until"
-import { deviceMemory, signedInStores } from "./signedInStores"
+import { deviceMemory } from "./deviceMemory"
+import { signedInStores } from "./signedInStores"
 
 const world = await suiteWorld()
 

@@ -8,7 +8,8 @@ import { vi } from "vitest"
 import type { Person } from "../harness/person"
 import { until } from "../harness/until"
 import { recordingSpeaker } from "./recordingSpeaker"
-import { type deviceMemory, signedInStores } from "./signedInStores"
+import type { deviceMemory } from "./deviceMemory"
+import { signedInStores } from "./signedInStores"
 
 interface Options {
 	kind?: "phone" | "browser"
