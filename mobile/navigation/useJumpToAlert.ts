@@ -1,18 +1,17 @@
-import { soundsFor } from "@musterbell/core/rules/notices"
 import { useEffect, useRef } from "react"
 import { Keyboard } from "react-native"
 import { useStore } from "zustand"
 import { useCloseAllSheets } from "../components/ui/OpenSheets"
 import { useStores } from "../contexts/StoresContext"
-import { alertsInForce } from "../helpers/alertsInForce"
+import { useAlarmingAlert } from "../hooks/useAlarmingAlert"
 import { sendComesFirst } from "../stores/sending"
 import { isOnSendScreen, openTab } from "./navigationRef"
 
 /** Shows each new alert once, from wherever the person is. It waits for a send that is held or awaits Retry. */
 export function useJumpToAlert(): void {
-	const { live, sending, user } = useStores()
+	const { sending, user } = useStores()
 	const closeAllSheets = useCloseAllSheets()
-	const alertId = useStore(live, ({ schools }) => alertsInForce(schools).find((alert) => soundsFor(alert, user))?.id)
+	const alertId = useAlarmingAlert()?.id
 	const waiting = useStore(sending, (state) => !!alertId && sendComesFirst(state, alertId))
 	const shown = useRef(new Set<string>())
 

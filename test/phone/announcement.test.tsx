@@ -3,7 +3,6 @@ import { emptyLiveState } from "@musterbell/core/live/liveState"
 import type { Alert } from "@musterbell/core/model/alert"
 import { Message } from "@musterbell/mobile/components/ui/Message"
 import { TextField } from "@musterbell/mobile/components/ui/TextField"
-import { SchoolContext } from "@musterbell/mobile/contexts/SchoolContext"
 import { StoresContext } from "@musterbell/mobile/contexts/StoresContext"
 import { useAlertAnnouncement } from "@musterbell/mobile/hooks/useAlertAnnouncement"
 import { act, render, renderHook } from "@testing-library/react-native"
@@ -14,13 +13,11 @@ import { sampleAlert } from "../core/sampleAlert"
 jest.mock("@expo/vector-icons/Ionicons", () => () => null)
 jest.setTimeout(60_000)
 
-function listenForAlerts() {
+function listenForAlerts(role = "staff") {
 	const live = createStore(() => ({ schools: { school: emptyLiveState } }))
 	renderHook(useAlertAnnouncement, {
 		wrapper: ({ children }) => (
-			<StoresContext value={{ live } as never}>
-				<SchoolContext value="school">{children}</SchoolContext>
-			</StoresContext>
+			<StoresContext value={{ live, user: { id: "listener", role } } as never}>{children}</StoresContext>
 		),
 	})
 	return (alert: Alert) => act(() => live.setState({ schools: { school: { ...emptyLiveState, alert } } }))
@@ -46,6 +43,12 @@ test("a phone's screen reader is told of a drill as a drill, and of the real ale
 		expect.stringMatching(/^This is a drill\. Evacuate/),
 		expect.stringMatching(/^This is not a drill\. Lockdown/),
 	])
+})
+
+test("a district administrator's screen reader is told which school", () => {
+	listenForAlerts("districtAdmin")(sampleAlert("lockdown", { schoolName: "Cedar Ridge" }))
+
+	expect(announced()).toEqual([expect.stringMatching(/^Lockdown at Cedar Ridge\./)])
 })
 
 test("a phone's screen reader is told how something turned out, and not of every note", () => {
